@@ -1,0 +1,29 @@
+import { LIMITS } from "../limits";
+import { InvalidBackupError } from "./format";
+
+/** How many brackets are still open at the end, or the first depth past the limit. */
+function openBrackets(text: string): number {
+  const marks = /\\.|["[\]{}]/g;
+  let depth = 0;
+  let quoted = false;
+  for (let found = marks.exec(text); found; found = marks.exec(text)) {
+    const mark = found[0];
+    if (mark === '"') quoted = !quoted;
+    else if (quoted) continue;
+    else if (mark === "]" || mark === "}") depth -= 1;
+    else if ((mark === "[" || mark === "{") && ++depth > LIMITS.backupDepth) break;
+  }
+  return depth;
+}
+
+export function parseJson(text: string): unknown {
+  if (!/\S/.test(text)) throw new InvalidBackupError({ cause: "empty" });
+  // Checked first: a parser spends seconds, or its stack, on millions of open brackets.
+  const open = /^\s*[[{]/.test(text) ? openBrackets(text) : 0;
+  if (open > LIMITS.backupDepth) throw new InvalidBackupError({ cause: "tooDeep" });
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new InvalidBackupError({ cause: open > 0 ? "cutShort" : "notJson" });
+  }
+}

@@ -1,0 +1,30 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { FIELDS } from "../records";
+import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from "./format";
+
+/** With the student's local date. */
+export const backupFileName = (exportedAt: number) =>
+  `degree-plan-${lightFormat(exportedAt, "yyyy-MM-dd")}.json`;
+
+/** Keys in a fixed order, so that the same plan always gives the same text. */
+function laidOut<T>(record: T, fields: readonly (keyof T)[]): Partial<T> {
+  const written: Partial<T> = {};
+  for (const field of fields) {
+    if (field !== "isReplaced" || record[field]) written[field] = record[field];
+  }
+  return written;
+}
+
+export function writeBackup({ plan, exportedAt }: Backup): string {
+  const file = {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt,
+    groups: plan.groups.map((group) => laidOut(group, FIELDS.groups)),
+    semesters: plan.semesters.map((semester) => laidOut(semester, FIELDS.semesters)),
+    courses: plan.courses.map((course) => laidOut(course, FIELDS.courses)),
+    scale: plan.scale.map((entry) => laidOut(entry, FIELDS.scale)),
+    preferences: laidOut(plan.preferences, FIELDS.preferences),
+  };
+  return `${JSON.stringify(file, null, 2)}\n`;
+}

@@ -1,0 +1,32 @@
+import { byCalendar } from "../order";
+import { findById, type SemesterDraft } from "../records";
+import { findSemester, semesterSortKey } from "../semesters";
+import { withCourses } from "./courses";
+import { checkRoom, GONE, newStamp, revise, withSaved, type Edit } from "./edit";
+
+export const saveSemester =
+  (draft: SemesterDraft, id?: string): Edit =>
+  (plan, context) => {
+    const refusal = checkRoom(plan, "semesters", id);
+    if (refusal) return refusal;
+    const twin = findSemester(plan.semesters, draft);
+    if (twin && twin.id !== id) return { refused: "repeatedSemester" };
+
+    const fields = { ...draft, sortKey: semesterSortKey(draft) };
+    const stored = findById(plan.semesters, id);
+    const semester = stored
+      ? revise(stored, fields, context.now)
+      : { ...fields, ...newStamp(context) };
+    return { ...plan, semesters: withSaved(plan.semesters, [semester], byCalendar) };
+  };
+
+export const deleteSemester =
+  (id: string): Edit =>
+  (plan, { now }) => {
+    if (!findById(plan.semesters, id)) return GONE;
+    const unassigned = plan.courses
+      .filter((course) => course.semesterId === id)
+      .map((course) => revise(course, { semesterId: null }, now));
+    const semesters = plan.semesters.filter((semester) => semester.id !== id);
+    return withCourses({ ...plan, semesters }, unassigned);
+  };

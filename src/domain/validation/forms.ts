@@ -1,0 +1,26 @@
+import * as z from "zod/mini";
+import { courseFields, groupFields, scaleEntryFields, semesterFields } from "./fields";
+import { readTypedNumber } from "./typedNumber";
+
+const typed = <T>(field: z.ZodMiniType<T>) =>
+  z.pipe(
+    z.pipe(
+      z.string(),
+      z.transform((text): unknown => readTypedNumber(text)),
+    ),
+    field,
+  );
+
+export const groupForm = z.object({
+  ...groupFields,
+  requiredHours: typed(groupFields.requiredHours),
+});
+
+export const semesterForm = z.object({ ...semesterFields, year: typed(semesterFields.year) });
+
+export const courseForm = z.object({
+  ...courseFields,
+  creditHours: typed(courseFields.creditHours),
+});
+
+export const letterForm = z.object({ ...scaleEntryFields, points: typed(scaleEntryFields.points) });
