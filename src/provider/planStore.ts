@@ -1,0 +1,108 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { changesBetween, touchesRecords } from "../domain/changes";
+import { isRefusal, type Edit } from "../domain/edits/edit";
+import { withPreferences } from "../domain/edits/preferences";
+import type { Plan } from "../domain/records";
+import { computeStatistics, type Statistics } from "../domain/statistics/statistics";
+import type { Appearance, KeptPlan, PlanRepository, Stored } from "../interfaces/repository";
+import type { Services } from "../interfaces/services";
+import { RefusedError } from "./errors";
+import { createWriteQueue } from "./writeQueue";
+
+export interface PlanState extends Stored {
+  statistics: Statistics;
+}
+
+export interface Replacement {
+  plan: Plan;
+  changedSinceBackup: boolean;
+  kept?: KeptPlan | null;
+}
+
+/** Takes an edit back. It is refused once the plan has changed again. */
+export type Undo = () => Promise<void>;
+
+/** Actions reject with RefusedError or StorageError, and then the state is as it was. */
+export interface PlanStore extends Pick<StoreApi<PlanState>, "getState" | "subscribe"> {
+  services: Services;
+  edit(edit: Edit): Promise<Undo>;
+  setAppearance(appearance: Appearance): Promise<void>;
+  /** Records that `saved`, the plan as it stood at `savedAt`, is safe in a backup. */
+  markBackedUp(saved: Plan, savedAt: number): Promise<void>;
+  replaceAll(replace: (current: PlanState) => Replacement): Promise<void>;
+  readKept(): Promise<KeptPlan | null>;
+}
+
+export async function createPlanStore(
+  services: Services,
+  repository: PlanRepository,
+): Promise<PlanStore> {
+  const derive = (plan: Plan) => ({ plan, statistics: computeStatistics(plan) });
+  const stored = await repository.list();
+  const { getState, setState, subscribe } = createStore<PlanState>(() => ({
+    ...stored,
+    ...derive(stored.plan),
+  }));
+  const enqueue = createWriteQueue();
+
+  /** The state takes the plan only after the transaction commits. */
+  async function commit(plan: Plan, knownMark?: boolean) {
+    const before = getState();
+    const changes = changesBetween(before.plan, plan);
+    const recordsChanged = touchesRecords(changes);
+    const changedSinceBackup = knownMark ?? (before.device.changedSinceBackup || recordsChanged);
+    const device =
+      changedSinceBackup === before.device.changedSinceBackup
+        ? undefined
+        : { ...before.device, changedSinceBackup };
+    await repository.write(changes, device);
+    setState({ ...(recordsChanged ? derive(plan) : { plan }), device: device ?? before.device });
+  }
+
+  const undoTo = (before: PlanState, after: Plan) => () =>
+    enqueue(async () => {
+      if (getState().plan !== after) throw new RefusedError({ refused: "undoExpired" });
+      await commit(before.plan, before.device.changedSinceBackup);
+    });
+
+  return {
+    services,
+    getState,
+    subscribe,
+
+    edit: (edit) =>
+      enqueue(async () => {
+        const before = getState();
+        const next = edit(before.plan, { now: services.now(), newId: services.newId });
+        if (isRefusal(next)) throw new RefusedError(next);
+        await commit(next);
+        return undoTo(before, next);
+      }),
+
+    setAppearance: (appearance) =>
+      enqueue(async () => {
+        const device = { ...getState().device, appearance };
+        await repository.write({}, device);
+        setState({ device });
+      }),
+
+    markBackedUp: (saved, savedAt) =>
+      enqueue(() => {
+        const { plan } = getState();
+        const changedMeanwhile = touchesRecords(changesBetween(saved, plan));
+        return commit(withPreferences(plan, { lastBackupAt: savedAt }), changedMeanwhile);
+      }),
+
+    replaceAll: (replace) =>
+      enqueue(async () => {
+        const current = getState();
+        const { plan, changedSinceBackup, kept } = replace(current);
+        const device = { ...current.device, changedSinceBackup };
+        await repository.replaceAll(plan, device, kept);
+        const keptAt = kept === undefined ? current.keptAt : (kept?.replacedAt ?? null);
+        setState({ ...derive(plan), device, keptAt });
+      }),
+
+    readKept: () => enqueue(() => repository.readKept()),
+  };
+}

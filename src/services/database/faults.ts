@@ -1,0 +1,20 @@
+import { StorageError, type StorageFault } from "../../interfaces/repository";
+
+// expo-sqlite gives SQLite's result only as words, on every platform.
+const SIGNS: [RegExp, StorageFault][] = [
+  [/NoModificationAllowed|Access Handle|is locked/i, "inUse"],
+  // SQLite rolls back by itself when the disk fails it. expo-sqlite's own ROLLBACK then throws
+  // "cannot rollback", which hides the first error.
+  [/disk is full|quota|disk I\/O|cannot rollback/i, "full"],
+  [/malformed|not a database|file format|no such (table|column)|already exists/i, "damaged"],
+];
+
+export function toStorageError(error: unknown): StorageError {
+  if (error instanceof StorageError) return error;
+  const message = error instanceof Error ? error.message : String(error);
+  return new StorageError(SIGNS.find(([sign]) => sign.test(message))?.[1] ?? "unknown", message);
+}
+
+export function rethrowAsStorageError(error: unknown): never {
+  throw toStorageError(error);
+}

@@ -1,0 +1,30 @@
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { toStorageError } from "./faults";
+
+// A damaged database is never deleted or overwritten. Its successor takes the next number,
+// and the highest number that was ever filled is the student's.
+
+export const openGeneration = (generation: number) => openDatabaseAsync(`pennant-${generation}.db`);
+
+export async function schemaVersion(db: SQLiteDatabase): Promise<number> {
+  const row = await db.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
+  return row?.user_version ?? 0;
+}
+
+async function wasFilled(generation: number): Promise<boolean> {
+  const db = await openGeneration(generation);
+  try {
+    return (await schemaVersion(db)) !== 0;
+  } catch (error) {
+    if (toStorageError(error).fault === "damaged") return true;
+    throw error;
+  } finally {
+    await db.closeAsync();
+  }
+}
+
+export async function currentGeneration(): Promise<number> {
+  let generation = 1;
+  while (await wasFilled(generation + 1)) generation += 1;
+  return generation;
+}

@@ -1,0 +1,36 @@
+import type { Plan } from "../../domain/records";
+import { NEW_DEVICE, StorageError, type PlanStorage } from "../../interfaces/repository";
+import { rethrowAsStorageError } from "./faults";
+import { currentGeneration, openGeneration, schemaVersion } from "./generations";
+import { MIGRATIONS } from "./migrations";
+import { askToPersist } from "./persistence";
+import { insertPlan, sqliteRepository } from "./sqliteRepository";
+
+async function connect(generation: number, firstPlan: () => Plan) {
+  const db = await openGeneration(generation);
+  const version = await schemaVersion(db);
+  if (version > MIGRATIONS.length) throw new StorageError("newer", `Schema version ${version}`);
+
+  if (version < MIGRATIONS.length) {
+    // One transaction, so that no database is ever half made or made without its plan.
+    await db.withTransactionAsync(async () => {
+      for (const migration of MIGRATIONS.slice(version)) await db.execAsync(migration);
+      if (version === 0) await insertPlan(db, firstPlan(), NEW_DEVICE);
+      await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    });
+  }
+  await db.execAsync("PRAGMA foreign_keys = ON");
+  askToPersist();
+  return sqliteRepository(db);
+}
+
+export const sqliteStorage: PlanStorage = {
+  open: (firstPlan) =>
+    currentGeneration()
+      .then((generation) => connect(generation, firstPlan))
+      .catch(rethrowAsStorageError),
+  startOver: (plan) =>
+    currentGeneration()
+      .then((generation) => connect(generation + 1, () => plan))
+      .catch(rethrowAsStorageError),
+};

@@ -1,0 +1,58 @@
+import { FIELDS } from "../../domain/records";
+
+// Rows cross into and out of SQLite as one JSON text a statement. A call for each row, or a
+// value at a time, costs far more than the SQL does. A student's text is only ever a parameter.
+
+const COLUMNS = {
+  ...FIELDS,
+  device: ["appearance", "changedSinceBackup"],
+  keptPlan: ["replacedAt", "changedSinceBackup", "backupText"],
+} as const;
+
+export type SqlTable = keyof typeof COLUMNS;
+
+const BOOLEANS = ["excludeFromGpa", "isTransfer", "isReplaced", "hideTaken", "changedSinceBackup"];
+
+/** Takes a JSON list of records. */
+export function saveRows(table: SqlTable): string {
+  const columns: readonly string[] = COLUMNS[table];
+  const values = columns.map((column) => `value ->> '${column}'`);
+  const updates = columns
+    .filter((column) => column !== "id")
+    .map((column) => `${column} = excluded.${column}`);
+  return `INSERT INTO "${table}" (${columns.join()})
+    SELECT ${values.join()} FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${updates.join()}`;
+}
+
+/** Takes a JSON list of ids. */
+export const deleteRows = (table: SqlTable) =>
+  `DELETE FROM "${table}" WHERE id IN (SELECT value FROM json_each(?))`;
+
+function asObject(table: SqlTable): string {
+  const pairs = COLUMNS[table].map((column) => {
+    const value = BOOLEANS.includes(column) ? `json(iif(${column}, 'true', 'false'))` : column;
+    return `'${column}', ${value}`;
+  });
+  return `json_object(${pairs.join()})`;
+}
+
+const oneRow = (table: SqlTable) => `SELECT ${asObject(table)} AS json FROM "${table}"`;
+const allRows = (table: SqlTable) => `SELECT json_group_array(${asObject(table)}) FROM "${table}"`;
+
+export const READ_KEPT = oneRow("keptPlan");
+
+export const READ_ALL = `SELECT json_object(
+  'check', (SELECT quick_check FROM pragma_quick_check LIMIT 1),
+  'groups', json((${allRows("groups")})),
+  'semesters', json((${allRows("semesters")})),
+  'courses', json((${allRows("courses")})),
+  'scale', json((${allRows("scale")})),
+  'preferences', json((${oneRow("preferences")})),
+  'device', json((${oneRow("device")})),
+  'keptAt', (SELECT replacedAt FROM keptPlan)
+) AS json`;
+
+export const DELETE_PLAN = `DELETE FROM courses; DELETE FROM "groups"; DELETE FROM semesters; DELETE FROM scale`;
+
+export const DELETE_KEPT = "DELETE FROM keptPlan";

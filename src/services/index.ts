@@ -1,0 +1,13 @@
+import { reloadAppAsync } from "expo";
+import { randomUUID } from "expo-crypto";
+import type { Services } from "../interfaces/services";
+import { sqliteStorage } from "./database/sqliteStorage";
+import { backupFiles } from "./files/backupFiles";
+
+export const services: Services = {
+  storage: sqliteStorage,
+  files: backupFiles,
+  newId: () => randomUUID(),
+  now: () => Date.now(),
+  restart: () => reloadAppAsync(),
+};
