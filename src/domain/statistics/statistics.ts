@@ -44,7 +44,7 @@ function count(load: Load, halfHours: number): void {
   load.halfHours += halfHours;
 }
 
-export const emptyGroupStatistics = (requiredHours: number | null): GroupStatistics => ({
+const emptyGroupStatistics = (requiredHours: number | null): GroupStatistics => ({
   gpa: emptyTally(),
   completedHalfHours: 0,
   listedHalfHours: 0,
@@ -56,10 +56,6 @@ export const emptySemesterStatistics = (): SemesterStatistics => ({
   gpa: emptyTally(),
   cumulative: emptyTally(),
 });
-
-/** What a group's header counts toward. */
-export const goalHalfHours = (group: GroupStatistics) =>
-  group.requiredHalfHours || group.listedHalfHours;
 
 function completionPercent(completed: number, planned: number): number {
   if (planned === 0) return 0;

@@ -32,7 +32,7 @@ const requiredText = (field: "name" | "title" | "letter") =>
   z.string().check(z.trim(), z.minLength(1, rule(`${field}Missing`)), ...within(`${field}Length`));
 
 /** Missing, null and empty text all mean "none". */
-export const orNull = <T>(schema: z.ZodMiniType<T>) =>
+export const orNull = <T>(schema: z.ZodMiniType<T, T>) =>
   z.pipe(
     z.nullish(schema),
     z.transform((value): T | null => (value === undefined || value === "" ? null : value)),

@@ -1,0 +1,2 @@
+/** A phone gives each role its keys by itself. */
+export function giveRolesTheirKeys(): void {}

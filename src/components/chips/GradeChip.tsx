@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import type { Grade } from "../../domain/grades";
+import type { Status } from "../../domain/records";
+import { Icon } from "../icons/Icon";
+import { FittedText } from "../text/FittedText";
+
+const GRADED = {
+  high: { face: "bg-gold", text: "navy" },
+  middle: { face: "bg-ink", text: "card" },
+  low: { face: "bg-tint", text: "ink" },
+  noCredit: { face: "border-2 border-accent", text: "accent" },
+} as const;
+
+const UNGRADED = {
+  planned: { face: "border-2 border-dashed border-steel", icon: null },
+  in_progress: { face: "border-2 border-ink", icon: "progress-clock" },
+  completed: { face: "bg-tint", icon: "check" },
+} as const;
+
+const SHAPE = "h-9 min-w-11 items-center justify-center rounded-chip px-1";
+
+interface Props {
+  grade?: Pick<Grade, "letter" | "standing">;
+  /** Shown where there is no grade. */
+  status?: Status;
+}
+
+export function GradeChip({ grade, status = "completed" }: Props) {
+  if (!grade) {
+    const { face, icon } = UNGRADED[status];
+    return <View className={`${SHAPE} ${face}`}>{icon && <Icon name={icon} size={20} />}</View>;
+  }
+  const { face, text } = GRADED[grade.standing];
+  return (
+    <View className={`${SHAPE} ${face}`}>
+      <FittedText variant="letter" color={text} most={1.4}>
+        {grade.letter}
+      </FittedText>
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { Pressable } from "react-native";
+import { readTypedNumber } from "../../domain/validation/typedNumber";
+import { announce } from "../access/announce";
+import { Icon } from "../icons/Icon";
+import { TextField, type TextFieldProps } from "./TextField";
+
+export interface Stepping {
+  least: number;
+  most: number;
+  step: number;
+  /** Spoken names of the two buttons. */
+  down: string;
+  up: string;
+}
+
+/** A number that can be typed as well as stepped. */
+export function StepperField({ stepping, ...field }: TextFieldProps & { stepping: Stepping }) {
+  const { least, most, step, down, up } = stepping;
+
+  function move(direction: 1 | -1) {
+    const steps = (readTypedNumber(field.value ?? "") || 0) / step;
+    const next = ((direction > 0 ? Math.floor(steps) : Math.ceil(steps)) + direction) * step;
+    const text = String(Math.min(most, Math.max(least, next)));
+    field.onChangeText?.(text);
+    announce(text);
+  }
+
+  const button = (direction: 1 | -1) => (
+    <Pressable
+      role="button"
+      aria-label={direction > 0 ? up : down}
+      onPress={() => move(direction)}
+      className="w-touch items-center justify-center rounded-field active:opacity-40"
+    >
+      <Icon name={direction > 0 ? "plus" : "minus"} />
+    </Pressable>
+  );
+
+  return (
+    <TextField
+      inputMode={Number.isInteger(step) ? "numeric" : "decimal"}
+      selectTextOnFocus
+      ends={[button(-1), button(1)]}
+      {...field}
+    />
+  );
+}

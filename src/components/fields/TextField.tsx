@@ -1,0 +1,57 @@
+import { useId, useState, type ReactNode, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+import { usePalette } from "../../theme/PaletteScope";
+import { FieldFrame, type FieldWords } from "./FieldFrame";
+import { useRevealed } from "./FormScroll";
+
+export interface TextFieldProps extends FieldWords, TextInputProps {
+  ref?: Ref<TextInput>;
+  /** Makes the keyboard's return key read Next, and do this. */
+  onNext?: () => void;
+  /** Controls at both ends, with the value as a figure between them. */
+  ends?: [ReactNode, ReactNode];
+}
+
+export function TextField({ label, hint, error, onNext, ends, ...input }: TextFieldProps) {
+  const palette = usePalette();
+  const noteId = useId();
+  const [frame, reveal] = useRevealed();
+  const [focused, setFocused] = useState(false);
+  const type = ends ? "font-display text-section" : "px-3.5 py-3 font-body text-body";
+
+  return (
+    <FieldFrame ref={frame} label={label} hint={hint} error={error} noteId={noteId}>
+      <View className="min-h-control flex-row rounded-field border border-steel bg-card">
+        {(focused || !!error) && (
+          <View
+            className={`absolute -inset-px rounded-field ${focused && error ? "border-[3px]" : "border-2"} ${error ? "border-accent" : "border-ink"}`}
+          />
+        )}
+        {ends?.[0]}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          aria-describedby={error || hint ? noteId : undefined}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={palette.muted}
+          cursorColor={palette.ink}
+          autoComplete="off"
+          {...(onNext && {
+            enterKeyHint: "next",
+            submitBehavior: "submit",
+            onSubmitEditing: onNext,
+          })}
+          {...input}
+          onFocus={() => {
+            setFocused(true);
+            reveal();
+          }}
+          onBlur={() => setFocused(false)}
+          className={`relative w-0 flex-1 text-ink ${type} ${input.multiline ? "min-h-21" : ""}`}
+          style={{ textAlign: ends && "center", verticalAlign: input.multiline ? "top" : "middle" }}
+        />
+        {ends?.[1]}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { SectionList, View } from "react-native";
+import { CardSlice } from "../rows/CardSlice";
+import { SCROLLING_COLUMN } from "./column";
+import { SectionTitle } from "./SectionTitle";
+
+interface Props<T> {
+  top: ReactElement;
+  sections: { title: string; data: T[] }[];
+  renderRow: (row: T) => ReactElement;
+}
+
+/** A page to read: a feature card, then titled cards of rows. */
+export function CardSections<T extends { key: string }>({ top, sections, renderRow }: Props<T>) {
+  return (
+    <SectionList
+      tabIndex={0}
+      contentContainerStyle={SCROLLING_COLUMN}
+      stickySectionHeadersEnabled={false}
+      sections={sections}
+      ListHeaderComponent={top}
+      renderSectionHeader={({ section }) => (
+        <View className="pt-3">
+          <SectionTitle title={section.title} />
+        </View>
+      )}
+      renderItem={({ item, index, section }) => (
+        <CardSlice first={index === 0} last={index === section.data.length - 1}>
+          {renderRow(item)}
+        </CardSlice>
+      )}
+    />
+  );
+}

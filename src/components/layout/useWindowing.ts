@@ -1,0 +1,18 @@
+import { useWindowDimensions } from "react-native";
+import { SIZES } from "../../theme/tokens";
+import { SCROLLING_COLUMN } from "./column";
+
+/** Header and tab bar, at their smallest. */
+const CHROME = 140;
+
+/** List props that draw one screenful first, and little more than is in view after that. */
+export function useWindowing() {
+  const { height } = useWindowDimensions();
+  return {
+    contentContainerStyle: SCROLLING_COLUMN,
+    initialNumToRender: Math.max(1, Math.ceil((height - CHROME) / SIZES.row)),
+    maxToRenderPerBatch: 4,
+    updateCellsBatchingPeriod: 16,
+    windowSize: 5,
+  };
+}

@@ -1,0 +1,63 @@
+import { Animated, Pressable, StyleSheet, View } from "react-native";
+import { MOTION } from "../../theme/tokens";
+import { t } from "../../translations";
+import { Icon } from "../icons/Icon";
+import { useBottomBarHeight } from "../layout/BottomBar";
+import { COLUMN } from "../layout/column";
+import { useEased } from "../motion/useEased";
+import { FittedText } from "../text/FittedText";
+import { clearNotice, useNotice, type Notice } from "./notices";
+
+const MOST_TEXT = 1.5;
+const CONTROL =
+  "min-h-touch min-w-touch items-center justify-center rounded-chip active:opacity-60";
+
+const touches = StyleSheet.create({
+  toChildren: { pointerEvents: "box-none" },
+  through: { pointerEvents: "none" },
+});
+
+function NoticeBar({ text, onUndo }: Notice) {
+  const translateY = useEased(0, MOTION.slide, 16);
+  return (
+    <Animated.View style={{ transform: [{ translateY }] }}>
+      <View className="min-h-control flex-row items-center gap-2 rounded-button border-2 border-shade bg-deep pl-3 pr-1">
+        <Icon name="check-circle" color="gold" size={20} />
+        <FittedText color="white" most={MOST_TEXT} numberOfLines={3} className="my-2 flex-1">
+          {text}
+        </FittedText>
+        {onUndo && (
+          <View className="flex-row">
+            <Pressable role="button" onPress={onUndo} className={`${CONTROL} px-2`}>
+              <FittedText variant="action" color="gold" most={MOST_TEXT}>
+                {t("common.undo")}
+              </FittedText>
+            </Pressable>
+            <Pressable
+              role="button"
+              aria-label={t("common.dismiss")}
+              onPress={clearNotice}
+              className={CONTROL}
+            >
+              <Icon name="close" color="mist" size={20} />
+            </Pressable>
+          </View>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+export function NoticeHost() {
+  const notice = useNotice();
+  const bottom = useBottomBarHeight() + 8;
+  return (
+    <View
+      role="status"
+      className="absolute"
+      style={[COLUMN, notice?.onUndo ? touches.toChildren : touches.through, { bottom }]}
+    >
+      {notice && <NoticeBar {...notice} />}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { useContext, useEffect, type ReactNode } from "react";
+import {
+  Animated,
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MOTION, SIZES } from "../../theme/tokens";
+import { outOfReach } from "../access/outOfReach";
+import { useArrivalFocus } from "../access/useArrivalFocus";
+import { useDismissKey } from "../access/useDismissKey";
+import { useEased } from "../motion/useEased";
+import { FittedText } from "../text/FittedText";
+import { SheetPosition } from "./present";
+
+/** Past this many characters, as with a course's own title, the title is set smaller. */
+const LONG_TITLE = 40;
+
+interface Props {
+  title: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onDismiss, children }: Props) {
+  const position = useContext(SheetPosition);
+  const inFront = position === "front";
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const shown = useEased(position === "leaving" ? 0 : 1, MOTION.slide, 0);
+  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
+  const heading = useArrivalFocus(position !== "leaving");
+  useDismissKey(inFront ? onDismiss : undefined);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View
+      {...outOfReach(!inFront)}
+      className="absolute inset-0 items-center justify-end overflow-hidden"
+      style={{ paddingTop: insets.top + 24, pointerEvents: inFront ? "auto" : "none" }}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity: shown }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onDismiss()}
+          className="flex-1 bg-scrim"
+        />
+      </Animated.View>
+      <Animated.View
+        style={{
+          width: "100%",
+          maxWidth: SIZES.column,
+          flexShrink: 1,
+          transform: [{ translateY }],
+        }}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="shrink overflow-hidden rounded-t-sheet bg-canvas"
+        >
+          <ScrollView alwaysBounceVertical={false}>
+            <View
+              className="gap-3 px-gutter pt-6"
+              style={{ paddingBottom: Math.max(insets.bottom, 16) + 8 }}
+            >
+              <FittedText
+                ref={heading}
+                variant={title.length > LONG_TITLE ? "section" : "title"}
+                level={2}
+                most={1.3}
+              >
+                {title}
+              </FittedText>
+              {children}
+            </View>
+          </ScrollView>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { StatusBar } from "expo-status-bar";
+import { vars } from "nativewind";
+import { createContext, useContext, useLayoutEffect, type ReactNode } from "react";
+import { useColorScheme, View } from "react-native";
+import { DARK, LIGHT } from "./colors";
+import { dressSystem } from "./systemLook";
+
+const CurrentPalette = createContext(LIGHT);
+
+/** For the few places that a class can't reach, such as SVG. */
+export const usePalette = () => useContext(CurrentPalette);
+
+const VARIABLES = { light: vars(LIGHT), dark: vars(DARK) };
+
+interface Props {
+  choice: "system" | "light" | "dark";
+  children: ReactNode;
+}
+
+export function PaletteScope({ choice, children }: Props) {
+  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = choice === "system" ? system : choice;
+  const palette = scheme === "dark" ? DARK : LIGHT;
+
+  useLayoutEffect(
+    () => dressSystem(choice === "system" ? null : choice, palette.canvas),
+    [choice, palette],
+  );
+
+  return (
+    <CurrentPalette value={palette}>
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <View style={VARIABLES[scheme]} className="flex-1">
+        <View className="flex-1 overflow-hidden bg-canvas">{children}</View>
+      </View>
+    </CurrentPalette>
+  );
+}
