@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { useEffect, useMemo } from "react";
+import { useReducedMotion } from "../components/motion/reducedMotion";
+import type { StackParams } from "../screens/navigation";
+import { usePalette } from "../theme/PaletteScope";
+import { deferred, loadDeferredScreens } from "./deferred";
+import { Tabs } from "./Tabs";
+
+const Stack = createStackNavigator<StackParams>();
+
+const NAMES = [
+  "Breakdown",
+  "CourseEdit",
+  "GroupEdit",
+  "SemesterEdit",
+  "LetterEdit",
+  "Help",
+  "About",
+] as const;
+const SCREENS = NAMES.map((name) => (
+  <Stack.Screen key={name} name={name} component={deferred(name)} />
+));
+
+export function Routes() {
+  const { canvas } = usePalette();
+  const reducedMotion = useReducedMotion();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }),
+    [canvas],
+  );
+
+  useEffect(() => {
+    // After Me's first frame.
+    const frame = requestAnimationFrame(() => setTimeout(loadDeferredScreens));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          // Without it, a browser lets the card grow and nothing scrolls.
+          cardStyle: { flex: 1 },
+          ...(reducedMotion && { animation: "none" }),
+        }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {SCREENS}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useNavigationState } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { TabBar } from "../components/layout/TabBar";
+import { InSight } from "../provider/usePlan";
+import { MeScreen } from "../screens/me/MeScreen";
+import type { TabParams } from "../screens/navigation";
+import { t } from "../translations";
+import { deferred } from "./deferred";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TABS = [
+  { name: "Me", label: t("me.title"), icon: "account-outline", selectedIcon: "account" },
+  {
+    name: "Plan",
+    label: t("plan.title"),
+    icon: "view-agenda-outline",
+    selectedIcon: "view-agenda",
+  },
+  {
+    name: "Semesters",
+    label: t("semesters.title"),
+    icon: "calendar-blank-outline",
+    selectedIcon: "calendar-blank",
+  },
+  { name: "Settings", label: t("settings.title"), icon: "cog-outline", selectedIcon: "cog" },
+] as const;
+
+const SCREENS = TABS.map(({ name }) => (
+  <Tab.Screen key={name} name={name} component={name === "Me" ? MeScreen : deferred(name)} />
+));
+
+function Scene({ name, children }: { name: string; children: ReactNode }) {
+  const current = useNavigationState((state) => state.routes[state.index]?.name === name);
+  // A browser only stacks the other tabs behind this one, where Tab would still reach them.
+  return (
+    <View className={current ? "flex-1" : "flex-1 web:invisible"}>
+      <InSight value={current}>{children}</InSight>
+    </View>
+  );
+}
+
+export function Tabs() {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
+      tabBar={({ state, navigation }) => (
+        <TabBar tabs={TABS} selected={state.index} onSelect={(name) => navigation.navigate(name)} />
+      )}
+    >
+      {SCREENS}
+    </Tab.Navigator>
+  );
+}

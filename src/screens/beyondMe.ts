@@ -1,0 +1,14 @@
+// All that Me doesn't need. Reach it only by import(), so that it stays off the start-up path.
+
+export { AboutScreen as About } from "./about/AboutScreen";
+export { BreakdownScreen as Breakdown } from "./breakdown/BreakdownScreen";
+export { CourseEditScreen as CourseEdit } from "./courseEdit/CourseEditScreen";
+export { GroupEditScreen as GroupEdit } from "./groupEdit/GroupEditScreen";
+export { HelpScreen as Help } from "./help/HelpScreen";
+export { LetterEditScreen as LetterEdit } from "./letterEdit/LetterEditScreen";
+export { PlanScreen as Plan } from "./plan/PlanScreen";
+export { SemesterEditScreen as SemesterEdit } from "./semesterEdit/SemesterEditScreen";
+export { SemestersScreen as Semesters } from "./semesters/SemestersScreen";
+export { SettingsScreen as Settings } from "./settings/SettingsScreen";
+export { backUp } from "./shared/backup/backUp";
+export { restoreFromFile, restoreIntoNewDatabase } from "./shared/backup/restoreFlow";

@@ -1,0 +1,47 @@
+import { Button } from "../../components/buttons/Button";
+import { EmptyState } from "../../components/cards/EmptyState";
+import { CardSections } from "../../components/layout/CardSections";
+import { StackedScreen } from "../../components/layout/Screen";
+import { Row } from "../../components/rows/Row";
+import { AppText } from "../../components/text/AppText";
+import { usePlan } from "../../provider/usePlan";
+import { t } from "../../translations";
+import type { ScreenProps } from "../navigation";
+import { breakdownSections } from "./breakdownRows";
+import { TrendCard } from "./TrendCard";
+
+export function BreakdownScreen({ navigation }: ScreenProps<"Breakdown">) {
+  const { plan, statistics } = usePlan((state) => state);
+
+  const top =
+    statistics.gpa.halfHours > 0 ? (
+      <TrendCard semesters={plan.semesters} statistics={statistics} />
+    ) : (
+      <EmptyState
+        scene="semesters"
+        title={t("breakdown.emptyTitle")}
+        body={t("breakdown.emptyBody")}
+      >
+        <Button
+          label={t("breakdown.emptyAction")}
+          onPress={() => navigation.popTo("Tabs", { screen: "Plan" })}
+        />
+      </EmptyState>
+    );
+
+  return (
+    <StackedScreen title={t("breakdown.title")} onBack={navigation.goBack}>
+      <CardSections
+        top={top}
+        sections={breakdownSections(plan, statistics)}
+        renderRow={({ key, title, detail, gpa }) => (
+          <Row title={title} detail={detail}>
+            <AppText testID={`gpa-${key}`} variant="section">
+              {gpa}
+            </AppText>
+          </Row>
+        )}
+      />
+    </StackedScreen>
+  );
+}

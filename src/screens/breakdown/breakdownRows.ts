@@ -1,0 +1,62 @@
+import type { Plan } from "../../domain/records";
+import { formatGpa, toHours } from "../../domain/statistics/figures";
+import type { Statistics } from "../../domain/statistics/statistics";
+import type { Tally } from "../../domain/statistics/tally";
+import { t } from "../../translations";
+import { dotted, gpaArithmetic, groupName, semesterName } from "../shared/wording";
+
+export interface GpaRow {
+  key: string;
+  title: string;
+  detail: string;
+  gpa: string;
+}
+
+/** Those that hold graded hours, the ownerless bucket too, so that they add up to the total. */
+export function withGradedHours<Owner extends { id: string }, Figures extends { gpa: Tally }>(
+  owners: readonly Owner[],
+  figures: ReadonlyMap<string | null, Figures>,
+) {
+  return [...owners, null].flatMap((owner) => {
+    const own = figures.get(owner?.id ?? null);
+    return own && own.gpa.halfHours > 0 ? [{ ...own, owner }] : [];
+  });
+}
+
+const gradedHours = (gpa: Tally) => t("count.gradedHours", { count: toHours(gpa.halfHours) });
+
+export function breakdownSections(plan: Plan, statistics: Statistics) {
+  const bySemester = withGradedHours(plan.semesters, statistics.semesters).map(
+    ({ owner, gpa, cumulative }) => ({
+      key: `semester-${owner?.id ?? ""}`,
+      title: semesterName(owner),
+      detail: dotted(
+        gradedHours(gpa),
+        t("breakdown.cumulativeGpa", { gpa: formatGpa(cumulative) }),
+      ),
+      gpa: formatGpa(gpa),
+    }),
+  );
+  const byGroup = withGradedHours(plan.groups, statistics.groups).map(({ owner, gpa }) => ({
+    key: `group-${owner?.id ?? ""}`,
+    title: groupName(owner),
+    detail: gradedHours(gpa),
+    gpa: formatGpa(gpa),
+  }));
+  const sections: { title: string; data: GpaRow[] }[] = [
+    { title: t("breakdown.bySemester"), data: bySemester },
+    { title: t("breakdown.byGroup"), data: byGroup },
+  ];
+
+  const { gpa, gpaWithTransfer } = statistics;
+  if (gpaWithTransfer.halfHours > gpa.halfHours) {
+    const row = {
+      key: "transfer",
+      title: t("breakdown.includingTransfer"),
+      detail: gpaArithmetic(gpaWithTransfer),
+      gpa: formatGpa(gpaWithTransfer),
+    };
+    sections.push({ title: t("breakdown.withTransfer"), data: [row] });
+  }
+  return sections.filter((section) => section.data.length > 0);
+}

@@ -1,0 +1,100 @@
+import { useEffect, useState } from "react";
+import { Pair } from "../../components/layout/Pair";
+import { saveCourse } from "../../domain/edits/courses";
+import { LIMITS } from "../../domain/limits";
+import type { CourseDraft } from "../../domain/records";
+import { courseForm } from "../../domain/validation/forms";
+import { usePlanStore } from "../../provider/usePlan";
+import { t } from "../../translations";
+import type { ScreenProps } from "../navigation";
+import { askToDeleteCourse } from "../shared/deleting";
+import { FormScreen } from "../shared/forms/FormScreen";
+import { FormText } from "../shared/forms/FormText";
+import { useRecordForm } from "../shared/forms/useRecordForm";
+import { useStoredRecord } from "../shared/forms/useStoredRecord";
+import { askAboutRetake } from "./askAboutRetake";
+import { CourseForecast } from "./CourseForecast";
+import { CourseSwitches } from "./CourseSwitches";
+import { CLEARED, NEW_COURSE, toValues } from "./courseValues";
+import { PlacePickers } from "./PlacePickers";
+import { ResultPickers } from "./ResultPickers";
+
+export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
+  const { id, groupId = null, semesterId = null } = route.params;
+  const store = usePlanStore();
+  const stored = useStoredRecord("courses", id);
+  // Not live: while a saved form slides away, its course would be counted twice.
+  const [overall, setOverall] = useState(() => store.getState().statistics.gpa);
+  const { form, submit, save, finish } = useRecordForm({
+    schema: courseForm,
+    initial: toValues(stored ?? { ...NEW_COURSE, groupId, semesterId }),
+  });
+  const { control } = form;
+
+  // Semester Edit hands back the semester that it made for this course.
+  useEffect(() => {
+    if (semesterId) form.setValue("semesterId", semesterId, { shouldDirty: true });
+  }, [form, semesterId]);
+
+  async function saveDraft(draft: CourseDraft): Promise<boolean> {
+    const counted = await askAboutRetake(store.getState().plan, draft, id);
+    return !!counted && save(saveCourse(draft, id, counted === "once"), draft.title);
+  }
+
+  const onSave = submit(async (draft) => {
+    if (await saveDraft(draft)) finish();
+  });
+
+  const onSaveAndAdd = submit(async (draft) => {
+    if (!(await saveDraft(draft))) return;
+    setOverall(store.getState().statistics.gpa);
+    form.reset(toValues({ ...draft, ...CLEARED }), { keepFieldsRef: true });
+    form.setFocus("title");
+  });
+
+  return (
+    <FormScreen
+      title={t(stored ? "course.editTitle" : "course.newTitle")}
+      forecast={<CourseForecast form={form} stored={stored} overall={overall} />}
+      onSave={onSave}
+      onSaveAndAdd={onSaveAndAdd}
+      onDelete={stored && (async () => (await askToDeleteCourse(store, stored)) && finish())}
+    >
+      <FormText
+        control={control}
+        name="title"
+        label={t("course.title")}
+        autoFocus={!stored}
+        autoCapitalize="words"
+        onNext={() => form.setFocus("code")}
+      />
+      <Pair>
+        <FormText
+          control={control}
+          name="code"
+          label={t("course.code")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onNext={() => form.setFocus("creditHours")}
+        />
+        <FormText
+          control={control}
+          name="creditHours"
+          label={t("course.hours")}
+          enterKeyHint="done"
+          stepping={{
+            least: 0,
+            most: LIMITS.creditHours,
+            step: 0.5,
+            down: t("course.fewerHours"),
+            up: t("course.moreHours"),
+          }}
+        />
+      </Pair>
+      <PlacePickers form={form} />
+      <ResultPickers form={form} />
+      <CourseSwitches form={form} />
+      <FormText control={control} name="notes" label={t("course.notes")} multiline />
+    </FormScreen>
+  );
+}

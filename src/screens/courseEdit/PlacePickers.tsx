@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useController } from "react-hook-form";
+import { Pair } from "../../components/layout/Pair";
+import { Picker } from "../../components/fields/Picker";
+import { Icon } from "../../components/icons/Icon";
+import { AppText } from "../../components/text/AppText";
+import { usePlan } from "../../provider/usePlan";
+import { t } from "../../translations";
+import { groupName, semesterName } from "../shared/wording";
+import type { CourseForm } from "./courseValues";
+
+/** No id is empty, so this can't be mistaken for one. */
+const NEW_SEMESTER = "";
+
+const optionsFor = <T extends { id: string }>(
+  records: readonly T[],
+  name: (one: T | null) => string,
+) => [...records, null].map((record) => ({ value: record?.id ?? null, label: name(record) }));
+
+export const PlacePickers = memo(function PlacePickers({
+  form: { control },
+}: {
+  form: CourseForm;
+}) {
+  const navigation = useNavigation();
+  const groups = usePlan((state) => state.plan.groups);
+  const semesters = usePlan((state) => state.plan.semesters);
+  const { field: group } = useController({ control, name: "groupId" });
+  const { field: semester } = useController({ control, name: "semesterId" });
+
+  const label = t("course.newSemester");
+  const face = (
+    <>
+      <Icon name="plus" color="accent" size={20} />
+      <AppText variant="strong" color="accent" className="shrink">
+        {label}
+      </AppText>
+    </>
+  );
+
+  return (
+    <Pair>
+      <Picker
+        label={t("course.group")}
+        options={optionsFor(groups, groupName)}
+        value={group.value}
+        onChange={group.onChange}
+      />
+      <Picker
+        label={t("course.semester")}
+        options={[...optionsFor(semesters, semesterName), { value: NEW_SEMESTER, label, face }]}
+        value={semester.value}
+        onChange={(id) =>
+          id === NEW_SEMESTER
+            ? navigation.navigate("SemesterEdit", { forCourse: true })
+            : semester.onChange(id)
+        }
+      />
+    </Pair>
+  );
+});

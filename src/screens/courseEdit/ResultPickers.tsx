@@ -1,0 +1,72 @@
+import { memo } from "react";
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+import { GradeChip } from "../../components/chips/GradeChip";
+import { Pair } from "../../components/layout/Pair";
+import { Picker } from "../../components/fields/Picker";
+import { AppText } from "../../components/text/AppText";
+import { gradeTable, type Grade } from "../../domain/grades";
+import { STATUSES } from "../../domain/records";
+import { usePlan } from "../../provider/usePlan";
+import { t } from "../../translations";
+import { mayClearGrade } from "../shared/courses/mayClearGrade";
+import { gradeCaption, gradeName } from "../shared/wording";
+import type { CourseForm } from "./courseValues";
+
+const gradeOption = (grade: Grade) => ({
+  value: grade.letter,
+  label: gradeName(grade.letter),
+  face: (
+    <>
+      <View className="-ml-1.5">
+        <GradeChip grade={grade} />
+      </View>
+      <AppText
+        variant={grade.thousandths === null ? "small" : "body"}
+        color="muted"
+        numberOfLines={1}
+        className="shrink"
+      >
+        {gradeCaption(grade)}
+      </AppText>
+    </>
+  ),
+});
+
+export const ResultPickers = memo(function ResultPickers({ form }: { form: CourseForm }) {
+  const grades = usePlan((state) => gradeTable(state.plan.scale));
+  const { field: status } = useController({ control: form.control, name: "status" });
+  const { field: grade } = useController({ control: form.control, name: "grade" });
+  const completed = status.value === "completed";
+
+  async function changeStatus(next: string) {
+    if (completed) {
+      if (!(await mayClearGrade(grade.value))) return;
+      grade.onChange(null);
+      form.setValue("isReplaced", false);
+    }
+    status.onChange(next);
+  }
+
+  return (
+    <Pair>
+      <Picker
+        label={t("course.status")}
+        options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+        value={status.value}
+        onChange={changeStatus}
+      />
+      <Picker
+        label={t("course.grade")}
+        hint={completed ? undefined : t("course.gradeHint")}
+        disabled={!completed}
+        options={[
+          { value: null, label: t("grade.none") },
+          ...[...grades.values()].map(gradeOption),
+        ]}
+        value={grade.value}
+        onChange={grade.onChange}
+      />
+    </Pair>
+  );
+});

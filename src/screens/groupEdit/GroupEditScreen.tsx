@@ -1,0 +1,77 @@
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { Suggestion } from "../../components/buttons/Suggestion";
+import { GroupHeading } from "../../components/rows/GroupHeading";
+import { saveGroup } from "../../domain/edits/groups";
+import { groupForm } from "../../domain/validation/forms";
+import { usePlan, usePlanStore } from "../../provider/usePlan";
+import { t } from "../../translations";
+import type { ScreenProps } from "../navigation";
+import { askToDeleteGroup } from "../shared/deleting";
+import { FormScreen } from "../shared/forms/FormScreen";
+import { FormText } from "../shared/forms/FormText";
+import { Preview } from "../shared/forms/Preview";
+import { useRecordForm } from "../shared/forms/useRecordForm";
+import { useStoredRecord } from "../shared/forms/useStoredRecord";
+import { groupHours } from "../shared/summaries";
+
+const USUAL_NAMES = ["group.core", "group.major", "group.electives"] as const;
+
+export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
+  const store = usePlanStore();
+  const stored = useStoredRecord("groups", route.params.id);
+  const figures = usePlan((state) => stored && state.statistics.groups.get(stored.id));
+  const { form, submit, save, finish } = useRecordForm({
+    schema: groupForm,
+    initial: { name: stored?.name ?? "", requiredHours: String(stored?.requiredHours ?? "") },
+  });
+  const { control } = form;
+  const [name, typedHours] = useWatch({ control, name: ["name", "requiredHours"] });
+  const requiredHours = groupForm.shape.requiredHours.safeParse(typedHours).data;
+
+  const onSave = submit(async (draft) => {
+    if (await save(saveGroup(draft, stored?.id), draft.name)) finish();
+  });
+
+  function takeName(usual: string) {
+    form.setValue("name", usual, { shouldDirty: true, shouldValidate: true });
+    form.setFocus("requiredHours");
+  }
+
+  return (
+    <FormScreen
+      title={t(stored ? "group.editTitle" : "group.newTitle")}
+      onSave={onSave}
+      onDelete={stored && (async () => (await askToDeleteGroup(store, stored)) && finish())}
+    >
+      <Preview label={t("group.preview")}>
+        <GroupHeading
+          name={name.trim() || t("group.unnamed")}
+          {...groupHours(requiredHours, figures)}
+        />
+      </Preview>
+      <FormText
+        control={control}
+        name="name"
+        label={t("group.name")}
+        autoFocus={!stored}
+        onNext={() => form.setFocus("requiredHours")}
+      />
+      {name === "" && (
+        <View className="flex-row flex-wrap gap-2">
+          {USUAL_NAMES.map((usual) => (
+            <Suggestion key={usual} label={t(usual)} onPress={() => takeName(t(usual))} />
+          ))}
+        </View>
+      )}
+      <FormText
+        control={control}
+        name="requiredHours"
+        label={t("group.requiredHours")}
+        hint={t("group.requiredHint")}
+        inputMode="decimal"
+        onSubmitEditing={onSave}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useWatch } from "react-hook-form";
+import { Pair } from "../../components/layout/Pair";
+import { AppText } from "../../components/text/AppText";
+import { deleteLetter, saveLetter } from "../../domain/edits/scale";
+import { toThousandths } from "../../domain/grades";
+import type { ScaleEntry } from "../../domain/records";
+import { formatPoints } from "../../domain/statistics/figures";
+import { letterForm } from "../../domain/validation/forms";
+import { usePlanStore } from "../../provider/usePlan";
+import { t } from "../../translations";
+import type { ScreenProps } from "../navigation";
+import { FormScreen } from "../shared/forms/FormScreen";
+import { FormText } from "../shared/forms/FormText";
+import { useRecordForm } from "../shared/forms/useRecordForm";
+import { useStoredRecord } from "../shared/forms/useStoredRecord";
+import { askToChangeScale } from "../shared/scaleChange";
+import { LetterPreview } from "./LetterPreview";
+
+export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit">) {
+  const store = usePlanStore();
+  const stored = useStoredRecord("scale", route.params.id);
+  const { form, submit, save, finish } = useRecordForm({
+    schema: letterForm,
+    initial: {
+      letter: stored?.letter ?? "",
+      points: stored ? formatPoints(toThousandths(stored.points)) : "",
+    },
+    fieldFor: { repeatedLetter: "letter" },
+  });
+  const { control } = form;
+  const typed = useWatch({ control });
+
+  const onSave = submit(async (draft) => {
+    if (await save(saveLetter(draft, stored?.id), draft.letter)) finish();
+  });
+
+  const askToDelete = ({ id, letter }: ScaleEntry) =>
+    askToChangeScale(store, {
+      edit: deleteLetter(id),
+      words: {
+        title: t("letter.deleteTitle"),
+        body: t("letter.deleteBody", { letter }),
+        action: t("letter.deleteAction"),
+        done: t("form.deleted", { name: letter }),
+        blocked: t("letter.notDeleted", { letter }),
+      },
+      openCourse: (courseId) => navigation.navigate("CourseEdit", { id: courseId }),
+    });
+
+  return (
+    <FormScreen
+      title={t(stored ? "letter.editTitle" : "letter.newTitle")}
+      onSave={onSave}
+      onDelete={stored && (async () => (await askToDelete(stored)) && finish())}
+    >
+      <LetterPreview
+        stored={stored}
+        letter={letterForm.shape.letter.safeParse(typed.letter).data}
+        points={letterForm.shape.points.safeParse(typed.points).data}
+      />
+      <Pair>
+        <FormText
+          control={control}
+          name="letter"
+          label={t("letter.letter")}
+          autoFocus={!stored}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onNext={() => form.setFocus("points")}
+        />
+        <FormText
+          control={control}
+          name="points"
+          label={t("letter.points")}
+          inputMode="decimal"
+          selectTextOnFocus
+          onSubmitEditing={onSave}
+        />
+      </Pair>
+      <AppText variant="small" color="muted" className="px-0.5">
+        {t("letter.failsHint")}
+      </AppText>
+    </FormScreen>
+  );
+}

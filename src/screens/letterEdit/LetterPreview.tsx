@@ -1,0 +1,35 @@
+import { View } from "react-native";
+import { GradeChip } from "../../components/chips/GradeChip";
+import { RowText } from "../../components/rows/RowText";
+import { gradeTable } from "../../domain/grades";
+import type { ScaleEntry, ScaleEntryDraft } from "../../domain/records";
+import { usePlan } from "../../provider/usePlan";
+import { t } from "../../translations";
+import { Preview } from "../shared/forms/Preview";
+
+/** `letter` and `points` are missing while what is typed is not valid. */
+export function LetterPreview({
+  stored,
+  letter,
+  points,
+}: Partial<ScaleEntryDraft> & { stored?: ScaleEntry }) {
+  const { plan, statistics } = usePlan((state) => state);
+  const others = plan.scale.filter((entry) => entry.id !== stored?.id);
+  const grade =
+    letter !== undefined && points !== undefined
+      ? gradeTable([...others, { letter, points }]).get(letter)
+      : undefined;
+  const count = statistics.distribution.find((bar) => bar.grade.letter === stored?.letter)?.count;
+
+  return (
+    <Preview label={t("letter.preview")}>
+      <View className="flex-row items-center gap-3">
+        <GradeChip grade={grade} status="planned" />
+        <RowText
+          title={t(grade?.standing === "noCredit" ? "letter.fails" : "letter.earns")}
+          detail={t("letter.usedBy", { count: count ?? 0 })}
+        />
+      </View>
+    </Preview>
+  );
+}

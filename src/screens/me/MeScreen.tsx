@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { RoundButton } from "../../components/buttons/RoundButton";
+import { Screen } from "../../components/layout/Screen";
+import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
+import { isUnstarted } from "../../domain/newPlan";
+import { formatGpa } from "../../domain/statistics/figures";
+import { usePlan } from "../../provider/usePlan";
+import { t } from "../../translations";
+import { CompletionCard } from "./CompletionCard";
+import { FirstLaunchCard } from "./FirstLaunchCard";
+import { GpaPennant } from "./GpaPennant";
+import { GradesCard } from "./GradesCard";
+
+export function MeScreen() {
+  const navigation = useNavigation();
+  const statistics = usePlan((state) => state.statistics);
+  const unstarted = usePlan((state) => isUnstarted(state.plan));
+
+  return (
+    <Screen
+      title={t("appName")}
+      marked
+      action={
+        <RoundButton
+          label={t("help.title")}
+          icon="help"
+          onPress={() => navigation.navigate("Help")}
+        />
+      }
+    >
+      <ScrollingColumn>
+        <GpaPennant
+          gpa={formatGpa(statistics.gpa)}
+          withTransfer={formatGpa(statistics.gpaWithTransfer)}
+          onPress={() => navigation.navigate("Breakdown")}
+        />
+        <CompletionCard statistics={statistics} />
+        {unstarted ? <FirstLaunchCard /> : <GradesCard distribution={statistics.distribution} />}
+      </ScrollingColumn>
+    </Screen>
+  );
+}

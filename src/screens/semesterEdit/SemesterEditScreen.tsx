@@ -1,0 +1,88 @@
+import { useEffect } from "react";
+import { useWatch } from "react-hook-form";
+import { Pair } from "../../components/layout/Pair";
+import { Picker } from "../../components/fields/Picker";
+import { SemesterHeading } from "../../components/rows/SemesterHeading";
+import { saveSemester } from "../../domain/edits/semesters";
+import { LIMITS } from "../../domain/limits";
+import { TERMS } from "../../domain/records";
+import { findSemester, proposeSemester } from "../../domain/semesters";
+import { semesterForm } from "../../domain/validation/forms";
+import { usePlan, usePlanStore } from "../../provider/usePlan";
+import { t } from "../../translations";
+import type { ScreenProps } from "../navigation";
+import { askToDeleteSemester } from "../shared/deleting";
+import { FormScreen } from "../shared/forms/FormScreen";
+import { FormText } from "../shared/forms/FormText";
+import { Preview } from "../shared/forms/Preview";
+import { useRecordForm } from "../shared/forms/useRecordForm";
+import { useStoredRecord } from "../shared/forms/useStoredRecord";
+import { semesterSummary } from "../shared/summaries";
+import { semesterName } from "../shared/wording";
+
+export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterEdit">) {
+  const store = usePlanStore();
+  const stored = useStoredRecord("semesters", route.params.id);
+  const figures = usePlan((state) => stored && state.statistics.semesters.get(stored.id));
+  const semesters = () => store.getState().plan.semesters;
+  const start = stored ?? proposeSemester(semesters(), new Date(store.services.now()));
+  const { form, submit, save, finish } = useRecordForm({
+    schema: semesterForm,
+    initial: { term: start.term, year: String(start.year), label: start.label ?? "" },
+    fieldFor: { repeatedSemester: "label" },
+  });
+  const { control } = form;
+  const typed = useWatch({ control });
+
+  // A clash with another semester shows under Label, but a new term or year mends it too.
+  useEffect(() => form.clearErrors("label"), [form, typed.term, typed.year]);
+
+  const onSave = submit(async (draft) => {
+    if (!(await save(saveSemester(draft, stored?.id), semesterName(draft)))) return;
+    if (!route.params.forCourse) return finish();
+    const semesterId = findSemester(semesters(), draft)?.id;
+    finish(() => navigation.popTo("CourseEdit", { semesterId }, { merge: true }));
+  });
+
+  return (
+    <FormScreen
+      title={t(stored ? "semester.editTitle" : "semester.newTitle")}
+      onSave={onSave}
+      onDelete={stored && (async () => (await askToDeleteSemester(store, stored)) && finish())}
+    >
+      <Preview label={t("semester.preview")}>
+        <SemesterHeading
+          {...semesterSummary(semesterForm.safeParse(typed).data ?? start, figures)}
+        />
+      </Preview>
+      <Pair>
+        <Picker
+          label={t("semester.term")}
+          options={TERMS.map((value) => ({ value, label: t(`term.${value}`) }))}
+          value={typed.term ?? start.term}
+          onChange={(term) => form.setValue("term", term, { shouldDirty: true })}
+        />
+        <FormText
+          control={control}
+          name="year"
+          label={t("semester.year")}
+          stepping={{
+            least: LIMITS.firstYear,
+            most: LIMITS.lastYear,
+            step: 1,
+            down: t("semester.earlier"),
+            up: t("semester.later"),
+          }}
+          onNext={() => form.setFocus("label")}
+        />
+      </Pair>
+      <FormText
+        control={control}
+        name="label"
+        label={t("semester.label")}
+        hint={t("semester.labelHint")}
+        onSubmitEditing={onSave}
+      />
+    </FormScreen>
+  );
+}

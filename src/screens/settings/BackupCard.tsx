@@ -1,0 +1,56 @@
+import { Button } from "../../components/buttons/Button";
+import { Card } from "../../components/cards/Card";
+import { Pair } from "../../components/layout/Pair";
+import { Row } from "../../components/rows/Row";
+import { usePlan, usePlanStore } from "../../provider/usePlan";
+import { t } from "../../translations";
+import { backUp } from "../shared/backup/backUp";
+import { BackupStatus } from "../shared/backup/BackupStatus";
+import { dayInWords, longDate } from "../shared/backup/dates";
+import { restoreFromFile, undoRestore } from "../shared/backup/restoreFlow";
+import { useOneAtATime } from "../shared/useOneAtATime";
+import { useNow } from "./useNow";
+
+export function BackupCard() {
+  const store = usePlanStore();
+  const lastBackupAt = usePlan((state) => state.plan.preferences.lastBackupAt);
+  const changed = usePlan((state) => state.device.changedSinceBackup);
+  const keptAt = usePlan((state) => state.keptAt);
+  const now = useNow();
+  const [running, run] = useOneAtATime<"backUp" | "restore" | "undo">();
+
+  return (
+    <>
+      <Card deep className="gap-3 p-gutter">
+        <BackupStatus
+          when={lastBackupAt === null ? null : dayInWords(lastBackupAt, now)}
+          changed={changed}
+        />
+        <Pair>
+          <Button
+            look="gold"
+            label={t("backup.backUp")}
+            busy={running === "backUp"}
+            onPress={() => run("backUp", () => backUp(store))}
+          />
+          <Button
+            look="onDeep"
+            label={t("restore.restore")}
+            busy={running === "restore"}
+            onPress={() => run("restore", () => restoreFromFile(store))}
+          />
+        </Pair>
+      </Card>
+      {keptAt !== null && (
+        <Card>
+          <Row
+            icon="undo-variant"
+            title={t("undoRestore.action")}
+            detail={t("undoRestore.detail", { date: longDate(keptAt) })}
+            onPress={() => run("undo", () => undoRestore(store))}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

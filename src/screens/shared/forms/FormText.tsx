@@ -1,0 +1,35 @@
+import {
+  useController,
+  type Control,
+  type FieldError,
+  type FieldValues,
+  type Path,
+} from "react-hook-form";
+import { StepperField, type Stepping } from "../../../components/fields/StepperField";
+import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
+import type { BrokenRule } from "../../../domain/validation/fields";
+import { t } from "../../../translations";
+import { REFUSED } from "./useRecordForm";
+
+interface Props<Typed extends FieldValues, Draft> extends TextFieldProps {
+  control: Control<Typed, unknown, Draft>;
+  name: Path<Typed>;
+  stepping?: Stepping;
+}
+
+const inWords = ({ type, message }: FieldError) =>
+  type === REFUSED ? message : t(`rule.${message as BrokenRule}`);
+
+/** A text field of a form. Typing redraws this field alone. */
+export function FormText<Typed extends FieldValues, Draft>(props: Props<Typed, Draft>) {
+  const { control, name, stepping, ...rest } = props;
+  const { field, fieldState } = useController({ control, name });
+  const bound: TextFieldProps = {
+    ...rest,
+    ref: field.ref,
+    value: field.value,
+    onChangeText: field.onChange,
+    error: fieldState.error && inWords(fieldState.error),
+  };
+  return stepping ? <StepperField stepping={stepping} {...bound} /> : <TextField {...bound} />;
+}

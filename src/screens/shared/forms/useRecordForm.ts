@@ -1,0 +1,81 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
+import type { ZodMiniType } from "zod/mini";
+import { ask } from "../../../components/sheets/ask";
+import type { Edit, Refusal } from "../../../domain/edits/edit";
+import { RefusedError } from "../../../provider/errors";
+import { usePlanStore } from "../../../provider/usePlan";
+import { t } from "../../../translations";
+import { causeOf } from "../causes";
+import { reportNotSaved } from "../reportFailure";
+import { reportSaved } from "../reportSaved";
+
+/** The type of a field error whose message is already in words. */
+export const REFUSED = "refused";
+
+interface Setup<Typed extends FieldValues, Draft> {
+  schema: ZodMiniType<Draft, Typed>;
+  initial: DefaultValues<NoInfer<Typed>>;
+  /** The refusals that belong under a field. */
+  fieldFor?: Partial<Record<Refusal["refused"], Path<NoInfer<Typed>>>>;
+}
+
+/** What all the forms share: validation, saving once, and asking before changes are lost. */
+export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typed, Draft>) {
+  const store = usePlanStore();
+  const navigation = useNavigation();
+  const form = useForm<Typed, unknown, Draft>({
+    resolver: standardSchemaResolver(setup.schema),
+    defaultValues: setup.initial,
+  });
+  const saving = useRef(false);
+  const finished = useRef(false);
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    const mayLeave =
+      finished.current ||
+      (await ask({
+        title: t("form.leaveTitle"),
+        body: t("form.leaveBody"),
+        choices: [{ label: t("form.discard"), value: true }],
+        cancel: t("form.keepEditing"),
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return {
+    form,
+
+    /** A button's handler: validates, and ignores a second tap. */
+    submit: (onValid: (draft: Draft) => Promise<void>) => async () => {
+      if (saving.current || finished.current) return;
+      saving.current = true;
+      await form
+        .handleSubmit(onValid)()
+        .finally(() => (saving.current = false));
+    },
+
+    /** Whether the edit was saved. If not, the student has been told, and the form is as it was. */
+    async save(edit: Edit, name: string): Promise<boolean> {
+      try {
+        await store.edit(edit);
+      } catch (error) {
+        const field = error instanceof RefusedError && setup.fieldFor?.[error.refusal.refused];
+        if (!field) reportNotSaved(error);
+        else
+          form.setError(field, { type: REFUSED, message: causeOf(error) }, { shouldFocus: true });
+        return false;
+      }
+      reportSaved(t("form.saved", { name }));
+      return true;
+    },
+
+    /** Leaves without asking, now that nothing can be lost. */
+    finish(leave = () => navigation.goBack()) {
+      finished.current = true;
+      leave();
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { CauseCard } from "../../components/cards/CauseCard";
+import { ask } from "../../components/sheets/ask";
+import { isRefusal, REHEARSAL, type Edit } from "../../domain/edits/edit";
+import { RefusedError } from "../../provider/errors";
+import type { PlanStore } from "../../provider/planStore";
+import { t } from "../../translations";
+import { causeOf } from "./causes";
+import { CourseList } from "./courses/CourseList";
+import { runEdit } from "./runEdit";
+
+interface ScaleChange {
+  edit: Edit;
+  words: Record<"title" | "body" | "action" | "done" | "blocked", string>;
+  openCourse: (id: string) => void;
+}
+
+/** Confirms an edit that takes letters away or, where it is blocked, lists the courses in its way. */
+export async function askToChangeScale(store: PlanStore, { edit, words, openCourse }: ScaleChange) {
+  const outcome = edit(store.getState().plan, REHEARSAL);
+  if (!isRefusal(outcome)) {
+    const { title, body, action, done } = words;
+    const sure = await ask({ title, body, choices: [{ label: action, value: true }] });
+    return !!sure && runEdit(store, edit, done);
+  }
+
+  const courseId = await ask<string>({
+    title: words.blocked,
+    subject: (answer) => (
+      <>
+        <CauseCard cause={causeOf(new RefusedError(outcome))} />
+        {"courses" in outcome && <CourseList courses={outcome.courses} onOpen={answer} />}
+      </>
+    ),
+    cancel: t("common.close"),
+  });
+  if (courseId) openCourse(courseId);
+  return false;
+}

@@ -1,0 +1,48 @@
+import { PASS, WITHDRAWN, type Grade } from "../../domain/grades";
+import type { Course, GroupDraft, SemesterDraft } from "../../domain/records";
+import { formatGradePoints, formatPoints, toHours } from "../../domain/statistics/figures";
+import type { Tally } from "../../domain/statistics/tally";
+import { t } from "../../translations";
+
+export const dotted = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(" · ");
+
+export const hoursInWords = (halfHours: number) => t("count.hours", { count: toHours(halfHours) });
+
+export const groupName = (group?: GroupDraft | null) => group?.name ?? t("common.ungrouped");
+
+export function semesterName(semester?: SemesterDraft | null): string {
+  if (!semester) return t("common.unassigned");
+  const { year, label } = semester;
+  const term = t(`term.${semester.term}`);
+  return label
+    ? t("semesterName.labelled", { term, year, label })
+    : t("semesterName.plain", { term, year });
+}
+
+export function gradeName(letter: string): string {
+  if (letter === PASS) return t("grade.pass");
+  return letter === WITHDRAWN ? t("grade.withdrawn") : letter;
+}
+
+/** What stands beside a grade's chip: its points, or what P or W means. */
+export const gradeCaption = ({ letter, thousandths }: Grade) =>
+  thousandths === null ? gradeName(letter) : formatPoints(thousandths);
+
+export const gpaArithmetic = (tally: Tally) =>
+  t("breakdown.arithmetic", {
+    points: formatGradePoints(tally),
+    hours: hoursInWords(tally.halfHours),
+  });
+
+/** A course's second line. `place` is the semester or group that its list doesn't already name. */
+export const courseDetail = (course: Course, place?: string) =>
+  dotted(
+    course.code,
+    t("count.hours", { count: course.creditHours }),
+    place,
+    course.status === "in_progress" && t("status.in_progress"),
+    course.isReplaced && t("courseRow.retaken"),
+    course.isTransfer && t("courseRow.transfer"),
+    course.excludeFromGpa && t("courseRow.excluded"),
+  );
