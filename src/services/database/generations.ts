@@ -1,5 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import { toStorageError } from "./faults";
+import { query } from "./query";
 
 // A damaged database is never deleted or overwritten. Its successor takes the next number,
 // and the highest number that was ever filled is the student's.
@@ -7,7 +8,7 @@ import { toStorageError } from "./faults";
 export const openGeneration = (generation: number) => openDatabaseAsync(`pennant-${generation}.db`);
 
 export async function schemaVersion(db: SQLiteDatabase): Promise<number> {
-  const row = await db.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
+  const row = await query<{ user_version: number }>(db, "PRAGMA user_version");
   return row?.user_version ?? 0;
 }
 

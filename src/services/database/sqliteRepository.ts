@@ -10,6 +10,7 @@ import {
   type Stored,
 } from "../../interfaces/repository";
 import { rethrowAsStorageError } from "./faults";
+import { query } from "./query";
 import {
   DELETE_KEPT,
   DELETE_PLAN,
@@ -21,11 +22,11 @@ import {
 } from "./statements";
 
 async function save(db: SQLiteDatabase, table: SqlTable, rows: readonly object[] = []) {
-  if (rows.length > 0) await db.runAsync(saveRows(table), JSON.stringify(rows));
+  if (rows.length > 0) await query(db, saveRows(table), JSON.stringify(rows));
 }
 
 async function read<T>(db: SQLiteDatabase, statement: string): Promise<T | null> {
-  const row = await db.getFirstAsync<{ json: string }>(statement);
+  const row = await query<{ json: string }>(db, statement);
   return row && (JSON.parse(row.json) as T);
 }
 
@@ -50,7 +51,7 @@ async function write(db: SQLiteDatabase, changes: Partial<PlanChanges>, device?:
   for (const table of TABLE_NAMES) await save(db, table, changes[table]?.save);
   for (const table of [...TABLE_NAMES].reverse()) {
     const ids = changes[table]?.delete ?? [];
-    if (ids.length > 0) await db.runAsync(deleteRows(table), JSON.stringify(ids));
+    if (ids.length > 0) await query(db, deleteRows(table), JSON.stringify(ids));
   }
   if (changes.preferences) await save(db, "preferences", [changes.preferences]);
   if (device) await save(db, "device", [device]);
