@@ -32,7 +32,8 @@ function holderOf({ name, author }: Reported): string {
   const file = readdirSync(`node_modules/${name}`).find((entry) => /^licen[sc]e/i.test(entry));
   const text = file ? readFileSync(`node_modules/${name}/${file}`, "utf8") : "";
   const owner = /^\s*copyright (?:\(c\) |© )?(\d{4}.*|.*Inc\..*)$/im.exec(text)?.[1];
-  const holder = owner ? `© ${owner}` : author.replace("n/a", "");
+  // One library left its template's "nobody" in place.
+  const holder = owner && !owner.endsWith("nobody") ? `© ${owner}` : author.replace("n/a", "");
   return holder.replace(/\s*(<.*?>|\(.*?\)|https?:\S+|\S+@\S+)/g, "").trim();
 }
 

@@ -41,5 +41,5 @@ export const DARK: Palette = {
   deep: "#26325F",
   shade: "#475177",
   progress: CONSTANT.gold,
-  scrim: "#000000B8",
+  scrim: "#000000A8",
 };

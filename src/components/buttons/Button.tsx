@@ -1,7 +1,9 @@
+import { useContext } from "react";
 import { ActivityIndicator } from "react-native";
 import type { ColorName } from "../../theme/colors";
 import { usePalette } from "../../theme/PaletteScope";
 import { Icon, type IconName } from "../icons/Icon";
+import { SheetPosition } from "../sheets/present";
 import { AppText } from "../text/AppText";
 import { Giving } from "./Giving";
 
@@ -15,6 +17,13 @@ const LOOKS = {
 } satisfies Record<string, { face: string; text: ColorName }>;
 
 export type ButtonLook = keyof typeof LOOKS;
+
+/** It rests behind a sheet, where the work is waiting for the student. */
+function Spinner({ color }: { color: ColorName }) {
+  const palette = usePalette();
+  const covered = useContext(SheetPosition) === "behind";
+  return covered ? null : <ActivityIndicator aria-hidden color={palette[color]} />;
+}
 
 interface Props {
   label: string;
@@ -36,7 +45,6 @@ export function Button({
   className = "",
 }: Props) {
   const { face, text } = LOOKS[look];
-  const palette = usePalette();
   return (
     <Giving
       aria-label={label}
@@ -46,7 +54,7 @@ export function Button({
       className={`rounded-button ${className}`}
       face={`min-h-control flex-row items-center justify-center gap-2 rounded-button px-3.5 py-2 ${face} ${disabled ? "opacity-40" : ""}`}
     >
-      {busy && <ActivityIndicator aria-hidden color={palette[text]} />}
+      {busy && <Spinner color={text} />}
       {icon && !busy && <Icon name={icon} color={text} />}
       <AppText variant="action" color={text} className="shrink text-center">
         {label}

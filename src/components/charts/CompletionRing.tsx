@@ -10,14 +10,14 @@ const RADIUS = 50 - STROKE / 2;
 const AROUND = 2 * Math.PI * RADIUS;
 const GAP = 1.5;
 
-interface Arcs {
+interface Measures {
   size: number;
   /** Shares of the whole, from 0 to 1. */
   earned: number;
   underway: number;
 }
 
-function Arcs({ size, earned, underway }: Arcs) {
+function Arcs({ size, earned, underway }: Measures) {
   const palette = usePalette();
   const [gold = 0, blue = 0] = useSweep([earned * AROUND, underway * AROUND]);
   const gap = gold > 0 ? Math.min(GAP, blue / 2) : 0;
@@ -39,7 +39,7 @@ function Arcs({ size, earned, underway }: Arcs) {
   );
 }
 
-interface Props extends Arcs {
+interface Props extends Measures {
   summary: string;
   /** The figure in the middle. */
   children: ReactNode;

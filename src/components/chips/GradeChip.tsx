@@ -17,7 +17,7 @@ const UNGRADED = {
   completed: { face: "bg-tint", icon: "check" },
 } as const;
 
-const SHAPE = "h-9 min-w-11 items-center justify-center rounded-chip px-1";
+const SHAPE = "h-9 min-w-11 items-center justify-center rounded-chip px-0.5";
 
 interface Props {
   grade?: Pick<Grade, "letter" | "standing">;
@@ -33,7 +33,7 @@ export function GradeChip({ grade, status = "completed" }: Props) {
   const { face, text } = GRADED[grade.standing];
   return (
     <View className={`${SHAPE} ${face}`}>
-      <FittedText variant="letter" color={text} most={1.4}>
+      <FittedText variant={grade.letter.length > 2 ? "label" : "letter"} color={text} most={1.4}>
         {grade.letter}
       </FittedText>
     </View>

@@ -39,6 +39,8 @@ export function TextField({ label, hint, error, onNext, ends, ...input }: TextFi
           {...(onNext && {
             enterKeyHint: "next",
             submitBehavior: "submit",
+            // What a browser reads in its place.
+            blurOnSubmit: false,
             onSubmitEditing: onNext,
           })}
           {...input}

@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../../translations";
 import { useArrivalFocus } from "../access/useArrivalFocus";
 import { RoundButton } from "../buttons/RoundButton";
 import { Mark } from "../drawings/Mark";
+import { clearPlainNotice } from "../notices/notices";
 import { FittedText } from "../text/FittedText";
 import { COLUMN } from "./column";
 
@@ -55,6 +56,7 @@ interface StackedProps {
 /** A screen that opens on top of the tabs. */
 export function StackedScreen({ title, onBack, children }: StackedProps) {
   const heading = useArrivalFocus();
+  useEffect(() => clearPlainNotice(), []);
   const header = (
     <>
       <RoundButton label={t("common.back")} icon="arrow-left" onPress={onBack} />

@@ -4,7 +4,7 @@ import { AppText } from "../text/AppText";
 
 export function SectionTitle({ title, action }: { title: string; action?: ReactNode }) {
   return (
-    <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <AppText variant="section" level={2} className="shrink">
         {title}
       </AppText>

@@ -18,6 +18,11 @@ export function clearNotice(): void {
   useNotice.setState(null, true);
 }
 
+/** For when the student moves on. An offer to undo stays. */
+export function clearPlainNotice(): void {
+  if (!useNotice.getState()?.onUndo) clearNotice();
+}
+
 export function showNotice(notice: Notice): void {
   clearTimeout(expiry);
   useNotice.setState(notice, true);

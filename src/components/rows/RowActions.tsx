@@ -37,7 +37,7 @@ export function RowActionsButton({ title, actions }: { title: string; actions: R
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       onPress={choose}
-      className={`absolute right-gutter top-1 items-center justify-center rounded-chip ${focused ? "h-12 w-12 bg-tint" : "h-px w-px"}`}
+      className={`absolute right-gutter top-1 items-center justify-center rounded-chip ${focused ? "h-12 w-12 bg-tint" : "h-px w-px opacity-0"}`}
     >
       {focused && <Icon name="dots-horizontal" />}
     </Pressable>

@@ -41,12 +41,16 @@ function Action({ kind, onPress }: { kind: keyof typeof ACTIONS; onPress: () => 
 interface Props {
   onEdit: () => void;
   onDelete: () => void;
-  /** Needs a background of its own, to cover the actions. */
-  children: ReactNode;
+  disabled?: boolean;
+  /**
+   * Needs a background of its own, to cover the actions. While `swiped`, it must ignore presses:
+   * a swipe by mouse ends in a click.
+   */
+  children: (swiped: boolean) => ReactNode;
 }
 
 /** Swipes left to show Edit and Delete, which exist only while they show. */
-export function SwipeRow({ onEdit, onDelete, children }: Props) {
+export function SwipeRow({ onEdit, onDelete, disabled, children }: Props) {
   const id = useId();
   const open = useOpenRow((openId) => openId === id);
   const [uncovered, setUncovered] = useState(false);
@@ -58,6 +62,7 @@ export function SwipeRow({ onEdit, onDelete, children }: Props) {
       setUncovered(true);
     };
     return Gesture.Pan()
+      .enabled(!disabled)
       .activeOffsetX([-12, 12])
       .failOffsetY([-10, 10])
       .onStart(() => scheduleOnRN(begin))
@@ -66,7 +71,7 @@ export function SwipeRow({ onEdit, onDelete, children }: Props) {
         if (shift.get() + velocityX / 10 > OPEN / 2) scheduleOnRN(setOpenRow, null);
         else shift.set(withTiming(OPEN, { duration: MOTION.slide }));
       });
-  }, [id, shift]);
+  }, [id, shift, disabled]);
 
   useEffect(() => {
     if (open || !uncovered) return;
@@ -87,8 +92,7 @@ export function SwipeRow({ onEdit, onDelete, children }: Props) {
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={sliding}>
-          {children}
-          {/* Takes the tap that closes the row, and the click that ends a swipe by mouse. */}
+          {children(uncovered)}
           {uncovered && (
             <Pressable
               role="button"

@@ -63,7 +63,7 @@ export function Sheet({ title, onDismiss, children }: Props) {
           role="dialog"
           aria-modal
           aria-label={title}
-          className="shrink overflow-hidden rounded-t-sheet bg-canvas"
+          className="shrink overflow-hidden -mx-px rounded-t-sheet border border-b-0 border-tint bg-canvas"
         >
           <ScrollView alwaysBounceVertical={false}>
             <View

@@ -10,7 +10,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <View className="flex-1">
       <View role="main" className="flex-1" {...outOfReach(!!front)}>
-        {children}
+        <SheetPosition value={front ? "behind" : "front"}>{children}</SheetPosition>
       </View>
       {sheets.map((sheet) => (
         <SheetPosition

@@ -25,11 +25,10 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
   const stored = useStoredRecord("courses", id);
   // Not live: while a saved form slides away, its course would be counted twice.
   const [overall, setOverall] = useState(() => store.getState().statistics.gpa);
-  const { form, submit, save, finish } = useRecordForm({
+  const { form, fields, submit, save, finish } = useRecordForm({
     schema: courseForm,
     initial: toValues(stored ?? { ...NEW_COURSE, groupId, semesterId }),
   });
-  const { control } = form;
 
   // Semester Edit hands back the semester that it made for this course.
   useEffect(() => {
@@ -49,7 +48,7 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
     if (!(await saveDraft(draft))) return;
     setOverall(store.getState().statistics.gpa);
     form.reset(toValues({ ...draft, ...CLEARED }), { keepFieldsRef: true });
-    form.setFocus("title");
+    fields.inputs.get("title")?.focus();
   });
 
   return (
@@ -61,24 +60,24 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
       onDelete={stored && (async () => (await askToDeleteCourse(store, stored)) && finish())}
     >
       <FormText
-        control={control}
+        of={fields}
         name="title"
         label={t("course.title")}
         autoFocus={!stored}
         autoCapitalize="words"
-        onNext={() => form.setFocus("code")}
+        next="code"
       />
       <Pair>
         <FormText
-          control={control}
+          of={fields}
           name="code"
           label={t("course.code")}
           autoCapitalize="characters"
           autoCorrect={false}
-          onNext={() => form.setFocus("creditHours")}
+          next="creditHours"
         />
         <FormText
-          control={control}
+          of={fields}
           name="creditHours"
           label={t("course.hours")}
           enterKeyHint="done"
@@ -94,7 +93,7 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
       <PlacePickers form={form} />
       <ResultPickers form={form} />
       <CourseSwitches form={form} />
-      <FormText control={control} name="notes" label={t("course.notes")} multiline />
+      <FormText of={fields} name="notes" label={t("course.notes")} multiline />
     </FormScreen>
   );
 }

@@ -21,12 +21,11 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
   const store = usePlanStore();
   const stored = useStoredRecord("groups", route.params.id);
   const figures = usePlan((state) => stored && state.statistics.groups.get(stored.id));
-  const { form, submit, save, finish } = useRecordForm({
+  const { form, fields, submit, save, finish } = useRecordForm({
     schema: groupForm,
     initial: { name: stored?.name ?? "", requiredHours: String(stored?.requiredHours ?? "") },
   });
-  const { control } = form;
-  const [name, typedHours] = useWatch({ control, name: ["name", "requiredHours"] });
+  const [name, typedHours] = useWatch({ control: form.control, name: ["name", "requiredHours"] });
   const requiredHours = groupForm.shape.requiredHours.safeParse(typedHours).data;
 
   const onSave = submit(async (draft) => {
@@ -35,7 +34,7 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
 
   function takeName(usual: string) {
     form.setValue("name", usual, { shouldDirty: true, shouldValidate: true });
-    form.setFocus("requiredHours");
+    fields.inputs.get("requiredHours")?.focus();
   }
 
   return (
@@ -51,11 +50,11 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
         />
       </Preview>
       <FormText
-        control={control}
+        of={fields}
         name="name"
         label={t("group.name")}
         autoFocus={!stored}
-        onNext={() => form.setFocus("requiredHours")}
+        next="requiredHours"
       />
       {name === "" && (
         <View className="flex-row flex-wrap gap-2">
@@ -65,7 +64,7 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
         </View>
       )}
       <FormText
-        control={control}
+        of={fields}
         name="requiredHours"
         label={t("group.requiredHours")}
         hint={t("group.requiredHint")}

@@ -19,7 +19,7 @@ import { LetterPreview } from "./LetterPreview";
 export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit">) {
   const store = usePlanStore();
   const stored = useStoredRecord("scale", route.params.id);
-  const { form, submit, save, finish } = useRecordForm({
+  const { form, fields, submit, save, finish } = useRecordForm({
     schema: letterForm,
     initial: {
       letter: stored?.letter ?? "",
@@ -27,8 +27,7 @@ export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit"
     },
     fieldFor: { repeatedLetter: "letter" },
   });
-  const { control } = form;
-  const typed = useWatch({ control });
+  const typed = useWatch({ control: form.control });
 
   const onSave = submit(async (draft) => {
     if (await save(saveLetter(draft, stored?.id), draft.letter)) finish();
@@ -60,16 +59,16 @@ export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit"
       />
       <Pair>
         <FormText
-          control={control}
+          of={fields}
           name="letter"
           label={t("letter.letter")}
           autoFocus={!stored}
           autoCapitalize="characters"
           autoCorrect={false}
-          onNext={() => form.setFocus("points")}
+          next="points"
         />
         <FormText
-          control={control}
+          of={fields}
           name="points"
           label={t("letter.points")}
           inputMode="decimal"

@@ -19,6 +19,7 @@ export function LetterPreview({
     letter !== undefined && points !== undefined
       ? gradeTable([...others, { letter, points }]).get(letter)
       : undefined;
+  const outcome = grade?.standing === "noCredit" ? "fails" : "earns";
   const count = statistics.distribution.find((bar) => bar.grade.letter === stored?.letter)?.count;
 
   return (
@@ -26,7 +27,7 @@ export function LetterPreview({
       <View className="flex-row items-center gap-3">
         <GradeChip grade={grade} status="planned" />
         <RowText
-          title={t(grade?.standing === "noCredit" ? "letter.fails" : "letter.earns")}
+          title={t(`letter.${grade ? outcome : "incomplete"}`)}
           detail={t("letter.usedBy", { count: count ?? 0 })}
         />
       </View>

@@ -20,8 +20,12 @@ function Count({ unit, done, total }: { unit: "hours" | "courses"; done: number;
         {done}
       </AppText>
       <AppText color="white">
-        {t("me.of")}
-        <Text testID={`stat-${unit}-planned`}>{total}</Text> {t(`me.${unit}`, { count: total })}
+        {total > 0 && (
+          <>
+            {t("me.of")} <Text testID={`stat-${unit}-planned`}>{total}</Text>{" "}
+          </>
+        )}
+        {t(`me.${unit}`, { count: total })}
       </AppText>
     </View>
   );

@@ -33,21 +33,23 @@ export function GroupRow({ group, onLift, lifted, ...hours }: Props) {
   return (
     <Lift lifted={lifted}>
       <View className={`overflow-hidden ${lifted ? "rounded-card" : "rounded-r-chip"}`}>
-        <SwipeRow onEdit={actions.edit} onDelete={actions.delete}>
-          <View testID="group-row" className={lifted ? "bg-card px-gutter" : "bg-canvas"}>
-            <Pressable
-              role="button"
-              aria-label={t("plan.spokenGroup", { name, completed: hours.completedHours, goal })}
-              {...screenReaderActions(actions)}
-              onPress={actions.edit}
-              onLongPress={onLift}
-              delayLongPress={MOTION.hold}
-              className="py-2 active:opacity-60"
-            >
-              <GroupHeading name={name} {...hours} />
-            </Pressable>
-            <RowActionsButton title={name} actions={actions} />
-          </View>
+        <SwipeRow onEdit={actions.edit} onDelete={actions.delete} disabled={lifted}>
+          {(swiped) => (
+            <View testID="group-row" className={lifted ? "bg-card px-gutter" : "bg-canvas"}>
+              <Pressable
+                role="button"
+                aria-label={t("plan.spokenGroup", { name, completed: hours.completedHours, goal })}
+                {...screenReaderActions(actions)}
+                onPress={swiped ? undefined : actions.edit}
+                onLongPress={onLift}
+                delayLongPress={MOTION.hold}
+                className="py-2 active:opacity-60"
+              >
+                <GroupHeading name={name} {...hours} />
+              </Pressable>
+              <RowActionsButton title={name} actions={actions} />
+            </View>
+          )}
         </SwipeRow>
       </View>
     </Lift>

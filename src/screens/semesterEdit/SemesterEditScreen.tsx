@@ -26,13 +26,12 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
   const figures = usePlan((state) => stored && state.statistics.semesters.get(stored.id));
   const semesters = () => store.getState().plan.semesters;
   const start = stored ?? proposeSemester(semesters(), new Date(store.services.now()));
-  const { form, submit, save, finish } = useRecordForm({
+  const { form, fields, submit, save, finish } = useRecordForm({
     schema: semesterForm,
     initial: { term: start.term, year: String(start.year), label: start.label ?? "" },
     fieldFor: { repeatedSemester: "label" },
   });
-  const { control } = form;
-  const typed = useWatch({ control });
+  const typed = useWatch({ control: form.control });
 
   // A clash with another semester shows under Label, but a new term or year mends it too.
   useEffect(() => form.clearErrors("label"), [form, typed.term, typed.year]);
@@ -63,7 +62,7 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
           onChange={(term) => form.setValue("term", term, { shouldDirty: true })}
         />
         <FormText
-          control={control}
+          of={fields}
           name="year"
           label={t("semester.year")}
           stepping={{
@@ -73,11 +72,11 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
             down: t("semester.earlier"),
             up: t("semester.later"),
           }}
-          onNext={() => form.setFocus("label")}
+          next="label"
         />
       </Pair>
       <FormText
-        control={control}
+        of={fields}
         name="label"
         label={t("semester.label")}
         hint={t("semester.labelHint")}

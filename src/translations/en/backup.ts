@@ -40,7 +40,7 @@ export const backup = {
   },
   undoRestore: {
     action: "Undo restore",
-    detail: "Bring back the plan replaced on {{date}}",
+    detail: "Back to your plan of {{date}}",
     title: "Undo the restore?",
     replacedOn: "Replaced {{date}}",
     earlier: "Earlier",

@@ -22,7 +22,7 @@ export const forms = {
     newSemester: "New semester",
     status: "Status",
     grade: "Grade",
-    gradeHint: "Set the status to Completed first",
+    gradeHint: "Set Status to Completed",
     transfer: "Transfer credit",
     transferDetail: "Taken at another school",
     exclude: "Exclude from GPA",
@@ -89,6 +89,7 @@ export const forms = {
     letter: "Letter",
     points: "Points",
     preview: "On your scale",
+    incomplete: "Needs a letter and its points",
     earns: "Earns a course's hours",
     fails: "Earns no hours, like an F",
     failsHint:

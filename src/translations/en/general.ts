@@ -49,7 +49,7 @@ export const general = {
   courseRow: {
     retaken: "Retaken",
     transfer: "Transfer",
-    excluded: "Not in GPA",
+    excluded: "Excluded",
     gradeOf: "Grade {{title}}, now {{result}}",
   },
   quickGrade: {

@@ -34,7 +34,7 @@ export const help = {
       group: "Major",
       semester: "Fall 2026",
       course: "College Writing",
-      courseDetail: "3 hours · Transfer · Not in GPA",
+      courseDetail: "3 hours · Transfer · Excluded",
       product: "{{points}} × {{hours}}",
     },
     figure: {

@@ -30,7 +30,7 @@ interface Props {
 export function Comparison({ current, incoming, incomingName }: Props) {
   const now = useMemo(() => current && figuresOf(current), [current]);
   const next = useMemo(() => figuresOf(incoming), [incoming]);
-  const line = "flex-row flex-wrap items-center px-gutter py-2";
+  const line = "flex-row flex-wrap content-center items-center px-gutter py-2";
   const nameCell = useHasRoom(270) ? "w-2/5" : "w-full";
   const cell = "flex-1 text-right";
 

@@ -1,19 +1,15 @@
-import {
-  useController,
-  type Control,
-  type FieldError,
-  type FieldValues,
-  type Path,
-} from "react-hook-form";
+import { useController, type FieldError, type FieldValues, type Path } from "react-hook-form";
 import { StepperField, type Stepping } from "../../../components/fields/StepperField";
 import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
 import type { BrokenRule } from "../../../domain/validation/fields";
 import { t } from "../../../translations";
-import { REFUSED } from "./useRecordForm";
+import { REFUSED, type TextFields } from "./useRecordForm";
 
 interface Props<Typed extends FieldValues, Draft> extends TextFieldProps {
-  control: Control<Typed, unknown, Draft>;
+  of: TextFields<Typed, Draft>;
   name: Path<Typed>;
+  /** The field that the keyboard's Next leads to. */
+  next?: Path<Typed>;
   stepping?: Stepping;
 }
 
@@ -22,11 +18,15 @@ const inWords = ({ type, message }: FieldError) =>
 
 /** A text field of a form. Typing redraws this field alone. */
 export function FormText<Typed extends FieldValues, Draft>(props: Props<Typed, Draft>) {
-  const { control, name, stepping, ...rest } = props;
-  const { field, fieldState } = useController({ control, name });
+  const { of, name, next, stepping, ...rest } = props;
+  const { field, fieldState } = useController({ control: of.control, name });
   const bound: TextFieldProps = {
     ...rest,
-    ref: field.ref,
+    ref(input) {
+      field.ref(input);
+      of.inputs.set(name, input);
+    },
+    onNext: next && (() => of.inputs.get(next)?.focus()),
     value: field.value,
     onChangeText: field.onChange,
     error: fieldState.error && inWords(fieldState.error),

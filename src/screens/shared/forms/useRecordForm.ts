@@ -1,7 +1,14 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
-import { useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
+import { useRef, useState } from "react";
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+} from "react-hook-form";
+import type { TextInput } from "react-native";
 import type { ZodMiniType } from "zod/mini";
 import { ask } from "../../../components/sheets/ask";
 import type { Edit, Refusal } from "../../../domain/edits/edit";
@@ -14,6 +21,12 @@ import { reportSaved } from "../reportSaved";
 
 /** The type of a field error whose message is already in words. */
 export const REFUSED = "refused";
+
+export interface TextFields<Typed extends FieldValues, Draft> {
+  control: Control<Typed, unknown, Draft>;
+  /** For moving the focus at once. The form's own setFocus waits a tick, and loses fast typing. */
+  inputs: Map<Path<Typed>, TextInput | null>;
+}
 
 interface Setup<Typed extends FieldValues, Draft> {
   schema: ZodMiniType<Draft, Typed>;
@@ -30,6 +43,7 @@ export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typ
     resolver: standardSchemaResolver(setup.schema),
     defaultValues: setup.initial,
   });
+  const [inputs] = useState<TextFields<Typed, Draft>["inputs"]>(() => new Map());
   const saving = useRef(false);
   const finished = useRef(false);
 
@@ -47,6 +61,7 @@ export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typ
 
   return {
     form,
+    fields: { control: form.control, inputs },
 
     /** A button's handler: validates, and ignores a second tap. */
     submit: (onValid: (draft: Draft) => Promise<void>) => async () => {
