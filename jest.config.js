@@ -1,0 +1,38 @@
+const path = require("node:path");
+
+const double = (name) => path.join(__dirname, "test/doubles", name);
+
+const shared = {
+  modulePathIgnorePatterns: ["<rootDir>/build/"],
+  moduleNameMapper: {
+    "^expo-sqlite$": double("expoSqlite.ts"),
+    "^expo-(file-system|sharing|document-picker)$": double("expoFiles.ts"),
+    "\\.css$": double("stylesheet.ts"),
+  },
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/test/phone/*.test.{ts,tsx}"],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/phone/setup.ts"],
+  transformIgnorePatterns: [
+    "node_modules/(?!@?(react-native|expo|react-navigation)|nativewind|standard-navigation)",
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "logic",
+      testMatch: ["<rootDir>/src/**/*.test.ts"],
+      setupFilesAfterEnv: ["<rootDir>/test/support/seed.ts"],
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};

@@ -1,0 +1,119 @@
+import * as fc from "fast-check";
+import { disk } from "../../test/doubles/expoSqlite";
+import { anyEdit } from "../../test/support/anyEdit";
+import { anyPlan } from "../../test/support/arbitraries";
+import { casePlan } from "../../test/support/cases";
+import { onDisk, openStore } from "../../test/support/openStore";
+import { backupOf, courseDraft } from "../../test/support/plans";
+import { readBackup } from "../domain/backup/readBackup";
+import { deleteCourse, moveCourse, saveCourse } from "../domain/edits/courses";
+import { deleteGroup, moveGroup } from "../domain/edits/groups";
+import { resetScale, saveLetter } from "../domain/edits/scale";
+import { deleteSemester } from "../domain/edits/semesters";
+import { computeStatistics } from "../domain/statistics/statistics";
+import { RefusedError } from "./errors";
+import type { PlanStore } from "./planStore";
+import { prepareUndoRestore, restore } from "./restoring";
+
+const JUNIOR = casePlan("junior");
+
+async function expectInStep(store: PlanStore) {
+  const { statistics, ...stored } = store.getState();
+  expect(stored).toEqual(await onDisk());
+  expect(statistics).toEqual(computeStatistics(stored.plan));
+}
+
+test("through random edits, undos and failed writes, the store equals SQLite and the plan stays valid", () => {
+  const step = fc.record({ edit: anyEdit, undoes: fc.boolean(), failsAt: fc.nat(20) });
+  return fc.assert(
+    fc.asyncProperty(
+      anyPlan,
+      fc.array(step, { minLength: 5, maxLength: 15 }),
+      async (start, steps) => {
+        const { store } = await openStore(start);
+        for (const { edit, undoes, failsAt } of steps) {
+          const before = store.getState();
+          let expected = before;
+          disk.failAt(failsAt);
+          try {
+            const undo = await store.edit(edit);
+            expected = store.getState();
+            if (undoes) expected = await undo().then(() => before);
+          } catch (error) {
+            if (!(error instanceof RefusedError)) expect(error).toMatchObject({ fault: "full" });
+          }
+          disk.mend();
+          expect(store.getState()).toEqual(expected);
+          await expectInStep(store);
+          expect(readBackup(backupOf(expected.plan)).plan).toEqual(expected.plan);
+        }
+      },
+    ),
+  );
+});
+
+type Write = (store: PlanStore) => Promise<() => Promise<unknown>>;
+
+test.each<[string, Write]>([
+  ...Object.entries({
+    "deleting a group with its courses": deleteGroup("major", "delete"),
+    "moving a group's courses to Ungrouped": deleteGroup("major", "ungroup"),
+    "deleting a semester": deleteSemester("f25"),
+    "deleting a retake": deleteCourse("c15"),
+    "saving a retake": saveCourse(courseDraft({ code: "MATH 152" }), undefined, true),
+    "moving a course": moveCourse("c3", { groupId: "core", afterId: "c5" }),
+    "moving a group": moveGroup("major", 2),
+    "renaming a letter": saveLetter({ letter: "A+", points: 4.3 }, "e1"),
+    "resetting the scale": resetScale,
+  }).map(([name, edit]): [string, Write] => [name, async (store) => () => store.edit(edit)]),
+  ["an undo", (store) => store.edit(deleteGroup("major", "delete"))],
+  [
+    "stamping a backup",
+    (store) =>
+      store.edit(resetScale).then(() => () => store.markBackedUp(store.getState().plan, 9)),
+  ],
+  ["a restore", async (store) => () => restore(store, casePlan("anderson-mechanical-engineering"))],
+  [
+    "undoing a restore",
+    (store) =>
+      restore(store, casePlan("retakes")).then(async () => (await prepareUndoRestore(store)).swap),
+  ],
+])("a failure at each statement of %s leaves the earlier plan whole", async (_, prepare) => {
+  const { store } = await openStore(JUNIOR);
+  const write = await prepare(store);
+  const before = store.getState();
+
+  let statement = 0;
+  for (; ; statement++) {
+    disk.failAt(statement);
+    const error = await write().then(
+      () => null,
+      (thrown) => thrown,
+    );
+    disk.mend();
+    await expectInStep(store);
+    if (!error) break;
+    expect(error).toMatchObject({ fault: "full" });
+    expect(store.getState()).toBe(before);
+  }
+  expect(statement).toBeGreaterThanOrEqual(4);
+  expect(store.getState().plan).not.toEqual(before.plan);
+});
+
+test("edits made at once are written one by one, and one that fails doesn't stop the rest", async () => {
+  const { store } = await openStore();
+  disk.failAt(5);
+  await Promise.allSettled(
+    ["One", "Two", "Three"].map((title) => store.edit(saveCourse(courseDraft({ title })))),
+  );
+  expect(store.getState().plan.courses.map(({ title }) => title)).toEqual(["One", "Three"]);
+  await expectInStep(store);
+});
+
+test("an undo that comes after another edit is refused, so that it can't take that one back too", async () => {
+  const { store } = await openStore(JUNIOR);
+  const undo = await store.edit(deleteCourse("c1"));
+  void store.edit(deleteCourse("c2"));
+  await expect(undo()).rejects.toMatchObject({ refusal: { refused: "undoExpired" } });
+  expect(store.getState().plan.courses).toHaveLength(37);
+});

@@ -1,0 +1,140 @@
+import { readFileSync } from "node:fs";
+import { disk, openDatabaseAsync } from "../../../test/doubles/expoSqlite";
+import { casePlan, fixturePath } from "../../../test/support/cases";
+import { onDisk, openSqlite } from "../../../test/support/openStore";
+import { planOf } from "../../../test/support/plans";
+import { readBackup } from "../../domain/backup/readBackup";
+import { MIGRATIONS } from "./migrations";
+import { sqliteStorage } from "./sqliteStorage";
+
+const FIRST = "pennant-1.db";
+const JUNIOR = casePlan("junior");
+const runSql = async (sql: string) => (await openDatabaseAsync(FIRST)).execAsync(sql);
+const overwrite = (from: number, name = FIRST) =>
+  disk.put(name, disk.bytes(name).fill(88, from, from + 4096));
+const commitsToFirst = () => disk.log.filter(({ name, sql }) => name === FIRST && sql === "COMMIT");
+
+beforeEach(disk.wipe);
+
+test("first launch seeds the 12 letters and nothing else", async () => {
+  const { scale, ...rest } = (await onDisk()).plan;
+  expect(scale.map(({ letter, points }) => `${letter} ${points}`).join(", ")).toBe(
+    "A 4, A- 3.67, B+ 3.33, B 3, B- 2.67, C+ 2.33, C 2, C- 1.67, D+ 1.33, D 1, D- 0.67, F 0",
+  );
+  expect(rest).toEqual({
+    groups: [],
+    semesters: [],
+    courses: [],
+    preferences: { hideTaken: false, scaleVersion: 1, lastBackupAt: null },
+  });
+});
+
+test("a first launch that fails at any statement leaves the next one a clean start", async () => {
+  await openSqlite();
+  for (let at = disk.log.length - 1; at >= 0; at--) {
+    disk.wipe();
+    disk.failAt(at);
+    await expect(openSqlite()).rejects.toMatchObject({ fault: "full" });
+    expect((await onDisk()).plan.scale).toHaveLength(12);
+  }
+});
+
+test("every possible points value comes back exactly", async () => {
+  const plan = planOf({ scale: Array.from({ length: 10_001 }, (_, at) => [`L${at}`, at / 1000]) });
+  expect((await (await openSqlite(plan)).list()).plan.scale).toEqual(plan.scale);
+});
+
+test("foreign keys are on", async () => {
+  const repository = await openSqlite(JUNIOR);
+  await expect(repository.write({ groups: { save: [], delete: ["major"] } })).rejects.toThrow(
+    "FOREIGN KEY",
+  );
+});
+
+describe("the frozen version 1", () => {
+  const text = readFileSync(fixturePath("released/backup-v1.json"), "utf8");
+  const { groups, semesters, courses, scale, preferences } = JSON.parse(text);
+  const plan = {
+    groups,
+    semesters,
+    scale,
+    preferences,
+    courses: courses.map((course: object) => ({ isReplaced: false, ...course })),
+  };
+
+  beforeEach(() => disk.put(FIRST, readFileSync(fixturePath("released/database-v1.db"))));
+
+  test("backup opens whole", () => {
+    expect(readBackup(text).plan).toEqual(plan);
+  });
+
+  test("database opens whole, with the plan that it kept", async () => {
+    const repository = await openSqlite();
+    expect(await repository.list()).toEqual({
+      plan,
+      device: { appearance: "dark", changedSinceBackup: true },
+      keptAt: 1799064000000,
+    });
+    expect(readBackup((await repository.readKept())!.backupText).plan).toEqual(casePlan("retakes"));
+  });
+
+  test("database goes through a later migration whole, or not at all", async () => {
+    const migrations = MIGRATIONS as string[];
+    const addColumn = "ALTER TABLE courses ADD COLUMN room TEXT;";
+    try {
+      migrations.push(`${addColumn} DELETE FROM courses; NOT SQL`);
+      await expect(openSqlite()).rejects.toThrow("syntax error");
+      migrations.splice(-1, 1, addColumn);
+      expect((await onDisk()).plan).toEqual(plan);
+      await expect(runSql("SELECT room FROM courses")).resolves.toBeUndefined();
+    } finally {
+      migrations.pop();
+    }
+  });
+});
+
+describe("a database that won't open", () => {
+  beforeEach(() => openSqlite(JUNIOR));
+
+  test.each([
+    ["a newer version", "newer", () => runSql("PRAGMA user_version = 99")],
+    ["a ruined header", "damaged", () => overwrite(0)],
+    ["its end cut off", "damaged", () => disk.put(FIRST, disk.bytes(FIRST).slice(0, 20_000))],
+    ["its version lost", "damaged", () => runSql("PRAGMA user_version = 0")],
+    ["a version below zero", "damaged", () => runSql("PRAGMA user_version = -1")],
+    ["a table gone", "damaged", () => runSql("DROP TABLE courses")],
+    ["its scale gone", "damaged", () => runSql("DELETE FROM scale")],
+  ])("with %s is reported as %s, and left untouched", async (_, fault, spoil) => {
+    await spoil();
+    disk.log = [];
+    await expect(onDisk()).rejects.toMatchObject({ fault });
+    expect(commitsToFirst()).toEqual([]);
+  });
+
+  test("with any one page ruined never shows part of a plan", async () => {
+    const sound = disk.bytes(FIRST);
+    for (let page = 0; page < sound.length; page += 4096) {
+      await disk.put(FIRST, sound);
+      await overwrite(page);
+      await expect(onDisk()).rejects.toMatchObject({ fault: "damaged" });
+    }
+  });
+
+  test("is succeeded by a new one each time, and never overwritten", async () => {
+    await overwrite(0);
+    disk.log = [];
+    await sqliteStorage.startOver(casePlan("retakes"));
+    await overwrite(0, "pennant-2.db");
+    await expect(onDisk()).rejects.toMatchObject({ fault: "damaged" });
+    await sqliteStorage.startOver(JUNIOR);
+    expect((await onDisk()).plan).toEqual(JUNIOR);
+    expect(commitsToFirst()).toEqual([]);
+  });
+
+  test("is still reported, and not shown as empty, after a failed attempt to start over", async () => {
+    await overwrite(0);
+    disk.failAt(6);
+    await expect(sqliteStorage.startOver(JUNIOR)).rejects.toMatchObject({ fault: "full" });
+    await expect(onDisk()).rejects.toMatchObject({ fault: "damaged" });
+  });
+});

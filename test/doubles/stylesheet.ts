@@ -1,0 +1,2 @@
+// Stands in for the stylesheet, since Jest applies no classes.
+export {};
