@@ -1,0 +1,53 @@
+const expo = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+
+/** What each folder of src may import, besides itself. */
+const MAY_IMPORT = {
+  routes: ["screens", "components", "theme", "translations", "provider", "interfaces", "domain"],
+  screens: ["components", "theme", "translations", "provider", "interfaces", "domain"],
+  components: ["theme", "translations", "domain"],
+  provider: ["interfaces", "domain"],
+  services: ["interfaces", "domain"],
+  interfaces: ["domain"],
+  translations: ["domain"],
+  theme: [],
+  domain: [],
+};
+
+const zones = [
+  ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+    target: `./src/${folder}`,
+    from: "./src",
+    except: [folder, ...allowed].map((name) => `./${name}`),
+  })),
+  { target: "./src", from: ["./test", "./dev"] },
+];
+
+const TESTS = ["**/*.test.ts"];
+
+module.exports = defineConfig([
+  { ignores: ["dist", "build", ".expo", "android", "ios"] },
+  expo,
+  { files: ["*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
+  // Playwright reads a fixture's needs from its first parameter's pattern, even an empty one.
+  { files: ["test/browser/fixtures.ts"], rules: { "no-empty-pattern": "off" } },
+  {
+    files: ["src/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: {
+      "import/no-restricted-paths": ["error", { zones }],
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
+      "no-restricted-syntax": [
+        "error",
+        { selector: "JSXText[value=/[A-Za-z]/]", message: "Words come from src/translations." },
+      ],
+    },
+  },
+  {
+    files: ["src/domain/**/*.ts"],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "zustand*"] }] },
+  },
+]);

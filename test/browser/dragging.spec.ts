@@ -1,0 +1,120 @@
+import { Finger, middleOf } from "../support/Finger";
+import { failNextWrite } from "../support/mishaps";
+import { planOf } from "../support/plans";
+import type { Student } from "../support/Student";
+import { expect, test } from "./fixtures";
+
+const SHORT = planOf({
+  groups: [{ name: "Core" }, { name: "Major" }],
+  courses: [
+    { title: "Art", groupId: "g1" },
+    { title: "Biology", groupId: "g1", grade: "A" },
+    { title: "Civics", groupId: "g1", grade: "B" },
+    { title: "Drama", groupId: "g1" },
+    { title: "Ethics", groupId: "g2" },
+    { title: "French", groupId: "g2" },
+  ],
+});
+const LONG = planOf({ groups: [{}], courses: Array(24).fill({ groupId: "g1" }) });
+
+const scrollTop = (student: Student) =>
+  student.page.getByTestId("plan-list").evaluate((list) => list.scrollTop);
+
+async function expectLastingOrder(student: Student, names: string) {
+  await student.expectRows(names.split(" "));
+  await student.backUp();
+  await student.reopen();
+  await student.goTo("Plan");
+  await student.expectRows(names.split(" "));
+}
+
+async function savedTitles(student: Student): Promise<string[]> {
+  await student.backUp();
+  await student.reopen();
+  return JSON.parse((await student.backUp()).text).courses.map(
+    ({ title }: { title: string }) => title,
+  );
+}
+
+test.describe("in a short plan", () => {
+  test.beforeEach(({ student }) => student.restore(SHORT, "Plan"));
+
+  test("a course drags down, and then another drags up", async ({ student }) => {
+    await student.drag("Art", "Civics");
+    await student.drag("French", "Ethics");
+    await expectLastingOrder(student, "Core Biology Civics Art Drama Major French Ethics");
+  });
+
+  test("a course drags into another group, and the hours follow", async ({ student }) => {
+    await student.drag("Biology", "Ethics");
+    await expect(student.row("Major")).toContainText("3 / 9 hours");
+    await expectLastingOrder(student, "Core Art Civics Drama Major Ethics Biology French");
+  });
+
+  test("a course drags while taken courses are hidden, and they keep their order", async ({
+    student,
+  }) => {
+    await student.toggle("Hide taken courses").tap();
+    await expect(student.row("Biology")).toHaveCount(0);
+    await student.drag("Drama", "Art");
+    await student.toggle("Hide taken courses").tap();
+    await expectLastingOrder(student, "Core Drama Art Biology Civics Major Ethics French");
+  });
+
+  test("a group drags down and up with its courses", async ({ student }) => {
+    await student.drag("Core", "French");
+    await expectLastingOrder(student, "Major Ethics French Core Art Biology Civics Drama");
+    await student.drag("Core", "Major");
+    await expectLastingOrder(student, "Core Art Biology Civics Drama Major Ethics French");
+  });
+
+  test("a drag that changes nothing leaves the list ready for the next", async ({ student }) => {
+    await student.drop(await student.lift(student.row("Art")));
+    await student.drag("Core", "Biology");
+    await student.drag("Art", "Biology");
+    await expectLastingOrder(student, "Core Biology Art Civics Drama Major Ethics French");
+  });
+
+  test("a course drags by mouse", async ({ student }) => {
+    const { x, y } = await middleOf(student.row("Civics"));
+    await student.row("Art").hover();
+    await student.page.mouse.down();
+    await student.page.getByTestId("lifted").waitFor();
+    await student.page.mouse.move(x, y, { steps: 20 });
+    await student.page.mouse.up();
+    await expectLastingOrder(student, "Core Biology Civics Art Drama Major Ethics French");
+  });
+
+  test("a drop that can't be saved goes back", async ({ student }) => {
+    await student.row("Art").waitFor();
+    await failNextWrite(student.page);
+    await student.drag("Art", "Civics");
+    await student.tap("Close");
+    await expectLastingOrder(student, "Core Art Biology Civics Drama Major Ethics French");
+  });
+});
+
+test.describe("in a long plan", () => {
+  test.beforeEach(({ student }) => student.restore(LONG, "Plan"));
+
+  test("a course drags up after a scroll", async ({ student }) => {
+    await student.row("Course 24").waitFor();
+    await (await Finger.on(student.page)).slide({ x: 150, y: 680 }, 0, -480);
+    expect(await scrollTop(student)).toBeGreaterThan(400);
+    await student.drag("Course 14", "Course 11");
+    expect((await savedTitles(student)).slice(9, 15)).toEqual(
+      [10, 14, 11, 12, 13, 15].map((number) => `Course ${number}`),
+    );
+  });
+
+  test("the list scrolls when a drag reaches either edge", async ({ student }) => {
+    await student.row("Course 24").waitFor();
+    const finger = await student.lift(student.row("Course 5"));
+    await finger.moveBy(0, 300);
+    await expect(student.button("Add course to Group 1")).toBeInViewport();
+    await finger.moveBy(0, -640);
+    await expect.poll(() => scrollTop(student)).toBeLessThan(3);
+    await student.drop(finger);
+    expect((await savedTitles(student))[0]).toBe("Course 5");
+  });
+});

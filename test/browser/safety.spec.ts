@@ -1,0 +1,118 @@
+import { caseText, EXPECTED } from "../support/cases";
+import { exactFigures } from "../support/exactFigures";
+import {
+  crashAScreen,
+  damageDatabase,
+  databaseDigest,
+  makeDatabaseNewer,
+} from "../support/mishaps";
+import { backupOf } from "../support/plans";
+import { seededPlan } from "../support/seededPlan";
+import { Student } from "../support/Student";
+import { expect, test } from "./fixtures";
+
+test.beforeEach(({ student }) => student.restore(caseText("junior")));
+
+/** Starts a large restore whose disk stalls, or is full, after so many writes. */
+async function restoreUntil(student: Student, writes: number, mishap: "stalls" | "full") {
+  await student.goTo("Settings");
+  await student.pickFile("Restore", backupOf(seededPlan(5000, 3)));
+  await student.page.workers()[0].evaluate(
+    ([left, what]) => {
+      const { prototype } = FileSystemSyncAccessHandle;
+      const write = prototype.write;
+      prototype.write = function (...parts) {
+        if (left-- !== 0) return write.apply(this, parts);
+        if (what === "full") return 0;
+        console.info("stalled");
+        for (const end = Date.now() + 20_000; Date.now() < end;);
+        return 0;
+      };
+    },
+    [writes, mishap] as [number, string],
+  );
+  await student.tap("Replace all data");
+}
+
+// The first lands in the journal, and the others in the database itself.
+for (const writes of [5, 100, 200]) {
+  test(`closing the page ${writes} disk writes into a large restore leaves the old plan whole`, async ({
+    student,
+    context,
+    site,
+  }) => {
+    const stalled = student.page.waitForEvent("console", (message) => message.text() === "stalled");
+    await restoreUntil(student, writes, "stalls");
+    await stalled;
+    await student.page.close();
+
+    const later = new Student(await context.newPage());
+    // The browser gives a stalled worker a moment before it ends it and frees its files.
+    await expect(async () => {
+      await later.page.goto(site);
+      await later.page.getByTestId("stat-gpa").waitFor({ timeout: 3000 });
+    }).toPass();
+    const { courses, groups } = JSON.parse((await later.backUp()).text);
+    expect(JSON.parse(caseText("junior"))).toMatchObject({ courses, groups });
+  });
+}
+
+test("a disk that fills during a restore is named as the cause, and a second try works", async ({
+  student,
+}) => {
+  await restoreUntil(student, 100, "full");
+  await expect(student.sheet("Backup not restored")).toContainText("storage is full");
+  await student.tap("Close");
+  await student.tap("Replace all data");
+  await student.expectFigures(exactFigures(seededPlan(5000, 3)));
+});
+
+for (const page of [0, 5]) {
+  test(`a database damaged at page ${page} is kept as it is, and a backup restores beside it`, async ({
+    student,
+  }) => {
+    const damaged = await damageDatabase(student.page, page * 4096);
+    await expect(student.heading("Your plan can't be read")).toBeVisible();
+    await student.pickFile("Restore from a backup", caseText("retakes"));
+    await student.tap("Restore this backup");
+    await student.expectFigures(EXPECTED.retakes);
+    expect(await databaseDigest(student.page)).toBe(damaged);
+    await student.reopen();
+    await student.expectFigures(EXPECTED.retakes);
+  });
+}
+
+test("a database from a newer version asks for an update, and is left untouched", async ({
+  student,
+}) => {
+  const newer = await makeDatabaseNewer(student.page);
+  await expect(student.heading("Pennant needs an update")).toBeVisible();
+  await expect(student.page.getByRole("button")).toHaveText(["Try again"]);
+  expect(await databaseDigest(student.page)).toBe(newer);
+});
+
+test("a second tab says to close the first, and then opens", async ({ student, context, site }) => {
+  const second = new Student(await context.newPage());
+  await second.page.goto(site);
+  await expect(second.text("Close the other tab")).toBeVisible();
+  await student.page.close();
+  await second.tap("Try again");
+  await second.expectFigures(EXPECTED.junior);
+});
+
+test("a screen that crashes offers a backup and a way back", async ({ student, complaints }) => {
+  await crashAScreen(student.page);
+  expect(complaints.splice(0)).toEqual([expect.stringContaining("toFixed")]);
+  expect(JSON.parse((await student.download()).text).courses).toHaveLength(39);
+  await student.tap("Yes, it's saved");
+  await student.tap("Back to Me");
+  await student.expectFigures(EXPECTED.junior);
+});
+
+test("the app asks the browser to keep its storage", async ({ student }) => {
+  await student.page.addInitScript(() => {
+    navigator.storage.persist = async () => Reflect.set(window, "askedToPersist", true);
+  });
+  await student.reopen();
+  expect(await student.page.evaluate("window.askedToPersist")).toBe(true);
+});

@@ -1,0 +1,85 @@
+import type { Page } from "@playwright/test";
+
+/** The browser's SQLite keeps each database behind a header of this size, which starts with its path. */
+const HEADER = 4096;
+
+async function onDatabaseFile(page: Page, patch?: { at: number; bytes: number[] }) {
+  // A page of the same origin without the app, whose worker holds the file.
+  await page.goto(new URL("/splash.svg", page.url()).href);
+  return page.evaluate(
+    async ([header, change]) => {
+      const folder = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle("expo-sqlite");
+      for await (const handle of folder.values()) {
+        const path = await (await handle.getFile()).slice(0, header).text();
+        if (!path.includes("pennant-1.db\0")) continue;
+        for (let tries = 0; change && tries < 50; tries++) {
+          const writer = await handle.createWritable({ keepExistingData: true }).catch(() => null);
+          if (writer) {
+            await writer.write({
+              type: "write",
+              position: header + change.at,
+              data: new Uint8Array(change.bytes),
+            });
+            await writer.close();
+            break;
+          }
+          await new Promise((resolve) => setTimeout(resolve, 100));
+        }
+        const bytes = await (await handle.getFile()).arrayBuffer();
+        return new Uint8Array(await crypto.subtle.digest("SHA-256", bytes)).join();
+      }
+      throw new Error("There is no database");
+    },
+    [HEADER, patch] as const,
+  );
+}
+
+export const databaseDigest = (page: Page) => onDatabaseFile(page);
+
+async function reopenAfter(page: Page, patch: { at: number; bytes: number[] }) {
+  const digest = await onDatabaseFile(page, patch);
+  await page.goto(new URL("/", page.url()).href);
+  return digest;
+}
+
+export const damageDatabase = (page: Page, at = 0) =>
+  reopenAfter(page, { at, bytes: Array(4096).fill(88) });
+
+/** Byte 60 of a SQLite file starts its user_version. */
+export const makeDatabaseNewer = (page: Page) =>
+  reopenAfter(page, { at: 60, bytes: [0, 0, 0, 99] });
+
+/** Answers the next COMMIT as a full disk does. The rollback that follows is SQLite's own. */
+export const failNextWrite = (page: Page) =>
+  page.evaluate(() => {
+    const send = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source !== "COMMIT") return send.call(this, message);
+      Worker.prototype.postMessage = send;
+      const data = { id: message.id, error: "Error code 13: database or disk is full" };
+      this.dispatchEvent(new MessageEvent("message", { data }));
+    };
+  });
+
+export const failNextBackupFile = (page: Page) =>
+  page.evaluate(() => {
+    const create = URL.createObjectURL;
+    URL.createObjectURL = () => {
+      URL.createObjectURL = create;
+      throw new Error("Out of space");
+    };
+  });
+
+/** Opens the GPA breakdown while the call that labels its chart's axis is broken. */
+export async function crashAScreen(page: Page) {
+  await page.evaluate(() => {
+    const working = Number.prototype.toFixed;
+    Reflect.set(Number.prototype, "toFixed", function (this: number, digits: number) {
+      return working.call(this, digits === 1 ? -1 : digits);
+    });
+  });
+  await page.getByTestId("stat-gpa").tap();
+  await page.getByRole("button", { name: "Back to Me" }).waitFor();
+}
