@@ -1,4 +1,4 @@
 import { registerRootComponent } from "expo";
-import { App } from "./src/App";
+import { startApp } from "./src/App";
 
-registerRootComponent(App);
+registerRootComponent(startApp());

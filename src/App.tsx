@@ -5,10 +5,17 @@ import { watchReducedMotion } from "./components/motion/reducedMotion";
 import { startLaunch } from "./provider/launch";
 import { Root } from "./routes/Root";
 import { services } from "./services";
+import { loadFonts } from "./theme/fonts";
 
-const launch = startLaunch(services);
-void preventAutoHideAsync();
-watchReducedMotion();
-giveRolesTheirKeys();
+/** Starts all that can run before React does, and gives the root component. */
+export function startApp() {
+  const launch = startLaunch(services);
+  loadFonts();
+  void preventAutoHideAsync();
+  watchReducedMotion();
+  giveRolesTheirKeys();
 
-export const App = () => <Root launch={launch} />;
+  return function App() {
+    return <Root launch={launch} />;
+  };
+}

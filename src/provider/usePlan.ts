@@ -12,7 +12,9 @@ export function usePlanStore(): PlanStore {
   return store;
 }
 
-const ignoreChanges = () => () => undefined;
+export const useIsPlanOpen = () => useContext(PlanStoreScope) !== null;
+
+export const ignoreChanges = () => () => undefined;
 
 /** `select` must give the same value, not an equal one, for the same state. */
 export function usePlan<T>(select: (state: PlanState) => T): T {

@@ -1,52 +1,54 @@
-import { useFonts } from "expo-font";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect, useSyncExternalStore, type ReactNode } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { clearNotice } from "../components/notices/notices";
 import type { Launch } from "../provider/launch";
-import { PlanStoreScope, usePlan, usePlanStore } from "../provider/usePlan";
+import { ignoreChanges, PlanStoreScope } from "../provider/usePlan";
 import { CrashBoundary } from "../screens/trouble/CrashBoundary";
 import { UnopenedScreen } from "../screens/trouble/UnopenedScreen";
-import { FONT_FILES } from "../theme/fonts";
+import { useFontsSettled } from "../theme/fonts";
 import { Routes } from "./Routes";
 import { Shell } from "./Shell";
 
-function OpenPlan() {
-  const store = usePlanStore();
-  const appearance = usePlan((state) => state.device.appearance);
+const ROUTES = (
+  <CrashBoundary>
+    <Routes />
+  </CrashBoundary>
+);
+
+/** The navigators mount behind the splash while the database opens. Screens wait for the store. */
+export function Root({ launch }: { launch: Launch }) {
+  const fontsSettled = useFontsSettled();
+  const state = useStore(launch.state, (latest) => (fontsSettled ? latest : undefined));
+  const store = state?.stage === "open" ? state.store : null;
+  const failed = state?.stage === "failed";
+  const appearance = useSyncExternalStore(
+    store?.subscribe ?? ignoreChanges,
+    () => store?.getState().device.appearance,
+  );
 
   // An offer to undo ends with the next edit.
   useEffect(
-    () => store.subscribe((now, before) => now.plan !== before.plan && clearNotice()),
+    () => store?.subscribe((now, before) => now.plan !== before.plan && clearNotice()),
     [store],
   );
 
-  return (
-    <Shell appearance={appearance}>
-      <CrashBoundary>
-        <Routes />
-      </CrashBoundary>
-    </Shell>
-  );
-}
-
-export function Root({ launch }: { launch: Launch }) {
-  const state = useStore(launch.state);
-  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
-  const canDraw = fontsLoaded || fontFailure !== null;
+  // A deferred render yields as it goes, so the database's replies don't queue behind it.
+  const routes = useDeferredValue<ReactNode>(ROUTES, null);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {canDraw && state.stage === "open" && (
-        <PlanStoreScope value={state.store}>
-          <OpenPlan />
-        </PlanStoreScope>
-      )}
-      {canDraw && state.stage === "failed" && (
-        <Shell appearance="system">
-          <UnopenedScreen launch={launch} error={state.error} />
+      <PlanStoreScope value={store}>
+        <Shell appearance={failed ? "system" : appearance}>
+          {failed ? (
+            <UnopenedScreen launch={launch} error={state.error} />
+          ) : store ? (
+            ROUTES
+          ) : (
+            routes
+          )}
         </Shell>
-      )}
+      </PlanStoreScope>
     </SafeAreaProvider>
   );
 }

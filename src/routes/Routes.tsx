@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 import { useReducedMotion } from "../components/motion/reducedMotion";
 import type { StackParams } from "../screens/navigation";
 import { usePalette } from "../theme/PaletteScope";
-import { deferred, loadDeferredScreens } from "./deferred";
+import { deferred } from "./deferred";
 import { Tabs } from "./Tabs";
 
 const Stack = createStackNavigator<StackParams>();
@@ -29,12 +29,6 @@ export function Routes() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }),
     [canvas],
   );
-
-  useEffect(() => {
-    // After Me's first frame.
-    const frame = requestAnimationFrame(() => setTimeout(loadDeferredScreens));
-    return () => cancelAnimationFrame(frame);
-  }, []);
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>

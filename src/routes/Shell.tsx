@@ -8,10 +8,10 @@ import type { Appearance } from "../interfaces/repository";
 import { PaletteScope } from "../theme/PaletteScope";
 
 /** What every screen stands in: the theme, room for the keyboard, sheets and notices. */
-export function Shell({ appearance, children }: { appearance: Appearance; children: ReactNode }) {
+export function Shell({ appearance, children }: { appearance?: Appearance; children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   // The splash stays until the theme is known, so the wrong one never shows.
-  useEffect(() => hideSplash(), []);
+  useEffect(() => appearance && hideSplash(), [appearance]);
 
   return (
     <PaletteScope choice={appearance}>

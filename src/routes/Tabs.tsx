@@ -3,11 +3,12 @@ import { useNavigationState } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { TabBar } from "../components/layout/TabBar";
-import { InSight } from "../provider/usePlan";
+import { InSight, useIsPlanOpen } from "../provider/usePlan";
 import { MeScreen } from "../screens/me/MeScreen";
 import type { TabParams } from "../screens/navigation";
 import { t } from "../translations";
 import { deferred } from "./deferred";
+import { useWarmUp } from "./useWarmUp";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -32,23 +33,38 @@ const SCREENS = TABS.map(({ name }) => (
   <Tab.Screen key={name} name={name} component={name === "Me" ? MeScreen : deferred(name)} />
 ));
 
+/** Text must wait too: a phone keeps the font that it first drew with. */
+const OnceOpen = ({ children }: { children: ReactNode }) => useIsPlanOpen() && children;
+
 function Scene({ name, children }: { name: string; children: ReactNode }) {
   const current = useNavigationState((state) => state.routes[state.index]?.name === name);
   // A browser only stacks the other tabs behind this one, where Tab would still reach them.
   return (
-    <View className={current ? "flex-1" : "flex-1 web:invisible"}>
-      <InSight value={current}>{children}</InSight>
+    <View className={current ? "flex-1" : "flex-1 web:[content-visibility:hidden]"}>
+      <InSight value={current}>
+        <OnceOpen>{children}</OnceOpen>
+      </InSight>
     </View>
   );
 }
 
 export function Tabs() {
+  const ready = TABS.slice(0, 1 + useWarmUp(TABS.length - 1));
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !ready.some(({ name }) => name === route.name),
+      })}
       screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
       tabBar={({ state, navigation }) => (
-        <TabBar tabs={TABS} selected={state.index} onSelect={(name) => navigation.navigate(name)} />
+        <OnceOpen>
+          <TabBar
+            tabs={TABS}
+            selected={state.index}
+            onSelect={(name) => navigation.navigate(name)}
+          />
+        </OnceOpen>
       )}
     >
       {SCREENS}

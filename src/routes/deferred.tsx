@@ -5,6 +5,8 @@ import type { StackParams, TabParams } from "../screens/navigation";
 
 const useLoaded = create<{ screens?: typeof BeyondMe; failure?: unknown }>(() => ({}));
 
+export const useDeferredScreens = () => useLoaded((loaded) => loaded.screens);
+
 export const loadDeferredScreens = () =>
   import("../screens/beyondMe").then(
     (screens) => useLoaded.setState({ screens }, true),

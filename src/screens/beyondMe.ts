@@ -12,3 +12,4 @@ export { SemestersScreen as Semesters } from "./semesters/SemestersScreen";
 export { SettingsScreen as Settings } from "./settings/SettingsScreen";
 export { backUp } from "./shared/backup/backUp";
 export { restoreFromFile, restoreIntoNewDatabase } from "./shared/backup/restoreFlow";
+export { warmForms } from "./shared/forms/warmForms";

@@ -13,25 +13,30 @@ export const usePalette = () => useContext(CurrentPalette);
 const VARIABLES = { light: vars(LIGHT), dark: vars(DARK) };
 
 interface Props {
-  choice: "system" | "light" | "dark";
+  /** Nothing shows until it is known. */
+  choice?: "system" | "light" | "dark";
   children: ReactNode;
 }
 
 export function PaletteScope({ choice, children }: Props) {
   const system = useColorScheme() === "dark" ? "dark" : "light";
-  const scheme = choice === "system" ? system : choice;
+  const scheme = choice === "system" || !choice ? system : choice;
   const palette = scheme === "dark" ? DARK : LIGHT;
 
   useLayoutEffect(
-    () => dressSystem(choice === "system" ? null : choice, palette.canvas),
+    () => choice && dressSystem(choice === "system" ? null : choice, palette.canvas),
     [choice, palette],
   );
 
   return (
     <CurrentPalette value={palette}>
-      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <StatusBar style={scheme === "dark" || !choice ? "light" : "dark"} />
       <View style={VARIABLES[scheme]} className="flex-1">
-        <View className="flex-1 overflow-hidden bg-canvas">{children}</View>
+        <View
+          className={`flex-1 overflow-hidden bg-canvas ${choice ? "opacity-100" : "opacity-0"}`}
+        >
+          {children}
+        </View>
       </View>
     </CurrentPalette>
   );

@@ -1,3 +1,2 @@
-@tailwind base;
-@tailwind components;
+/* No base layer: its fifty variables on every element would slow each restyle. */
 @tailwind utilities;

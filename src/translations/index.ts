@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules of its own.
-import "intl-pluralrules";
+import "./pluralRules";
 import { createInstance } from "i18next";
 import { en } from "./en";
 

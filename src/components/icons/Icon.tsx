@@ -1,11 +1,14 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from "@react-native-vector-icons/material-design-icons";
+import { createIconSet } from "@react-native-vector-icons/common";
 import type { ColorName } from "../../theme/colors";
 import { usePalette } from "../../theme/PaletteScope";
+import { GLYPHS } from "./glyphs";
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof GLYPHS;
+
+const MaterialDesignIcons = createIconSet(GLYPHS, {
+  postScriptName: "MaterialDesignIcons",
+  fontFileName: "MaterialDesignIcons.ttf",
+});
 
 interface Props {
   name: IconName;

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { RoundButton } from "../../components/buttons/RoundButton";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
@@ -15,6 +16,8 @@ export function MeScreen() {
   const navigation = useNavigation();
   const statistics = usePlan((state) => state.statistics);
   const unstarted = usePlan((state) => isUnstarted(state.plan));
+  // The figures come first, and the chart a frame later.
+  const figuresDrawn = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -35,7 +38,11 @@ export function MeScreen() {
           onPress={() => navigation.navigate("Breakdown")}
         />
         <CompletionCard statistics={statistics} />
-        {unstarted ? <FirstLaunchCard /> : <GradesCard distribution={statistics.distribution} />}
+        {unstarted ? (
+          <FirstLaunchCard />
+        ) : (
+          figuresDrawn && <GradesCard distribution={statistics.distribution} />
+        )}
       </ScrollingColumn>
     </Screen>
   );

@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules of its own.
+import "intl-pluralrules";
