@@ -3,12 +3,14 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useStore } from "zustand";
 import { clearNotice } from "../components/notices/notices";
 import type { Launch } from "../provider/launch";
-import { ignoreChanges, PlanStoreScope } from "../provider/usePlan";
+import { PlanStoreScope } from "../provider/usePlan";
 import { CrashBoundary } from "../screens/trouble/CrashBoundary";
 import { UnopenedScreen } from "../screens/trouble/UnopenedScreen";
 import { useFontsSettled } from "../theme/fonts";
 import { Routes } from "./Routes";
 import { Shell } from "./Shell";
+
+const ignoreChanges = () => () => undefined;
 
 const ROUTES = (
   <CrashBoundary>

@@ -3,7 +3,8 @@ import { useNavigationState } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { TabBar } from "../components/layout/TabBar";
-import { InSight, useIsPlanOpen } from "../provider/usePlan";
+import { useIsPlanOpen } from "../provider/usePlan";
+import { WhileInSight } from "../provider/WhileInSight";
 import { MeScreen } from "../screens/me/MeScreen";
 import type { TabParams } from "../screens/navigation";
 import { t } from "../translations";
@@ -41,9 +42,9 @@ function Scene({ name, children }: { name: string; children: ReactNode }) {
   // A browser only stacks the other tabs behind this one, where Tab would still reach them.
   return (
     <View className={current ? "flex-1" : "flex-1 web:[content-visibility:hidden]"}>
-      <InSight value={current}>
-        <OnceOpen>{children}</OnceOpen>
-      </InSight>
+      <OnceOpen>
+        <WhileInSight inSight={current}>{children}</WhileInSight>
+      </OnceOpen>
     </View>
   );
 }

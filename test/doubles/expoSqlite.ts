@@ -47,19 +47,15 @@ export async function openDatabaseAsync(name: string) {
 
     async prepareAsync(sql: string) {
       const statement = file.prepare(sql);
-      let failed = true;
+
       return {
         async executeAsync(parameters: string[]) {
           admit(name, sql);
           statement.bind(parameters);
           const rows: object[] = [];
           while (statement.step()) rows.push(statement.getAsObject());
-          failed = false;
+
           return { getAllAsync: async () => rows };
-        },
-        async finalizeAsync() {
-          statement.free();
-          if (failed) throw new Error("Error finalizing statement");
         },
       };
     },
@@ -71,8 +67,6 @@ export async function openDatabaseAsync(name: string) {
         .then(task)
         .then(() => db.execAsync("COMMIT"))
         .catch((error) => db.execAsync("ROLLBACK").then(() => Promise.reject(error))),
-
-    closeAsync: async () => undefined,
   };
   return db;
 }

@@ -11,8 +11,10 @@ export function useWindowing() {
   return {
     contentContainerStyle: SCROLLING_COLUMN,
     initialNumToRender: Math.max(1, Math.ceil((height - CHROME) / SIZES.row)),
-    maxToRenderPerBatch: 4,
+    maxToRenderPerBatch: 2,
     updateCellsBatchingPeriod: 16,
-    windowSize: 5,
+    windowSize: 3,
+    // Without it, a list redraws every cell whenever it redraws one.
+    strictMode: true,
   };
 }

@@ -19,6 +19,14 @@ import { CLEARED, NEW_COURSE, toValues } from "./courseValues";
 import { PlacePickers } from "./PlacePickers";
 import { ResultPickers } from "./ResultPickers";
 
+const HOURS = {
+  least: 0,
+  most: LIMITS.creditHours,
+  step: 0.5,
+  down: t("course.fewerHours"),
+  up: t("course.moreHours"),
+};
+
 export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
   const { id, groupId = null, semesterId = null } = route.params;
   const store = usePlanStore();
@@ -81,13 +89,7 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
           name="creditHours"
           label={t("course.hours")}
           enterKeyHint="done"
-          stepping={{
-            least: 0,
-            most: LIMITS.creditHours,
-            step: 0.5,
-            down: t("course.fewerHours"),
-            up: t("course.moreHours"),
-          }}
+          stepping={HOURS}
         />
       </Pair>
       <PlacePickers form={form} />

@@ -1,35 +1,37 @@
-import { useMemo, useState } from "react";
-import DraggableFlatList, { type DragEndParams } from "react-native-draggable-flatlist";
+import { useState } from "react";
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItem,
+} from "react-native-draggable-flatlist";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useWindowing } from "../../components/layout/useWindowing";
 import { haptics } from "../../components/motion/haptics";
 import { isRefusal, REHEARSAL } from "../../domain/edits/edit";
-import type { Plan } from "../../domain/records";
-import { usePlan, usePlanStore } from "../../provider/usePlan";
-import { keyOf } from "../shared/courses/listRows";
-import { useStableItems } from "../shared/courses/useStableItems";
+import { usePlanStore } from "../../provider/usePlan";
+import { ownKey } from "../shared/courses/keyedList";
 import { runEdit } from "../shared/runEdit";
 import { dropEdit } from "./moves";
-import { planItems, type PlanItem } from "./planItems";
-import { renderPlanItem } from "./renderPlanItem";
+import { planItems, usePlanKeys } from "./planItems";
+import { PlanRow } from "./PlanRow";
 
 const FILL = { flex: 1 };
 /** Stiff and quick to rest, since the drop is saved only once the row has settled. */
 const SPRING = { mass: 0.2, stiffness: 500, damping: 20, energyThreshold: 1e-3 };
 
+const renderItem: RenderItem<string> = (row) => <PlanRow {...row} />;
+
 export function PlanList() {
   const store = usePlanStore();
-  const { plan: saved, statistics } = usePlan((state) => state);
+  const keys = usePlanKeys();
   // The list shows a drop at once, or the row would jump back until the write ends.
-  const [dropped, setDropped] = useState<Plan>();
-  const plan = dropped ?? saved;
-  const items = useStableItems(useMemo(() => planItems(plan, statistics), [plan, statistics]));
+  const [dropped, setDropped] = useState<string[]>();
 
-  async function drop({ data, from, to }: DragEndParams<PlanItem>) {
-    const edit = dropEdit(data, from, to);
-    const expected = edit?.(saved, REHEARSAL);
-    if (!edit || !expected || isRefusal(expected) || expected === saved) return;
-    setDropped(expected);
+  async function drop({ from, to }: DragEndParams<string>) {
+    const { plan, statistics } = store.getState();
+    const edit = dropEdit(planItems(plan, statistics), from, to);
+    const expected = edit?.(plan, REHEARSAL);
+    if (!edit || !expected || isRefusal(expected) || expected === plan) return;
+    setDropped(planItems(expected, statistics).map((item) => item.key));
     await runEdit(store, edit);
     setDropped(undefined);
   }
@@ -40,9 +42,9 @@ export function PlanList() {
         {...useWindowing()}
         testID="plan-list"
         containerStyle={FILL}
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderPlanItem}
+        data={dropped ?? keys}
+        keyExtractor={ownKey}
+        renderItem={renderItem}
         // Far enough that a swipe or a scroll starts before a drag does.
         activationDistance={15}
         autoscrollThreshold={60}

@@ -19,9 +19,7 @@ const outline = (plan: Plan) =>
     .join(" ");
 
 function dropped(plan: Plan, from: number, to: number) {
-  const items = planItems(plan, computeStatistics(plan));
-  items.splice(to, 0, ...items.splice(from, 1));
-  const edit = dropEdit(items, from, to);
+  const edit = dropEdit(planItems(plan, computeStatistics(plan)), from, to);
   return outline(edit ? edited(plan, edit) : plan);
 }
 

@@ -12,15 +12,16 @@ function groupPosition(plan: Plan, id: string | null): number {
   return id === null ? plan.groups.length - 1 : plan.groups.findIndex((group) => group.id === id);
 }
 
-/** The edit for a drop that left the list as `items`, with the dragged one at `to`. */
+/** The edit for dragging the item at `from` until it stands at `to`. */
 export function dropEdit(items: PlanItem[], from: number, to: number): Edit | undefined {
-  const [above, moved, below] = [items[to - 1], items[to], items[to + 1]];
+  const others = items.filter((_, at) => at !== from);
+  const [above, moved, below] = [others[to - 1], items[from], others[to]];
   if (from === to) return undefined;
 
   if (moved?.kind === "course") {
     // Above the first heading is the top of that group. Below "+ course" is the end of its group.
     const groupId = (above ?? below)?.sectionId ?? null;
-    const leader = above?.kind === "add" ? items[to - 2] : above;
+    const leader = above?.kind === "add" ? others[to - 2] : above;
     const afterId = leader?.kind === "course" ? leader.course.id : null;
     return moveCourse(moved.course.id, { groupId, afterId });
   }

@@ -1,6 +1,7 @@
 import type { Course, Group, Plan } from "../../domain/records";
 import { groupSections } from "../../domain/sections";
 import type { Statistics } from "../../domain/statistics/statistics";
+import { keyedList } from "../shared/courses/keyedList";
 import {
   sectionItems,
   sectionKey,
@@ -49,3 +50,5 @@ export function planItems(plan: Plan, statistics: Statistics): PlanItem[] {
     ];
   });
 }
+
+export const { useKeys: usePlanKeys, useItem: usePlanItem } = keyedList(planItems);

@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useMemo } from "react";
+import { memo } from "react";
 import { FlatList, Pressable, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useWindowing } from "../../components/layout/useWindowing";
 import { SemesterHeading } from "../../components/rows/SemesterHeading";
-import { usePlan } from "../../provider/usePlan";
 import { AddCourseRow } from "../shared/courses/AddCourseRow";
 import { CourseRow } from "../shared/courses/CourseRow";
-import { keyOf } from "../shared/courses/listRows";
-import { useStableItems } from "../shared/courses/useStableItems";
-import { semesterItems, type SemestersItem } from "./semesterItems";
+import { ownKey } from "../shared/courses/keyedList";
+import { useSemesterItem, useSemesterKeys } from "./semesterItems";
 
-const ListRow = memo(function ListRow({ item }: { item: SemestersItem }) {
+const ListRow = memo(function ListRow({ itemKey }: { itemKey: string }) {
   const navigation = useNavigation();
+  const item = useSemesterItem(itemKey);
+  if (!item) return null;
   if (item.kind === "course") return <CourseRow item={item} />;
   if (item.kind === "add") {
     return (
@@ -40,18 +40,16 @@ const ListRow = memo(function ListRow({ item }: { item: SemestersItem }) {
   );
 });
 
-const renderItem = ({ item }: { item: SemestersItem }) => <ListRow item={item} />;
+const renderItem = ({ item }: { item: string }) => <ListRow itemKey={item} />;
 
 export function SemesterList() {
-  const { plan, statistics } = usePlan((state) => state);
-  const items = useStableItems(useMemo(() => semesterItems(plan, statistics), [plan, statistics]));
   return (
     <GestureHandlerRootView>
       <FlatList
         {...useWindowing()}
         testID="semester-list"
-        data={items}
-        keyExtractor={keyOf}
+        data={useSemesterKeys()}
+        keyExtractor={ownKey}
         renderItem={renderItem}
       />
     </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import type { SemesterSummary } from "../../components/rows/SemesterHeading";
 import type { Plan } from "../../domain/records";
 import { semesterSections } from "../../domain/sections";
 import type { Statistics } from "../../domain/statistics/statistics";
+import { keyedList } from "../shared/courses/keyedList";
 import {
   sectionItems,
   sectionKey,
@@ -10,15 +11,15 @@ import {
 } from "../shared/courses/listRows";
 import { semesterSummary } from "../shared/summaries";
 
-export interface SemesterItem extends SemesterSummary {
+interface SemesterItem extends SemesterSummary {
   kind: "semester";
   key: string;
   sectionId: string | null;
 }
 
-export type SemestersItem = SemesterItem | CourseItem | AddItem;
+type SemestersItem = SemesterItem | CourseItem | AddItem;
 
-export function semesterItems(plan: Plan, statistics: Statistics): SemestersItem[] {
+function semesterItems(plan: Plan, statistics: Statistics): SemestersItem[] {
   const groups = new Map<string | null, string>(plan.groups.map(({ id, name }) => [id, name]));
   return semesterSections(plan).flatMap(({ owner, courses }) => {
     const sectionId = owner?.id ?? null;
@@ -35,3 +36,5 @@ export function semesterItems(plan: Plan, statistics: Statistics): SemestersItem
     ];
   });
 }
+
+export const { useKeys: useSemesterKeys, useItem: useSemesterItem } = keyedList(semesterItems);

@@ -5,7 +5,8 @@ import { query } from "./query";
 // A damaged database is never deleted or overwritten. Its successor takes the next number,
 // and the highest number that was ever filled is the student's.
 
-export const openGeneration = (generation: number) => openDatabaseAsync(`pennant-${generation}.db`);
+export const openGeneration = (generation: number) =>
+  openDatabaseAsync(`pennant-${generation}.db`, { useNewConnection: true });
 
 export async function schemaVersion(db: SQLiteDatabase): Promise<number> {
   const row = await query<{ user_version: number }>(db, "PRAGMA user_version");
@@ -19,8 +20,6 @@ async function wasFilled(generation: number): Promise<boolean> {
   } catch (error) {
     if (toStorageError(error).fault === "damaged") return true;
     throw error;
-  } finally {
-    await db.closeAsync();
   }
 }
 

@@ -1,16 +1,17 @@
-import type { SQLiteDatabase } from "expo-sqlite";
+import type { SQLiteDatabase, SQLiteStatement } from "expo-sqlite";
+
+const prepared = new WeakMap<SQLiteDatabase, Map<string, SQLiteStatement>>();
 
 /**
- * Runs one statement and gives its first row, if any. expo-sqlite's own shorthands are no use
- * here: finalizing a failed statement throws too, and in a browser that error hides the cause.
+ * Runs a statement and gives its first row, if any. The app's dozen statements stay prepared.
+ * expo-sqlite's shorthands finalize after each run: that triples the calls, and in a browser
+ * it swaps the cause of a failure for "Error finalizing statement".
  */
 export async function query<Row>(db: SQLiteDatabase, sql: string, ...parameters: string[]) {
-  const statement = await db.prepareAsync(sql);
-  try {
-    // Not getFirstAsync, which would run a write for a second time.
-    const rows = await (await statement.executeAsync<Row>(parameters)).getAllAsync();
-    return rows[0] ?? null;
-  } finally {
-    await statement.finalizeAsync().catch(() => undefined);
-  }
+  const statements = prepared.get(db) ?? new Map<string, SQLiteStatement>();
+  const statement = statements.get(sql) ?? (await db.prepareAsync(sql));
+  prepared.set(db, statements.set(sql, statement));
+  // Not getFirstAsync, which would run a write for a second time.
+  const rows = await (await statement.executeAsync<Row>(parameters)).getAllAsync();
+  return rows[0] ?? null;
 }

@@ -24,8 +24,6 @@ export interface AddItem {
   hidden: number;
 }
 
-export const keyOf = (item: { key: string }) => item.key;
-
 /** No id is empty, so the section of courses without one can't clash with another. */
 export const sectionKey = (kind: string, id: string | null) => `${kind}:${id ?? ""}`;
 

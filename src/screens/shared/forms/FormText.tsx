@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController, type FieldError, type FieldValues, type Path } from "react-hook-form";
 import { StepperField, type Stepping } from "../../../components/fields/StepperField";
 import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
@@ -16,8 +17,7 @@ interface Props<Typed extends FieldValues, Draft> extends TextFieldProps {
 const inWords = ({ type, message }: FieldError) =>
   type === REFUSED ? message : t(`rule.${message as BrokenRule}`);
 
-/** A text field of a form. Typing redraws this field alone. */
-export function FormText<Typed extends FieldValues, Draft>(props: Props<Typed, Draft>) {
+function BoundField<Typed extends FieldValues, Draft>(props: Props<Typed, Draft>) {
   const { of, name, next, stepping, ...rest } = props;
   const { field, fieldState } = useController({ control: of.control, name });
   const bound: TextFieldProps = {
@@ -33,3 +33,6 @@ export function FormText<Typed extends FieldValues, Draft>(props: Props<Typed, D
   };
   return stepping ? <StepperField stepping={stepping} {...bound} /> : <TextField {...bound} />;
 }
+
+/** A text field of a form. It redraws only for its own value and error. */
+export const FormText = memo(BoundField) as typeof BoundField;

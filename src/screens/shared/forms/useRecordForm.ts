@@ -43,7 +43,7 @@ export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typ
     resolver: standardSchemaResolver(setup.schema),
     defaultValues: setup.initial,
   });
-  const [inputs] = useState<TextFields<Typed, Draft>["inputs"]>(() => new Map());
+  const [fields] = useState<TextFields<Typed, Draft>>({ control: form.control, inputs: new Map() });
   const saving = useRef(false);
   const finished = useRef(false);
 
@@ -61,7 +61,7 @@ export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typ
 
   return {
     form,
-    fields: { control: form.control, inputs },
+    fields,
 
     /** A button's handler: validates, and ignores a second tap. */
     submit: (onValid: (draft: Draft) => Promise<void>) => async () => {

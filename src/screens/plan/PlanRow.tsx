@@ -7,7 +7,7 @@ import { AddCourseRow } from "../shared/courses/AddCourseRow";
 import { CourseRow } from "../shared/courses/CourseRow";
 import type { CourseItem } from "../shared/courses/listRows";
 import { GroupRow } from "./GroupRow";
-import type { PlanItem } from "./planItems";
+import { usePlanItem } from "./planItems";
 import { useStepActions } from "./useStepActions";
 
 function MovableCourse(row: { item: CourseItem; onLift: () => void; lifted: boolean }) {
@@ -19,7 +19,9 @@ function MovableCourse(row: { item: CourseItem; onLift: () => void; lifted: bool
   );
 }
 
-export function renderPlanItem({ item, drag, isActive }: RenderItemParams<PlanItem>) {
+export function PlanRow({ item: key, drag, isActive }: RenderItemParams<string>) {
+  const item = usePlanItem(key);
+  if (!item) return null;
   if (item.kind === "add") return <AddCourseRow item={item} presets="groupId" />;
   if (item.kind === "course") return <MovableCourse item={item} onLift={drag} lifted={isActive} />;
 
