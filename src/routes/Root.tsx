@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useSyncExternalStore, type ReactNode } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { clearNotice } from "../components/notices/notices";
@@ -35,20 +35,11 @@ export function Root({ launch }: { launch: Launch }) {
     [store],
   );
 
-  // A deferred render yields as it goes, so the database's replies don't queue behind it.
-  const routes = useDeferredValue<ReactNode>(ROUTES, null);
-
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PlanStoreScope value={store}>
         <Shell appearance={failed ? "system" : appearance}>
-          {failed ? (
-            <UnopenedScreen launch={launch} error={state.error} />
-          ) : store ? (
-            ROUTES
-          ) : (
-            routes
-          )}
+          {failed ? <UnopenedScreen launch={launch} error={state.error} /> : ROUTES}
         </Shell>
       </PlanStoreScope>
     </SafeAreaProvider>
