@@ -16,7 +16,7 @@ export interface RecordPlace {
 }
 
 export type Flaw =
-  | { cause: "tooLarge" | "notUtf8" | "empty" | "notJson" | "cutShort" | "tooDeep" }
+  | { cause: "tooLarge" | "notUtf8" | "empty" | "notJson" | "brokenJson" | "cutShort" | "tooDeep" }
   | { cause: "otherFormat" | "newerVersion" }
   | { cause: "missingList" | "tooMany"; table: TableName }
   | { cause: "badValue"; field: string; record?: RecordPlace }

@@ -18,12 +18,13 @@ function openBrackets(text: string): number {
 
 export function parseJson(text: string): unknown {
   if (!/\S/.test(text)) throw new InvalidBackupError({ cause: "empty" });
+  if (!/^\s*[[{]/.test(text)) throw new InvalidBackupError({ cause: "notJson" });
   // Checked first: a parser spends seconds, or its stack, on millions of open brackets.
-  const open = /^\s*[[{]/.test(text) ? openBrackets(text) : 0;
+  const open = openBrackets(text);
   if (open > LIMITS.backupDepth) throw new InvalidBackupError({ cause: "tooDeep" });
   try {
     return JSON.parse(text);
   } catch {
-    throw new InvalidBackupError({ cause: open > 0 ? "cutShort" : "notJson" });
+    throw new InvalidBackupError({ cause: open > 0 ? "cutShort" : "brokenJson" });
   }
 }

@@ -48,6 +48,7 @@ test.each<[string, string]>([
       ["grade", "notes", "label", "semesterId"].includes(key) ? (value ?? "") : value,
     ),
   ],
+  ["a status as the app shows it", JUNIOR.replaceAll("in_progress", "In progress")],
   ["an ISO date", altered((file) => (file.exportedAt = "2027-01-06T16:00:00-08:00"))],
   ["wrong sort keys", rewritten((key, value) => (key === "sortKey" ? 0 : value))],
   [
@@ -73,13 +74,13 @@ test.each<[string | Uint8Array, string]>(
   [
     [" \n", "The file is empty."],
     ["Dear diary", "isn't JSON"],
-    [JUNIOR.replace('"version": 1,', '"version": 1'), "isn't JSON"],
+    [JUNIOR.replace('"version": 1,', '"version": 1'), "look for a stray comma"],
     [JUNIOR.slice(0, 5000), "cut short"],
     [Buffer.from(`\ufeff${JUNIOR}`, "utf16le"), "isn't UTF-8"],
     [Buffer.from(JUNIOR.replace("Spanish", "Español"), "latin1"), "isn't UTF-8"],
     ["[".repeat(1e6), "nested far too deeply"],
     [Buffer.alloc(25 * 2 ** 20 + 1), "over 25 MB"],
-    ["null", "another format"],
+    ["[]", "another format"],
     [altered((file) => (file.format = "recipes")), "another format"],
     [altered((file) => Object.assign(file, { version: 2, courses: {} })), "update Pennant"],
     [altered((file) => (file.version = 0)), "the version must be 1"],

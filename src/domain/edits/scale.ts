@@ -11,6 +11,7 @@ import {
 import { withCourses } from "./courses";
 import { checkRoom, GONE, revise, withSaved, type Edit, type Refusal } from "./edit";
 import { nextSortIndex } from "./placement";
+import { withPreferences } from "./preferences";
 
 /** Moves the courses onto `scale`, or refuses where that would leave one without its letter. */
 function withScale(
@@ -33,8 +34,8 @@ function withScale(
     const letters = [...newLetters.keys()].filter((letter) => used.has(letter));
     return { refused: "lettersInUse", letters, courses: stranded };
   }
-  const preferences = { ...plan.preferences, scaleVersion: plan.preferences.scaleVersion + 1 };
-  return withCourses({ ...plan, scale, preferences }, regraded);
+  const scaleVersion = Math.min(plan.preferences.scaleVersion + 1, Number.MAX_SAFE_INTEGER);
+  return withCourses(withPreferences({ ...plan, scale }, { scaleVersion }), regraded);
 }
 
 export const saveLetter =

@@ -54,8 +54,11 @@ const amount = (field: "creditHours" | "requiredHours" | "points", partsOfOne: n
       ),
     );
 
+/** " In Progress" is in_progress. */
+const asKeyword = (typed: string) => typed.trim().toLowerCase().replace(/[ -]/, "_");
+
 const oneOf = <const T extends readonly string[]>(words: T) =>
-  z.pipe(z.string().check(z.trim(), z.toLowerCase()), z.enum(words));
+  z.pipe(z.string().check(z.overwrite(asKeyword)), z.enum(words));
 
 export const id = z.string().check(z.minLength(1), ...within("idLength"));
 

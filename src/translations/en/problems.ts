@@ -63,6 +63,7 @@ export const problems = {
     notUtf8: "The file isn't UTF-8 text. If you edited it, save it as UTF-8.",
     empty: "The file is empty.",
     notJson: "The file isn't JSON, which is what a backup is written in.",
+    brokenJson: "The file isn't valid JSON. If you edited it, look for a stray comma or quote.",
     cutShort: "The file is cut short: its JSON stops partway. Copy or download it again.",
     tooDeep: "The file's contents are nested far too deeply to be a backup.",
     otherFormat: "The file is in another format. It isn't a degree plan backup.",
