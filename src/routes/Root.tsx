@@ -1,6 +1,7 @@
 import { useEffect, useSyncExternalStore } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { Overlays } from "../components/layout/Overlays";
 import { clearNotice } from "../components/notices/notices";
 import type { Launch } from "../provider/launch";
 import { PlanStoreScope } from "../provider/usePlan";
@@ -14,7 +15,9 @@ const ignoreChanges = () => () => undefined;
 
 const ROUTES = (
   <CrashBoundary>
-    <Routes />
+    <Overlays>
+      <Routes />
+    </Overlays>
   </CrashBoundary>
 );
 

@@ -2,12 +2,10 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { NoticeHost } from "../components/notices/NoticeHost";
-import { SheetHost } from "../components/sheets/SheetHost";
 import type { Appearance } from "../interfaces/repository";
 import { PaletteScope } from "../theme/PaletteScope";
 
-/** What every screen stands in: the theme, room for the keyboard, sheets and notices. */
+/** What every screen stands in: the theme, and room for the keyboard. */
 export function Shell({ appearance, children }: { appearance?: Appearance; children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   // The splash stays until the theme is known, so the wrong one never shows.
@@ -21,10 +19,7 @@ export function Shell({ appearance, children }: { appearance?: Appearance; child
         keyboardVerticalOffset={-Math.max(0, bottom - 12)}
         style={{ flex: 1 }}
       >
-        <SheetHost>
-          {children}
-          <NoticeHost />
-        </SheetHost>
+        {children}
       </KeyboardAvoidingView>
     </PaletteScope>
   );

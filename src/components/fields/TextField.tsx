@@ -1,6 +1,7 @@
 import { useId, useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { usePalette } from "../../theme/PaletteScope";
+import { useHasRoom } from "../../theme/useColumn";
 import { FieldFrame, type FieldWords } from "./FieldFrame";
 import { useRevealed } from "./FormScroll";
 
@@ -17,7 +18,9 @@ export function TextField({ label, hint, error, onNext, ends, ...input }: TextFi
   const noteId = useId();
   const [frame, reveal] = useRevealed();
   const [focused, setFocused] = useState(false);
-  const type = ends ? "font-display text-section" : "px-3.5 py-3 font-body text-body";
+  // Sizes without a line height, which on iOS pushes a field's text off its centre.
+  const figure = useHasRoom(320) ? "text-[1.375rem]" : "text-[1.0625rem]";
+  const type = ends ? `px-0 font-display ${figure}` : "px-3.5 py-3 font-body text-[1rem]";
 
   return (
     <FieldFrame ref={frame} label={label} hint={hint} error={error} noteId={noteId}>

@@ -44,8 +44,8 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
   }, [form, semesterId]);
 
   async function saveDraft(draft: CourseDraft): Promise<boolean> {
-    const counted = await askAboutRetake(store.getState().plan, draft, id);
-    return !!counted && save(saveCourse(draft, id, counted === "once"), draft.title);
+    const counted = await askAboutRetake(store.getState().plan, draft, stored?.id);
+    return !!counted && save(saveCourse(draft, stored?.id, counted === "once"), draft.title);
   }
 
   const onSave = submit(async (draft) => {

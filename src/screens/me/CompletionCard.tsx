@@ -12,6 +12,8 @@ import { hoursInWords } from "../shared/wording";
 import { ToRetake } from "./ToRetake";
 
 const RING = 128;
+/** What the counts and the card's padding take beside the ring. */
+const BESIDE_RING = 196;
 
 function Count({ unit, done, total }: { unit: "hours" | "courses"; done: number; total: number }) {
   return (
@@ -40,14 +42,14 @@ export function CompletionCard({ statistics }: { statistics: Statistics }) {
   const { completionPercent: percent, degree, completed, inProgress, planned } = statistics;
   const width = useColumnWidth();
   const beside = useHasRoom(280);
-  const size = beside ? Math.min(RING, width * 0.36) : 1.4 * RING;
+  const size = beside ? Math.min(RING, width - BESIDE_RING) : 1.4 * RING;
   const share = (load: Load) => degree.halfHours && load.halfHours / degree.halfHours;
 
   return (
     <Card deep>
       <View
         className={`p-gutter ${beside ? "flex-row items-center" : "items-start"}`}
-        style={{ gap: size < RING ? 12 : 20 }}
+        style={{ gap: width < 350 ? 12 : 20 }}
       >
         <CompletionRing
           size={size}

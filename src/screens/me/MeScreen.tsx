@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue } from "react";
+import { useWindowDimensions } from "react-native";
 import { RoundButton } from "../../components/buttons/RoundButton";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
@@ -18,6 +19,8 @@ export function MeScreen() {
   const unstarted = usePlan((state) => isUnstarted(state.plan));
   // The figures come first, and the chart a frame later.
   const figuresDrawn = useDeferredValue(true, false);
+  // On a short screen, the empty ring would push the first step out of view.
+  const short = useWindowDimensions().height < 780;
 
   return (
     <Screen
@@ -37,12 +40,10 @@ export function MeScreen() {
           withTransfer={formatGpa(statistics.gpaWithTransfer)}
           onPress={() => navigation.navigate("Breakdown")}
         />
+        {unstarted && short && <FirstLaunchCard />}
         <CompletionCard statistics={statistics} />
-        {unstarted ? (
-          <FirstLaunchCard />
-        ) : (
-          figuresDrawn && <GradesCard distribution={statistics.distribution} />
-        )}
+        {unstarted && !short && <FirstLaunchCard />}
+        {!unstarted && figuresDrawn && <GradesCard distribution={statistics.distribution} />}
       </ScrollingColumn>
     </Screen>
   );

@@ -4,8 +4,9 @@ import { formatGradePoints, formatPoints, toHours } from "../../domain/statistic
 import type { Tally } from "../../domain/statistics/tally";
 import { t } from "../../translations";
 
+/** The no-break space keeps a dot from starting a line. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(" · ");
+  parts.filter(Boolean).join("\u00a0· ");
 
 export const hoursInWords = (halfHours: number) => t("count.hours", { count: toHours(halfHours) });
 
