@@ -1,2 +1,2 @@
-// Stands in for the stylesheet, since Jest applies no classes.
+// Stands in for the stylesheet, which Jest can't import.
 export {};

@@ -3,11 +3,12 @@ import * as Haptics from "expo-haptics";
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 import { startLaunch } from "../../src/provider/launch";
 import { Root } from "../../src/routes/Root";
-import "../../src/screens/beyondMe";
 import { services } from "../../src/services";
+import { loadFonts } from "../../src/theme/fonts";
 import { folderUri, phone } from "../doubles/expoFiles";
 import { disk } from "../doubles/expoSqlite";
 import { caseText } from "../support/cases";
+import { applyClasses } from "./nativeStyles";
 import { onDisk, openSqlite } from "../support/openStore";
 import { planOf } from "../support/plans";
 
@@ -45,12 +46,39 @@ async function launch(plan?: typeof PLAN) {
 }
 
 beforeEach(() => {
+  applyClasses();
+  loadFonts();
   disk.wipe();
   phone.reset();
   jest.clearAllMocks();
 });
 
-afterEach(() => act(() => jest.advanceTimersByTimeAsync(5000)));
+// NativeWind logs when a change of class makes it remount a view.
+const complaints = [jest.spyOn(console, "error"), jest.spyOn(console, "log")];
+
+afterEach(async () => {
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  for (const complaint of complaints) expect(complaint).not.toHaveBeenCalled();
+});
+
+test("classes become phone styles, and follow the chosen theme", async () => {
+  await launch();
+  await tap("Settings", "tab");
+  const heading = await screen.findByText("GPA scale");
+  expect(heading).toHaveStyle({
+    fontFamily: "BricolageGrotesque_800ExtraBold",
+    fontSize: 22,
+    lineHeight: 28,
+    color: "#101733",
+  });
+  await tap("Dark", "radio");
+  await waitFor(() => expect(heading).toHaveStyle({ color: "#F2F4FC" }));
+  expect(await find("Dark", "radio")).toHaveStyle({
+    backgroundColor: "#F2F4FC",
+    minHeight: 44,
+    borderRadius: 10,
+  });
+});
 
 test("a first group and course give a GPA that outlasts a restart", async () => {
   await launch();
