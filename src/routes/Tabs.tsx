@@ -60,11 +60,7 @@ export function Tabs() {
       screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
       tabBar={({ state, navigation }) => (
         <OnceOpen>
-          <TabBar
-            tabs={TABS}
-            selected={state.index}
-            onSelect={(name) => navigation.navigate(name)}
-          />
+          <TabBar tabs={TABS} selected={state.index} onSelect={navigation.navigate} />
         </OnceOpen>
       )}
     >

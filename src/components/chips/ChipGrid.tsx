@@ -15,11 +15,12 @@ interface Cell {
 
 const CARD_PADDING = 8;
 
-/** Chips with a caption each, in as many columns of `cellWidth` as their card holds. */
+/** Chips with a caption each, in up to three columns of `cellWidth`. */
 export function ChipGrid({ cells, cellWidth }: { cells: Cell[]; cellWidth: number }) {
   const room = useColumnWidth() - 2 * CARD_PADDING;
   // Only about half of a cell is text.
-  const columns = Math.max(1, Math.floor(room / (cellWidth * (0.45 + 0.55 * useTextScale()))));
+  const fitting = Math.floor(room / (cellWidth * (0.45 + 0.55 * useTextScale())));
+  const columns = Math.max(1, Math.min(3, fitting));
   return (
     <View className="flex-row flex-wrap">
       {cells.map(({ chip, caption, spoken = caption, selected, onPress }) => (

@@ -1,47 +1,51 @@
+import { memo } from "react";
 import { Pressable, View } from "react-native";
 import { Icon, type IconName } from "../icons/Icon";
 import { FittedText } from "../text/FittedText";
 import { BottomBar } from "./BottomBar";
 
-export interface Tab<Name> {
-  name: Name;
+interface Tab {
+  name: string;
   label: string;
   icon: IconName;
   selectedIcon: IconName;
 }
 
-interface Props<Name> {
-  tabs: readonly Tab<Name>[];
+interface Props {
+  tabs: readonly Tab[];
   selected: number;
-  onSelect: (name: Name) => void;
+  onSelect: (name: string) => void;
 }
 
-export function TabBar<Name extends string>({ tabs, selected, onSelect }: Props<Name>) {
+const TabButton = memo(function TabButton(tab: Tab & { on: boolean } & Pick<Props, "onSelect">) {
+  const { name, label, icon, selectedIcon, on, onSelect } = tab;
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={on}
+      onPress={() => onSelect(name)}
+      className="flex-1 items-center gap-0.5 rounded-button pb-1 pt-2 active:opacity-60"
+    >
+      <View
+        className={`h-7.5 w-14 items-center justify-center rounded-full ${on ? "bg-brand" : "bg-card"}`}
+      >
+        <Icon name={on ? selectedIcon : icon} color={on ? "white" : "muted"} size={22} />
+      </View>
+      <FittedText variant="tag" color={on ? "ink" : "muted"} most={1.25}>
+        {label}
+      </FittedText>
+    </Pressable>
+  );
+});
+
+export function TabBar({ tabs, selected, onSelect }: Props) {
   return (
     <BottomBar>
       <View role="tablist" className="w-full max-w-column flex-row self-center px-2">
-        {tabs.map(({ name, label, icon, selectedIcon }, at) => {
-          const on = at === selected;
-          return (
-            <Pressable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={on}
-              onPress={() => onSelect(name)}
-              className="flex-1 items-center gap-0.5 rounded-button pb-1 pt-2 active:opacity-60"
-            >
-              <View
-                className={`h-7.5 w-14 items-center justify-center rounded-full ${on ? "bg-brand" : "bg-card"}`}
-              >
-                <Icon name={on ? selectedIcon : icon} color={on ? "white" : "muted"} size={22} />
-              </View>
-              <FittedText variant="tag" color={on ? "ink" : "muted"} most={1.25}>
-                {label}
-              </FittedText>
-            </Pressable>
-          );
-        })}
+        {tabs.map((tab, at) => (
+          <TabButton key={tab.name} {...tab} on={at === selected} onSelect={onSelect} />
+        ))}
       </View>
     </BottomBar>
   );

@@ -32,10 +32,10 @@ export function GroupRow({ group, onLift, lifted, ...hours }: Props) {
 
   return (
     <Lift lifted={lifted}>
-      <View className={`overflow-hidden ${lifted ? "rounded-card" : "rounded-r-chip"}`}>
+      <View className={`overflow-hidden ${lifted ? "rounded-card" : "-mx-2 rounded-chip"}`}>
         <SwipeRow onEdit={actions.edit} onDelete={actions.delete} disabled={lifted}>
           {(swiped) => (
-            <View testID="group-row" className={lifted ? "bg-card px-gutter" : "bg-canvas"}>
+            <View testID="group-row" className={lifted ? "bg-card px-2" : "bg-canvas"}>
               <Pressable
                 role="button"
                 aria-label={t("plan.spokenGroup", { name, completed: hours.completedHours, goal })}
@@ -43,7 +43,7 @@ export function GroupRow({ group, onLift, lifted, ...hours }: Props) {
                 onPress={swiped ? undefined : actions.edit}
                 onLongPress={onLift}
                 delayLongPress={MOTION.hold}
-                className="py-2 active:opacity-60"
+                className="rounded-chip p-2 active:opacity-60"
               >
                 <GroupHeading name={name} {...hours} />
               </Pressable>

@@ -13,6 +13,7 @@ import { runEdit } from "../shared/runEdit";
 import { dropEdit } from "./moves";
 import { planItems, usePlanKeys } from "./planItems";
 import { PlanRow } from "./PlanRow";
+import { useDraggedKey } from "./useDraggedKey";
 
 const FILL = { flex: 1 };
 /** Stiff and quick to rest, since the drop is saved only once the row has settled. */
@@ -26,7 +27,13 @@ export function PlanList() {
   // The list shows a drop at once, or the row would jump back until the write ends.
   const [dropped, setDropped] = useState<string[]>();
 
+  function lift(at: number) {
+    haptics.lift();
+    useDraggedKey.setState(keys[at], true);
+  }
+
   async function drop({ from, to }: DragEndParams<string>) {
+    useDraggedKey.setState(undefined, true);
     const { plan, statistics } = store.getState();
     const edit = dropEdit(planItems(plan, statistics), from, to);
     const expected = edit?.(plan, REHEARSAL);
@@ -50,7 +57,7 @@ export function PlanList() {
         autoscrollThreshold={60}
         autoscrollSpeed={160}
         animationConfig={SPRING}
-        onDragBegin={haptics.lift}
+        onDragBegin={lift}
         onPlaceholderIndexChange={haptics.pass}
         onDragEnd={drop}
       />

@@ -5,25 +5,33 @@ import { Lift } from "../../components/rows/Lift";
 import { t } from "../../translations";
 import { AddCourseRow } from "../shared/courses/AddCourseRow";
 import { CourseRow } from "../shared/courses/CourseRow";
-import type { CourseItem } from "../shared/courses/listRows";
+import { sectionKey, type CourseItem } from "../shared/courses/listRows";
 import { GroupRow } from "./GroupRow";
 import { usePlanItem } from "./planItems";
+import { useDraggedKey } from "./useDraggedKey";
 import { useStepActions } from "./useStepActions";
 
 function MovableCourse(row: { item: CourseItem; onLift: () => void; lifted: boolean }) {
-  const moves = useStepActions("course", row.item.course.id);
-  return (
-    <Lift lifted={row.lifted}>
-      <CourseRow {...row} moves={moves} />
-    </Lift>
-  );
+  return <CourseRow {...row} moves={useStepActions("course", row.item.course.id)} />;
 }
 
 export function PlanRow({ item: key, drag, isActive }: RenderItemParams<string>) {
   const item = usePlanItem(key);
+  const follows = useDraggedKey(
+    (dragged) => item && dragged === sectionKey("group", item.sectionId),
+  );
   if (!item) return null;
-  if (item.kind === "add") return <AddCourseRow item={item} presets="groupId" />;
-  if (item.kind === "course") return <MovableCourse item={item} onLift={drag} lifted={isActive} />;
+  if (item.kind !== "group") {
+    return (
+      <Lift lifted={isActive} follows={follows}>
+        {item.kind === "add" ? (
+          <AddCourseRow item={item} presets="groupId" />
+        ) : (
+          <MovableCourse item={item} onLift={drag} lifted={isActive} />
+        )}
+      </Lift>
+    );
+  }
 
   const hours = { completedHours: item.completedHours, goalHours: item.goalHours };
   return (

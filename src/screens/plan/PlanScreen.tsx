@@ -19,7 +19,7 @@ function HideTakenSwitch() {
   const store = usePlanStore();
   const hideTaken = usePlan((state) => state.plan.preferences.hideTaken);
   return (
-    <View style={COLUMN}>
+    <View style={COLUMN} className="pb-1">
       <Card>
         <SwitchRow
           icon="eye-off-outline"

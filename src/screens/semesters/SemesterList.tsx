@@ -33,7 +33,7 @@ const ListRow = memo(function ListRow({ itemKey }: { itemKey: string }) {
       role="button"
       testID="semester-row"
       onPress={() => navigation.navigate("SemesterEdit", { id })}
-      className="pb-2 pt-1 active:opacity-60"
+      className="-mx-2 rounded-chip px-2 pb-2 pt-1 active:opacity-60"
     >
       {heading}
     </Pressable>

@@ -49,6 +49,7 @@ export function ScaleSection() {
             icon="plus"
             label={t("scale.add")}
             spoken={t("scale.spokenAdd")}
+            className="-mr-2 px-2"
             onPress={() => navigation.navigate("LetterEdit", {})}
           />
         }
