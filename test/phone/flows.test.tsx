@@ -132,7 +132,7 @@ test("a screen reader's actions move and delete a course", async () => {
   expect(await titles()).toEqual(["Ethics", "Biology"]);
   await perform("delete");
   await tap("Delete course");
-  await screen.findByText("Ethics deleted");
+  await screen.findByText("Deleted Ethics");
   expect(await titles()).toEqual(["Biology"]);
 });
 

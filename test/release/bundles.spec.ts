@@ -6,7 +6,8 @@ import path from "node:path";
 /** Exports the app, and gives the source files of each bundle by the bundle's name. */
 function exportBundles(platform: string, services = ""): Record<string, string[]> {
   const folder = `build/export/${platform}${services}`;
-  execSync(`npm run expo -- export --platform ${platform} --source-maps --output-dir ${folder}`, {
+  const command = platform === "web" ? "build:web --" : `expo -- export --platform ${platform}`;
+  execSync(`npm run ${command} --source-maps --output-dir ${folder}`, {
     env: { ...process.env, PENNANT_SERVICES: services },
     stdio: "pipe",
   });

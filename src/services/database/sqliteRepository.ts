@@ -25,9 +25,10 @@ async function save(db: SQLiteDatabase, table: SqlTable, rows: readonly object[]
   if (rows.length > 0) await query(db, saveRows(table), JSON.stringify(rows));
 }
 
-async function read<T>(db: SQLiteDatabase, statement: string): Promise<T | null> {
-  const row = await query<{ json: string }>(db, statement);
-  return row && (JSON.parse(row.json) as T);
+async function read<T>(db: SQLiteDatabase, statement: string): Promise<T> {
+  const row = await query<Record<string, string | null>>(db, statement);
+  const columns = Object.entries(row ?? {});
+  return Object.fromEntries(columns.map(([name, json]) => [name, JSON.parse(json ?? "null")])) as T;
 }
 
 interface Contents extends Omit<Plan, "preferences"> {
@@ -39,7 +40,7 @@ interface Contents extends Omit<Plan, "preferences"> {
 
 async function list(db: SQLiteDatabase): Promise<Stored> {
   const contents = await read<Contents>(db, READ_ALL);
-  if (contents?.check !== "ok") throw new StorageError("damaged", String(contents?.check));
+  if (contents.check !== "ok") throw new StorageError("damaged", contents.check);
   const { preferences, device, keptAt } = contents;
   if (!preferences || !device || contents.scale.length === 0) {
     throw new StorageError("damaged", "Rows that every plan has are missing");
@@ -69,7 +70,11 @@ export function sqliteRepository(db: SQLiteDatabase): PlanRepository {
 
   return {
     list: () => list(db).catch(rethrowAsStorageError),
-    readKept: () => read<KeptPlan>(db, READ_KEPT).catch(rethrowAsStorageError),
+    readKept: () =>
+      read<{ keptPlan: KeptPlan | null }>(db, READ_KEPT).then(
+        (row) => row.keptPlan,
+        rethrowAsStorageError,
+      ),
     write: (changes, device) => atomically(() => write(db, changes, device)),
     replaceAll: (plan, device, kept) =>
       atomically(async () => {

@@ -1,4 +1,4 @@
-import { FIELDS } from "../../domain/records";
+import { FIELDS, TABLE_NAMES } from "../../domain/records";
 
 // Rows cross into and out of SQLite as one JSON text a statement. A call for each row, or a
 // value at a time, costs far more than the SQL does. A student's text is only ever a parameter.
@@ -37,21 +37,18 @@ function asObject(table: SqlTable): string {
   return `json_object(${pairs.join()})`;
 }
 
-const oneRow = (table: SqlTable) => `SELECT ${asObject(table)} AS json FROM "${table}"`;
-const allRows = (table: SqlTable) => `SELECT json_group_array(${asObject(table)}) FROM "${table}"`;
+const oneRow = (table: SqlTable) => `(SELECT ${asObject(table)} FROM "${table}") AS "${table}"`;
+const allRows = (table: SqlTable) =>
+  `(SELECT json_group_array(${asObject(table)}) FROM "${table}") AS "${table}"`;
 
-export const READ_KEPT = oneRow("keptPlan");
+// Each column of these two is JSON, or null.
 
-export const READ_ALL = `SELECT json_object(
-  'check', (SELECT quick_check FROM pragma_quick_check LIMIT 1),
-  'groups', json((${allRows("groups")})),
-  'semesters', json((${allRows("semesters")})),
-  'courses', json((${allRows("courses")})),
-  'scale', json((${allRows("scale")})),
-  'preferences', json((${oneRow("preferences")})),
-  'device', json((${oneRow("device")})),
-  'keptAt', (SELECT replacedAt FROM keptPlan)
-) AS json`;
+export const READ_KEPT = `SELECT ${oneRow("keptPlan")}`;
+
+export const READ_ALL = `SELECT
+  (SELECT json_quote(quick_check) FROM pragma_quick_check LIMIT 1) AS "check",
+  ${TABLE_NAMES.map(allRows).join()}, ${oneRow("preferences")}, ${oneRow("device")},
+  (SELECT json_quote(replacedAt) FROM keptPlan) AS keptAt`;
 
 export const DELETE_PLAN = `DELETE FROM courses; DELETE FROM "groups"; DELETE FROM semesters; DELETE FROM scale`;
 

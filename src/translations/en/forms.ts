@@ -7,7 +7,7 @@ export const forms = {
     gpaAfter: "Overall GPA after saving",
     spokenGpaAfter: "Overall GPA {{before}} now, {{after}} after saving",
     saved: "{{name}} saved",
-    deleted: "{{name}} deleted",
+    deleted: "Deleted {{name}}",
   },
   course: {
     newTitle: "New course",
