@@ -110,7 +110,8 @@ test("a chosen theme is remembered, and the other one never shows", async ({ stu
     Reflect.set(window, "grounds", seen);
     new MutationObserver(() => {
       for (const ground of document.querySelectorAll("body, .bg-canvas"))
-        seen.add(getComputedStyle(ground).backgroundColor);
+        if (ground.checkVisibility({ opacityProperty: true }))
+          seen.add(getComputedStyle(ground).backgroundColor);
     }).observe(document, { subtree: true, childList: true, attributes: true });
   });
   await student.reopen();

@@ -15,7 +15,7 @@ const SHORT = planOf({
     { title: "French", groupId: "g2" },
   ],
 });
-const LONG = planOf({ groups: [{}], courses: Array(24).fill({ groupId: "g1" }) });
+const LONG = planOf({ groups: [{}], courses: Array(50).fill({ groupId: "g1" }) });
 
 const scrollTop = (student: Student) =>
   student.page.getByTestId("plan-list").evaluate((list) => list.scrollTop);
@@ -95,26 +95,39 @@ test.describe("in a short plan", () => {
 });
 
 test.describe("in a long plan", () => {
-  test.beforeEach(({ student }) => student.restore(LONG, "Plan"));
-
-  test("a course drags up after a scroll", async ({ student }) => {
-    await student.row("Course 24").waitFor();
+  test.beforeEach(async ({ student }) => {
+    await student.restore(LONG, "Plan");
+    await student.row("Course 20").waitFor();
     await (await Finger.on(student.page)).slide({ x: 150, y: 680 }, 0, -480);
     expect(await scrollTop(student)).toBeGreaterThan(400);
+  });
+
+  test("a course drags up after a scroll", async ({ student }) => {
     await student.drag("Course 14", "Course 11");
     expect((await savedTitles(student)).slice(9, 15)).toEqual(
       [10, 14, 11, 12, 13, 15].map((number) => `Course ${number}`),
     );
   });
 
-  test("the list scrolls when a drag reaches either edge", async ({ student }) => {
-    await student.row("Course 24").waitFor();
-    const finger = await student.lift(student.row("Course 5"));
-    await finger.moveBy(0, 300);
-    await expect(student.button("Add course to Group 1")).toBeInViewport();
-    await finger.moveBy(0, -640);
+  test("a course held at the top edge scrolls to the start", async ({ student }) => {
+    const finger = await student.lift(student.row("Course 14"));
+    await finger.moveBy(0, -410);
     await expect.poll(() => scrollTop(student)).toBeLessThan(3);
     await student.drop(finger);
-    expect((await savedTitles(student))[0]).toBe("Course 5");
+    expect((await savedTitles(student))[0]).toBe("Course 14");
+  });
+
+  test("a course held at the bottom edge travels several screens, to the end", async ({
+    student,
+  }) => {
+    const finger = await student.lift(student.row("Course 14"));
+    await finger.moveBy(0, 220);
+    await expect(student.button("Add course to Group 1")).toBeInViewport({
+      ratio: 1,
+      timeout: 60_000,
+    });
+    await expect(student.row("Course 14")).toBeInViewport();
+    await student.drop(finger);
+    expect((await savedTitles(student)).at(-1)).toBe("Course 14");
   });
 });
