@@ -1,6 +1,6 @@
 import { TABLE_NAMES, type Plan, type Preferences, type TableName, type Tables } from "./records";
 
-export interface TableChanges<T> {
+interface TableChanges<T> {
   save: readonly T[];
   delete: readonly string[];
 }

@@ -10,7 +10,7 @@ export const letterKey = (letter: string) => tidyLetter(letter).toUpperCase();
 
 export const isReservedLetter = (letter: string) => [PASS, WITHDRAWN].includes(letterKey(letter));
 
-export const isFailing = ({ letter, points }: ScaleEntryDraft) =>
+const isFailing = ({ letter, points }: ScaleEntryDraft) =>
   points === 0 || letterKey(letter) === "F";
 
 export const toThousandths = (points: number) => Math.round(points * 1000);

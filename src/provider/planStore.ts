@@ -13,7 +13,7 @@ export interface PlanState extends Stored {
   statistics: Statistics;
 }
 
-export interface Replacement {
+interface Replacement {
   plan: Plan;
   changedSinceBackup: boolean;
   kept?: KeptPlan | null;

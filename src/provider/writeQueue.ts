@@ -1,4 +1,4 @@
-export type WriteQueue = <T>(job: () => Promise<T>) => Promise<T>;
+type WriteQueue = <T>(job: () => Promise<T>) => Promise<T>;
 
 /** Runs jobs one at a time, in order. One that fails does not stop the next. */
 export function createWriteQueue(): WriteQueue {

@@ -26,7 +26,7 @@ export const LIGHT = {
   scrim: "#0A0D1CA8",
 };
 
-export type Palette = typeof LIGHT;
+type Palette = typeof LIGHT;
 export type ColorName = keyof Palette;
 
 export const DARK: Palette = {

@@ -116,3 +116,15 @@ test("the app asks the browser to keep its storage", async ({ student }) => {
   await student.reopen();
   expect(await student.page.evaluate("window.askedToPersist")).toBe(true);
 });
+
+test("a sheet that crashes offers the same way back", async ({ student, complaints }) => {
+  for (const tab of ["Settings", "Semesters", "Plan"]) await student.goTo(tab);
+  await student.row("Algorithms").waitFor();
+  await student.page.evaluate("window.padEnd = ''.padEnd; delete String.prototype.padEnd");
+  await student.tapChip("Algorithms");
+  await student.button("Back to Me").waitFor();
+  await student.page.evaluate("void (String.prototype.padEnd = padEnd)");
+  expect(complaints.splice(0).join()).toContain("padEnd");
+  await student.tap("Back to Me");
+  await student.expectFigures(EXPECTED.junior);
+});

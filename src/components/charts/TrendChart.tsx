@@ -6,7 +6,7 @@ import { useTextScale } from "../../theme/useTextScale";
 import { FittedText } from "../text/FittedText";
 import { trendAxis } from "./trendAxis";
 
-export interface TrendPoint {
+interface TrendPoint {
   label: string;
   /** GPAs in hundredths. */
   semester: number;

@@ -12,7 +12,7 @@ import { AppText } from "../text/AppText";
 import { FieldFrame, type FieldWords } from "./FieldFrame";
 import { useRevealed } from "./FormScroll";
 
-export interface PickerOption<T> {
+interface PickerOption<T> {
   value: T;
   label: string;
   /** Drawn in place of the label, which is then only spoken. */

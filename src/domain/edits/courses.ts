@@ -79,7 +79,7 @@ export const deleteCourse =
     return course ? withoutCourses(plan, [course], now) : GONE;
   };
 
-export interface CoursePlace {
+interface CoursePlace {
   groupId: string | null;
   /** The course to follow, or null for the top of the group. */
   afterId: string | null;

@@ -14,7 +14,7 @@ export interface GroupStatistics {
   requiredHalfHours: number;
 }
 
-export interface SemesterStatistics extends Load {
+interface SemesterStatistics extends Load {
   gpa: Tally;
   /** This semester and all before it. */
   cumulative: Tally;

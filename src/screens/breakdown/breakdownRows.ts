@@ -5,7 +5,7 @@ import type { Tally } from "../../domain/statistics/tally";
 import { t } from "../../translations";
 import { dotted, gpaArithmetic, groupName, semesterName } from "../shared/wording";
 
-export interface GpaRow {
+interface GpaRow {
   key: string;
   title: string;
   detail: string;

@@ -11,7 +11,7 @@ import {
 import { groupHours } from "../shared/summaries";
 import { groupName, semesterName } from "../shared/wording";
 
-export interface GroupItem {
+interface GroupItem {
   kind: "group";
   key: string;
   sectionId: string | null;

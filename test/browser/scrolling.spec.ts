@@ -1,0 +1,49 @@
+import type { Locator } from "@playwright/test";
+import { seededPlan } from "../support/seededPlan";
+import { expect, test } from "./fixtures";
+
+/** Scrolls to one end, and counts the different courses that came into view on the way. */
+async function coursesSeen(list: Locator, direction: 1 | -1): Promise<number> {
+  const seen = new Set<string>();
+  const edge = direction > 0 ? "Add course to Group 4" : /^Group 1, /;
+  await expect(async () => {
+    const inView = await list.evaluate((scroller) => {
+      const { top, bottom } = scroller.getBoundingClientRect();
+      const boxes = [...scroller.querySelectorAll("button")].map((row) => ({
+        row,
+        box: row.getBoundingClientRect(),
+      }));
+      const shown = boxes.filter(({ box }) => box.bottom > top && box.top < bottom);
+      const filled =
+        shown.length > 0 && shown[0].box.top < top + 30 && shown.at(-1)!.box.bottom > bottom - 100;
+      return filled
+        ? shown.flatMap(({ row }) => (row.ariaLabel?.includes("·") ? row.ariaLabel : []))
+        : null;
+    });
+    expect(inView, "part of the list is blank").not.toBeNull();
+    for (const course of inView!) seen.add(course);
+    await expect(list.getByRole("button", { name: edge }))
+      .toBeInViewport({ timeout: 50 })
+      .finally(() => list.evaluate((scroller, by) => (scroller.scrollTop += by), direction * 400));
+  }).toPass({ intervals: [50], timeout: 60_000 });
+  return seen.size;
+}
+
+test("a long plan shows every course, with no blank stretch, after rows come and go", async ({
+  student,
+}) => {
+  test.slow();
+  const plan = seededPlan(120, 11);
+  const list = student.page.getByTestId("plan-list");
+  await student.restore(plan, "Plan");
+  expect(await coursesSeen(list, 1)).toBe(120);
+
+  for (const hidden of [true, false]) {
+    await student.toggle("Hide taken courses").tap();
+    await expect(student.toggle("Hide taken courses")).toBeChecked({ checked: hidden });
+    await coursesSeen(list, -1);
+    expect(await coursesSeen(list, 1)).toBe(
+      plan.courses.filter(({ status }) => !hidden || status !== "completed").length,
+    );
+  }
+});
