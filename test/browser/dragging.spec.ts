@@ -68,6 +68,18 @@ test.describe("in a short plan", () => {
     await expectLastingOrder(student, "Core Art Biology Civics Drama Major Ethics French");
   });
 
+  test("a group's courses fade only while it is lifted, however the drag ends", async ({
+    student,
+  }) => {
+    const faded = student.page.locator("[style*='opacity: 0.3'] [data-testid=course-row]");
+    const finger = await student.lift(student.row("Core"));
+    await expect(faded).toHaveCount(4);
+    await student.toggle("Hide taken courses").press("Space");
+    await expect(student.row("Biology")).toHaveCount(0);
+    await student.drop(finger);
+    await expect(faded).toHaveCount(0);
+  });
+
   test("a drag that changes nothing leaves the list ready for the next", async ({ student }) => {
     await student.drop(await student.lift(student.row("Art")));
     await student.drag("Core", "Biology");

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { Pressable, View } from "react-native";
 import { GroupHeading } from "../../components/rows/GroupHeading";
 import { Lift } from "../../components/rows/Lift";
@@ -9,6 +10,7 @@ import { usePlanStore } from "../../provider/usePlan";
 import { MOTION } from "../../theme/tokens";
 import { t } from "../../translations";
 import { askToDeleteGroup } from "../shared/deleting";
+import { useLiftedGroup } from "./useLiftedGroup";
 import { useStepActions } from "./useStepActions";
 
 interface Props {
@@ -29,6 +31,12 @@ export function GroupRow({ group, onLift, lifted, ...hours }: Props) {
     edit: () => navigation.navigate("GroupEdit", { id }),
     delete: () => void askToDeleteGroup(store, group),
   };
+
+  useEffect(() => {
+    if (!lifted) return;
+    useLiftedGroup.setState(id, true);
+    return () => useLiftedGroup.setState(undefined, true);
+  }, [lifted, id]);
 
   return (
     <Lift lifted={lifted}>

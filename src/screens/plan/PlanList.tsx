@@ -11,9 +11,8 @@ import { usePlanStore } from "../../provider/usePlan";
 import { ownKey } from "../shared/courses/keyedList";
 import { runEdit } from "../shared/runEdit";
 import { dropEdit } from "./moves";
-import { planItems, usePlanKeys } from "./planItems";
+import { planItems, planItemsIn, usePlanKeys } from "./planItems";
 import { PlanRow } from "./PlanRow";
-import { useDraggedKey } from "./useDraggedKey";
 
 const FILL = { flex: 1 };
 /** Stiff and quick to rest, since the drop is saved only once the row has settled. */
@@ -27,15 +26,9 @@ export function PlanList() {
   // The list shows a drop at once, or the row would jump back until the write ends.
   const [dropped, setDropped] = useState<string[]>();
 
-  function lift(at: number) {
-    haptics.lift();
-    useDraggedKey.setState(keys[at], true);
-  }
-
   async function drop({ from, to }: DragEndParams<string>) {
-    useDraggedKey.setState(undefined, true);
     const { plan, statistics } = store.getState();
-    const edit = dropEdit(planItems(plan, statistics), from, to);
+    const edit = dropEdit(planItemsIn(store.getState()), from, to);
     const expected = edit?.(plan, REHEARSAL);
     if (!edit || !expected || isRefusal(expected) || expected === plan) return;
     setDropped(planItems(expected, statistics).map((item) => item.key));
@@ -57,7 +50,7 @@ export function PlanList() {
         autoscrollThreshold={60}
         autoscrollSpeed={160}
         animationConfig={SPRING}
-        onDragBegin={lift}
+        onDragBegin={haptics.lift}
         onPlaceholderIndexChange={haptics.pass}
         onDragEnd={drop}
       />

@@ -5,10 +5,10 @@ import { Lift } from "../../components/rows/Lift";
 import { t } from "../../translations";
 import { AddCourseRow } from "../shared/courses/AddCourseRow";
 import { CourseRow } from "../shared/courses/CourseRow";
-import { sectionKey, type CourseItem } from "../shared/courses/listRows";
+import type { CourseItem } from "../shared/courses/listRows";
 import { GroupRow } from "./GroupRow";
 import { usePlanItem } from "./planItems";
-import { useDraggedKey } from "./useDraggedKey";
+import { useLiftedGroup } from "./useLiftedGroup";
 import { useStepActions } from "./useStepActions";
 
 function MovableCourse(row: { item: CourseItem; onLift: () => void; lifted: boolean }) {
@@ -17,9 +17,7 @@ function MovableCourse(row: { item: CourseItem; onLift: () => void; lifted: bool
 
 export function PlanRow({ item: key, drag, isActive }: RenderItemParams<string>) {
   const item = usePlanItem(key);
-  const follows = useDraggedKey(
-    (dragged) => item && dragged === sectionKey("group", item.sectionId),
-  );
+  const follows = useLiftedGroup((lifted) => item && lifted === item.sectionId);
   if (!item) return null;
   if (item.kind !== "group") {
     return (

@@ -14,9 +14,9 @@ function groupPosition(plan: Plan, id: string | null): number {
 
 /** The edit for dragging the item at `from` until it stands at `to`. */
 export function dropEdit(items: PlanItem[], from: number, to: number): Edit | undefined {
+  if (from === to) return undefined;
   const others = items.filter((_, at) => at !== from);
   const [above, moved, below] = [others[to - 1], items[from], others[to]];
-  if (from === to) return undefined;
 
   if (moved?.kind === "course") {
     // Above the first heading is the top of that group. Below "+ course" is the end of its group.

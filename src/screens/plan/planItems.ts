@@ -51,4 +51,8 @@ export function planItems(plan: Plan, statistics: Statistics): PlanItem[] {
   });
 }
 
-export const { useKeys: usePlanKeys, useItem: usePlanItem } = keyedList(planItems);
+export const {
+  itemsIn: planItemsIn,
+  useKeys: usePlanKeys,
+  useItem: usePlanItem,
+} = keyedList(planItems);

@@ -5,7 +5,7 @@ import type { PlanState } from "../../../provider/planStore";
 import { usePlan } from "../../../provider/usePlan";
 
 /**
- * Hooks for a list that is given only its keys, while each row reads its own item.
+ * A list that is given only its keys, while each row reads its own item.
  * An edit then redraws the rows that it changed, and the list only if their order changed.
  */
 export function keyedList<Item extends { key: string }>(
@@ -23,6 +23,7 @@ export function keyedList<Item extends { key: string }>(
   }
 
   return {
+    itemsIn: (state: PlanState) => [...listOf(state).items.values()],
     useKeys: () => usePlan((state) => listOf(state).keys),
     useItem: (key: string) => usePlan(useShallow((state) => listOf(state).items.get(key))),
   };
