@@ -1,4 +1,5 @@
 import { ask } from "../../components/sheets/ask";
+import { confirm } from "../../components/sheets/confirm";
 import { deleteCourse } from "../../domain/edits/courses";
 import { deleteGroup, type FateOfCourses } from "../../domain/edits/groups";
 import { deleteSemester } from "../../domain/edits/semesters";
@@ -14,12 +15,12 @@ const countCourses = (store: PlanStore, field: "groupId" | "semesterId", id: str
   store.getState().plan.courses.filter((course) => course[field] === id).length;
 
 export async function askToDeleteCourse(store: PlanStore, { id, title }: Course) {
-  const sure = await ask({
+  const sure = await confirm({
     title: t("course.deleteTitle"),
     body: t("course.deleteBody", { title }),
-    choices: [{ label: t("course.deleteAction"), value: true }],
+    action: t("course.deleteAction"),
   });
-  return !!sure && runEdit(store, deleteCourse(id), t("form.deleted", { name: title }));
+  return sure && runEdit(store, deleteCourse(id), t("form.deleted", { name: title }));
 }
 
 export async function askToDeleteGroup(store: PlanStore, { id, name }: Group) {
@@ -40,10 +41,10 @@ export async function askToDeleteGroup(store: PlanStore, { id, name }: Group) {
 
 export async function askToDeleteSemester(store: PlanStore, semester: Semester) {
   const name = semesterName(semester);
-  const sure = await ask({
+  const sure = await confirm({
     title: t("semester.deleteTitle"),
     body: t("semester.deleteBody", { name, count: countCourses(store, "semesterId", semester.id) }),
-    choices: [{ label: t("semester.deleteAction"), value: true }],
+    action: t("semester.deleteAction"),
   });
-  return !!sure && runEdit(store, deleteSemester(semester.id), t("form.deleted", { name }));
+  return sure && runEdit(store, deleteSemester(semester.id), t("form.deleted", { name }));
 }

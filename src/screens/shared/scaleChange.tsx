@@ -1,5 +1,6 @@
 import { CauseCard } from "../../components/cards/CauseCard";
 import { ask } from "../../components/sheets/ask";
+import { confirm } from "../../components/sheets/confirm";
 import { isRefusal, REHEARSAL, type Edit } from "../../domain/edits/edit";
 import { RefusedError } from "../../provider/errors";
 import type { PlanStore } from "../../provider/planStore";
@@ -17,11 +18,7 @@ interface ScaleChange {
 /** Confirms an edit that takes letters away or, where it is blocked, lists the courses in its way. */
 export async function askToChangeScale(store: PlanStore, { edit, words, openCourse }: ScaleChange) {
   const outcome = edit(store.getState().plan, REHEARSAL);
-  if (!isRefusal(outcome)) {
-    const { title, body, action, done } = words;
-    const sure = await ask({ title, body, choices: [{ label: action, value: true }] });
-    return !!sure && runEdit(store, edit, done);
-  }
+  if (!isRefusal(outcome)) return (await confirm(words)) && runEdit(store, edit, words.done);
 
   const courseId = await ask<string>({
     title: words.blocked,

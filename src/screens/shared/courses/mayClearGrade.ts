@@ -1,12 +1,12 @@
-import { ask } from "../../../components/sheets/ask";
+import { confirm } from "../../../components/sheets/confirm";
 import { t } from "../../../translations";
 
 /** Whether a course may leave Completed. It asks only where a grade would be lost. */
 export async function mayClearGrade(grade: string | null | undefined): Promise<boolean> {
   if (!grade) return true;
-  return !!(await ask({
+  return confirm({
     title: t("course.clearTitle"),
     body: t("course.clearBody", { grade }),
-    choices: [{ label: t("course.clearAction"), value: true }],
-  }));
+    action: t("course.clearAction"),
+  });
 }

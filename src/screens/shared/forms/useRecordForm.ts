@@ -10,7 +10,7 @@ import {
 } from "react-hook-form";
 import type { TextInput } from "react-native";
 import type { ZodMiniType } from "zod/mini";
-import { ask } from "../../../components/sheets/ask";
+import { confirm } from "../../../components/sheets/confirm";
 import type { Edit, Refusal } from "../../../domain/edits/edit";
 import { RefusedError } from "../../../provider/errors";
 import { usePlanStore } from "../../../provider/usePlan";
@@ -50,10 +50,10 @@ export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typ
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
     const mayLeave =
       finished.current ||
-      (await ask({
+      (await confirm({
         title: t("form.leaveTitle"),
         body: t("form.leaveBody"),
-        choices: [{ label: t("form.discard"), value: true }],
+        action: t("form.discard"),
         cancel: t("form.keepEditing"),
       }));
     if (mayLeave) navigation.dispatch(data.action);
