@@ -12,13 +12,13 @@ const MOST_TEXT = 1.5;
 const CHARACTER_WIDTH = 9;
 const [EMPTY_HEIGHT, LEAST_HEIGHT, WIDEST_BAR] = [4, 8, 44];
 
-interface Tally {
+interface GradeCount {
   grade: Grade;
   count: number;
 }
 
 interface Tier {
-  bars: (Tally & { height: number })[];
+  bars: (GradeCount & { height: number })[];
   slot: number;
   height: number;
 }
@@ -77,27 +77,27 @@ function LabelledTier({ lineHeight, ...tier }: Tier & { lineHeight: number }) {
 }
 
 interface Props {
-  tallies: Tally[];
+  distribution: GradeCount[];
   width: number;
   summary: string;
 }
 
 /** A bar for each grade. Where they don't all fit across, they wrap onto tiers of one scale. */
-export function GradeBars({ tallies, width, summary }: Props) {
+export function GradeBars({ distribution, width, summary }: Props) {
   const scale = Math.min(useTextScale(), MOST_TEXT);
-  const most = Math.max(1, ...tallies.map(({ count }) => count));
+  const most = Math.max(1, ...distribution.map(({ count }) => count));
   const characters = Math.max(
     2,
     String(most).length,
-    ...tallies.map(({ grade }) => grade.letter.length),
+    ...distribution.map(({ grade }) => grade.letter.length),
   );
   const leastSlot = (characters === 2 ? 2 : characters + 0.5) * CHARACTER_WIDTH * scale;
-  const tiers = Math.ceil(tallies.length / Math.max(1, Math.floor(width / leastSlot)));
-  const across = Math.ceil(tallies.length / tiers);
+  const tiers = Math.ceil(distribution.length / Math.max(1, Math.floor(width / leastSlot)));
+  const across = Math.ceil(distribution.length / tiers);
   const tallest = tiers === 1 ? 146 : 84;
-  const bars = tallies.map((tally) => ({
-    ...tally,
-    height: tally.count ? Math.max(LEAST_HEIGHT, (tally.count / most) * tallest) : EMPTY_HEIGHT,
+  const bars = distribution.map((bar) => ({
+    ...bar,
+    height: bar.count ? Math.max(LEAST_HEIGHT, (bar.count / most) * tallest) : EMPTY_HEIGHT,
   }));
 
   return (

@@ -36,7 +36,7 @@ export function TextField({ label, hint, error, onNext, ends, ...input }: TextFi
           aria-invalid={!!error}
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={palette.muted}
+
           cursorColor={palette.ink}
           autoComplete="off"
           {...(onNext && {

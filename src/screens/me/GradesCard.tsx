@@ -35,7 +35,7 @@ export function GradesCard({ distribution }: Pick<Statistics, "distribution">) {
         </AppText>
       )}
       <GradeBars
-        tallies={distribution}
+        distribution={distribution}
         width={width}
         summary={t("me.spokenGrades", { counts: counts || grades })}
       />
