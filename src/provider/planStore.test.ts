@@ -102,11 +102,20 @@ test.each<[string, Write]>([
 
 test("edits made at once are written one by one, and one that fails doesn't stop the rest", async () => {
   const { store } = await openStore();
-  disk.failAt(5);
+  disk.failAt(4);
   await Promise.allSettled(
     ["One", "Two", "Three"].map((title) => store.edit(saveCourse(courseDraft({ title })))),
   );
   expect(store.getState().plan.courses.map(({ title }) => title)).toEqual(["One", "Three"]);
+  await expectInStep(store);
+});
+
+test("an edit to one table of a plan that has already changed is one statement", async () => {
+  const { store } = await openStore(JUNIOR);
+  await store.edit(deleteCourse("c1"));
+  disk.log = [];
+  await store.edit(moveCourse("c3", { groupId: "core", afterId: "c5" }));
+  expect(disk.log).toHaveLength(1);
   await expectInStep(store);
 });
 

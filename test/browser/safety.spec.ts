@@ -5,6 +5,7 @@ import {
   damageDatabase,
   databaseDigest,
   makeDatabaseNewer,
+  spoilWrite,
 } from "../support/mishaps";
 import { backupOf } from "../support/plans";
 import { seededPlan } from "../support/seededPlan";
@@ -17,20 +18,7 @@ test.beforeEach(({ student }) => student.restore(caseText("junior")));
 async function restoreUntil(student: Student, writes: number, mishap: "stalls" | "full") {
   await student.goTo("Settings");
   await student.pickFile("Restore", backupOf(seededPlan(5000, 3)));
-  await student.page.workers()[0].evaluate(
-    ([left, what]) => {
-      const { prototype } = FileSystemSyncAccessHandle;
-      const write = prototype.write;
-      prototype.write = function (...parts) {
-        if (left-- !== 0) return write.apply(this, parts);
-        if (what === "full") return 0;
-        console.info("stalled");
-        for (const end = Date.now() + 20_000; Date.now() < end;);
-        return 0;
-      };
-    },
-    [writes, mishap] as [number, string],
-  );
+  await spoilWrite(student.page, writes, mishap === "full" ? mishap : 20_000);
   await student.tap("Replace all data");
 }
 

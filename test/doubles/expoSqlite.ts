@@ -57,6 +57,7 @@ export async function openDatabaseAsync(name: string) {
 
           return { getAllAsync: async () => rows };
         },
+        finalizeAsync: async () => void statement.free(),
       };
     },
 

@@ -51,17 +51,25 @@ export const damageDatabase = (page: Page, at = 0) =>
 export const makeDatabaseNewer = (page: Page) =>
   reopenAfter(page, { at: 60, bytes: [0, 0, 0, 99] });
 
-/** Answers the next COMMIT as a full disk does. The rollback that follows is SQLite's own. */
-export const failNextWrite = (page: Page) =>
-  page.evaluate(() => {
-    const send = Worker.prototype.postMessage;
-    Worker.prototype.postMessage = function (message) {
-      if (message.data?.source !== "COMMIT") return send.call(this, message);
-      Worker.prototype.postMessage = send;
-      const data = { id: message.id, error: "Error code 13: database or disk is full" };
-      this.dispatchEvent(new MessageEvent("message", { data }));
-    };
-  });
+/** Lets `writes` writes reach the disk under SQLite. The next finds it full, or stalls for that many ms. */
+export const spoilWrite = (page: Page, writes: number, mishap: "full" | number) =>
+  page.workers()[0].evaluate(
+    ([left, what]) => {
+      const { prototype } = FileSystemSyncAccessHandle;
+      const write = prototype.write;
+      prototype.write = function (...parts) {
+        if (left-- !== 0) return write.apply(this, parts);
+        if (what === "full") return 0;
+        console.info("stalled");
+        for (const end = Date.now() + what; Date.now() < end;);
+        return write.apply(this, parts);
+      };
+    },
+    [writes, mishap] as [number, "full" | number],
+  );
+
+/** The first two writes only name the journal's file. */
+export const failNextWrite = (page: Page) => spoilWrite(page, 2, "full");
 
 export const failNextBackupFile = (page: Page) =>
   page.evaluate(() => {

@@ -11,7 +11,14 @@ export async function query<Row>(db: SQLiteDatabase, sql: string, ...parameters:
   const statements = prepared.get(db) ?? new Map<string, SQLiteStatement>();
   const statement = statements.get(sql) ?? (await db.prepareAsync(sql));
   prepared.set(db, statements.set(sql, statement));
-  // Not getFirstAsync, which would run a write for a second time.
-  const rows = await (await statement.executeAsync<Row>(parameters)).getAllAsync();
-  return rows[0] ?? null;
+  try {
+    // Not getFirstAsync, which would run a write for a second time.
+    const rows = await (await statement.executeAsync<Row>(parameters)).getAllAsync();
+    return rows[0] ?? null;
+  } catch (error) {
+    // A statement that failed repeats its error when it is next reset or finalized.
+    statements.delete(sql);
+    await statement.finalizeAsync().catch(() => undefined);
+    throw error;
+  }
 }

@@ -4,7 +4,8 @@ import { rethrowAsStorageError } from "./faults";
 import { currentGeneration, openGeneration, schemaVersion } from "./generations";
 import { MIGRATIONS } from "./migrations";
 import { askToPersist } from "./persistence";
-import { insertPlan, sqliteRepository } from "./sqliteRepository";
+import { sqliteRepository } from "./sqliteRepository";
+import { runSteps, stepsToFill } from "./writeSteps";
 
 async function connect(generation: number, firstPlan: () => Plan) {
   const db = await openGeneration(generation);
@@ -15,7 +16,7 @@ async function connect(generation: number, firstPlan: () => Plan) {
     // One transaction, so that no database is ever half made or made without its plan.
     await db.withTransactionAsync(async () => {
       for (const migration of MIGRATIONS.slice(version)) await db.execAsync(migration);
-      if (version === 0) await insertPlan(db, firstPlan(), NEW_DEVICE);
+      if (version === 0) await runSteps(db, stepsToFill(firstPlan(), NEW_DEVICE));
       await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
     });
   }

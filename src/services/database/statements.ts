@@ -29,6 +29,8 @@ export function saveRows(table: SqlTable): string {
 export const deleteRows = (table: SqlTable) =>
   `DELETE FROM "${table}" WHERE id IN (SELECT value FROM json_each(?))`;
 
+export const emptyTable = (table: SqlTable) => `DELETE FROM "${table}"`;
+
 function asObject(table: SqlTable): string {
   const pairs = COLUMNS[table].map((column) => {
     const value = BOOLEANS.includes(column) ? `json(iif(${column}, 'true', 'false'))` : column;
@@ -49,7 +51,3 @@ export const READ_ALL = `SELECT
   (SELECT json_quote(quick_check) FROM pragma_quick_check LIMIT 1) AS "check",
   ${TABLE_NAMES.map(allRows).join()}, ${oneRow("preferences")}, ${oneRow("device")},
   (SELECT json_quote(replacedAt) FROM keptPlan) AS keptAt`;
-
-export const DELETE_PLAN = `DELETE FROM courses; DELETE FROM "groups"; DELETE FROM semesters; DELETE FROM scale`;
-
-export const DELETE_KEPT = "DELETE FROM keptPlan";
