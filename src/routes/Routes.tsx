@@ -5,6 +5,7 @@ import { useReducedMotion } from "../components/motion/reducedMotion";
 import type { StackParams } from "../screens/navigation";
 import { usePalette } from "../theme/PaletteScope";
 import { deferred } from "./deferred";
+import { Scene } from "./Scene";
 import { Tabs } from "./Tabs";
 
 const Stack = createStackNavigator<StackParams>();
@@ -37,8 +38,11 @@ export function Routes() {
           headerShown: false,
           // Without it, a browser lets the card grow and nothing scrolls.
           cardStyle: { flex: 1 },
+          // Going back then has nothing to lay out again.
+          detachPreviousScreen: false,
           ...(reducedMotion && { animation: "none" }),
         }}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {SCREENS}

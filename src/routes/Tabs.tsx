@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useNavigationState } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { TabBar } from "../components/layout/TabBar";
 import { useIsPlanOpen } from "../provider/usePlan";
 import { WhileInSight } from "../provider/WhileInSight";
@@ -9,6 +8,7 @@ import { MeScreen } from "../screens/me/MeScreen";
 import type { TabParams } from "../screens/navigation";
 import { t } from "../translations";
 import { deferred } from "./deferred";
+import { Scene } from "./Scene";
 import { useWarmUp } from "./useWarmUp";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -37,15 +37,14 @@ const SCREENS = TABS.map(({ name }) => (
 /** Text must wait too: a phone keeps the font that it first drew with. */
 const OnceOpen = ({ children }: { children: ReactNode }) => useIsPlanOpen() && children;
 
-function Scene({ name, children }: { name: string; children: ReactNode }) {
+function TabScene({ name, children }: { name: string; children: ReactNode }) {
   const current = useNavigationState((state) => state.routes[state.index]?.name === name);
-  // A browser only stacks the other tabs behind this one, where Tab would still reach them.
   return (
-    <View className={current ? "flex-1" : "flex-1 web:[content-visibility:hidden]"}>
+    <Scene>
       <OnceOpen>
         <WhileInSight inSight={current}>{children}</WhileInSight>
       </OnceOpen>
-    </View>
+    </Scene>
   );
 }
 
@@ -57,7 +56,7 @@ export function Tabs() {
         headerShown: false,
         lazy: !ready.some(({ name }) => name === route.name),
       })}
-      screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
+      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
       tabBar={({ state, navigation }) => (
         <OnceOpen>
           <TabBar tabs={TABS} selected={state.index} onSelect={navigation.navigate} />
