@@ -82,6 +82,9 @@ test("a sheet holds the focus, and gives it back on Escape", async ({ student })
   await student.goTo("Settings");
   await tabTo(student.button("Reset to 4.0 default"));
   await expect(student.heading("Reset the scale?")).toBeFocused();
+  // As when Tab comes back from the browser's own bar.
+  await student.page.locator("[aria-label='Back up']").focus();
+  await expect(student.heading("Reset the scale?")).toBeFocused();
   for (const [key, lands] of [
     ["Tab", "Reset scale"],
     ["Tab", "Cancel"],
