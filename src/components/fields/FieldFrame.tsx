@@ -14,18 +14,17 @@ interface Props extends FieldWords {
   /** For the hint or error, so that the field can point to it. */
   noteId?: string;
   ref: Ref<View>;
-  onLayout?: () => void;
   children: ReactNode;
 }
 
 /** A field's label above it, and its error or hint below. */
-export function FieldFrame({ label, hint, error, noteId, children, ...view }: Props) {
+export function FieldFrame({ label, hint, error, noteId, ref, children }: Props) {
   useEffect(() => {
     if (error) announce(error);
   }, [error]);
 
   return (
-    <View {...view} collapsable={false} className="gap-1">
+    <View ref={ref} collapsable={false} className="gap-1">
       <AppText aria-hidden variant="label" color="muted" className="px-0.5">
         {label}
       </AppText>

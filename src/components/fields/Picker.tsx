@@ -64,7 +64,9 @@ export function Picker<T>({ options, value, onChange, disabled, ...words }: Prop
   } as const;
 
   return (
-    <FieldFrame ref={frame} onLayout={() => open && reveal()} {...words}>
+    <FieldFrame ref={frame} {...words}>
+      {/* It grows with the list, and keeps that in view. */}
+      {open && <View className="absolute bottom-0 top-0" onLayout={reveal} />}
       <SelectList
         search={false}
         save="key"

@@ -33,7 +33,7 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
   const stored = useStoredRecord("courses", id);
   // Not live: while a saved form slides away, its course would be counted twice.
   const [overall, setOverall] = useState(() => store.getState().statistics.gpa);
-  const { form, fields, submit, save, finish } = useRecordForm({
+  const { form, fields, guard, submit, save, finish } = useRecordForm({
     schema: courseForm,
     initial: toValues(stored ?? { ...NEW_COURSE, groupId, semesterId }),
   });
@@ -63,6 +63,7 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
     <FormScreen
       title={t(stored ? "course.editTitle" : "course.newTitle")}
       forecast={<CourseForecast form={form} stored={stored} overall={overall} />}
+      guard={guard}
       onSave={onSave}
       onSaveAndAdd={onSaveAndAdd}
       onDelete={stored && (async () => (await askToDeleteCourse(store, stored)) && finish())}

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useWatch } from "react-hook-form";
 import { Card } from "../../components/cards/Card";
 import { SwitchRow } from "../../components/fields/SwitchRow";
@@ -6,7 +5,7 @@ import { CardSlice } from "../../components/rows/CardSlice";
 import { t } from "../../translations";
 import type { CourseForm } from "./courseValues";
 
-export const CourseSwitches = memo(function CourseSwitches({ form }: { form: CourseForm }) {
+export function CourseSwitches({ form }: { form: CourseForm }) {
   const [status, isTransfer, excludeFromGpa, isReplaced] = useWatch({
     control: form.control,
     name: ["status", "isTransfer", "excludeFromGpa", "isReplaced"],
@@ -45,4 +44,4 @@ export const CourseSwitches = memo(function CourseSwitches({ form }: { form: Cou
       )}
     </Card>
   );
-});
+}

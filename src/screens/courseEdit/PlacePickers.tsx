@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { useController } from "react-hook-form";
 import { Pair } from "../../components/layout/Pair";
 import { Picker } from "../../components/fields/Picker";
@@ -18,11 +17,7 @@ const optionsFor = <T extends { id: string }>(
   name: (one: T | null) => string,
 ) => [...records, null].map((record) => ({ value: record?.id ?? null, label: name(record) }));
 
-export const PlacePickers = memo(function PlacePickers({
-  form: { control },
-}: {
-  form: CourseForm;
-}) {
+export function PlacePickers({ form: { control } }: { form: CourseForm }) {
   const navigation = useNavigation();
   const groups = usePlan((state) => state.plan.groups);
   const semesters = usePlan((state) => state.plan.semesters);
@@ -59,4 +54,4 @@ export const PlacePickers = memo(function PlacePickers({
       />
     </Pair>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { GradeChip } from "../../components/chips/GradeChip";
@@ -33,7 +32,7 @@ const gradeOption = (grade: Grade) => ({
   ),
 });
 
-export const ResultPickers = memo(function ResultPickers({ form }: { form: CourseForm }) {
+export function ResultPickers({ form }: { form: CourseForm }) {
   const grades = usePlan((state) => gradeTable(state.plan.scale));
   const { field: status } = useController({ control: form.control, name: "status" });
   const { field: grade } = useController({ control: form.control, name: "grade" });
@@ -69,4 +68,4 @@ export const ResultPickers = memo(function ResultPickers({ form }: { form: Cours
       />
     </Pair>
   );
-});
+}

@@ -4,7 +4,7 @@ import type { CourseDraft } from "../../domain/records";
 import type { courseForm } from "../../domain/validation/forms";
 
 type CourseValues = input<typeof courseForm>;
-export type CourseForm = UseFormReturn<CourseValues, unknown, CourseDraft>;
+export type CourseForm = Omit<UseFormReturn<CourseValues, unknown, CourseDraft>, "formState">;
 
 /** What "Save and add another" clears. It keeps the rest. */
 export const CLEARED = { title: "", code: null, grade: null, isReplaced: false, notes: null };

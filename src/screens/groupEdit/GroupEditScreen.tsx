@@ -21,7 +21,7 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
   const store = usePlanStore();
   const stored = useStoredRecord("groups", route.params.id);
   const figures = usePlan((state) => stored && state.statistics.groups.get(stored.id));
-  const { form, fields, submit, save, finish } = useRecordForm({
+  const { form, fields, guard, submit, save, finish } = useRecordForm({
     schema: groupForm,
     initial: { name: stored?.name ?? "", requiredHours: String(stored?.requiredHours ?? "") },
   });
@@ -40,6 +40,7 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
   return (
     <FormScreen
       title={t(stored ? "group.editTitle" : "group.newTitle")}
+      guard={guard}
       onSave={onSave}
       onDelete={stored && (async () => (await askToDeleteGroup(store, stored)) && finish())}
     >

@@ -19,7 +19,7 @@ import { LetterPreview } from "./LetterPreview";
 export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit">) {
   const store = usePlanStore();
   const stored = useStoredRecord("scale", route.params.id);
-  const { form, fields, submit, save, finish } = useRecordForm({
+  const { form, fields, guard, submit, save, finish } = useRecordForm({
     schema: letterForm,
     initial: {
       letter: stored?.letter ?? "",
@@ -49,6 +49,7 @@ export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit"
   return (
     <FormScreen
       title={t(stored ? "letter.editTitle" : "letter.newTitle")}
+      guard={guard}
       onSave={onSave}
       onDelete={stored && (async () => (await askToDelete(stored)) && finish())}
     >

@@ -26,7 +26,7 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
   const figures = usePlan((state) => stored && state.statistics.semesters.get(stored.id));
   const semesters = () => store.getState().plan.semesters;
   const start = stored ?? proposeSemester(semesters(), new Date(store.services.now()));
-  const { form, fields, submit, save, finish } = useRecordForm({
+  const { form, fields, guard, submit, save, finish } = useRecordForm({
     schema: semesterForm,
     initial: { term: start.term, year: String(start.year), label: start.label ?? "" },
     fieldFor: { repeatedSemester: "label" },
@@ -46,6 +46,7 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
   return (
     <FormScreen
       title={t(stored ? "semester.editTitle" : "semester.newTitle")}
+      guard={guard}
       onSave={onSave}
       onDelete={stored && (async () => (await askToDeleteSemester(store, stored)) && finish())}
     >

@@ -11,6 +11,8 @@ import { t } from "../../../translations";
 
 interface Props {
   title: string;
+  /** From useRecordForm. */
+  guard: ReactNode;
   onSave: () => void;
   onSaveAndAdd?: () => void;
   onDelete?: () => void;
@@ -19,7 +21,15 @@ interface Props {
   children: ReactNode;
 }
 
-export function FormScreen({ title, onSave, onSaveAndAdd, onDelete, forecast, children }: Props) {
+export function FormScreen({
+  title,
+  guard,
+  onSave,
+  onSaveAndAdd,
+  onDelete,
+  forecast,
+  children,
+}: Props) {
   const navigation = useNavigation();
   // With large text, a full bar would leave no room for the form. Then only Save stays in it.
   const roomy = useHasRoom(280);
@@ -52,6 +62,7 @@ export function FormScreen({ title, onSave, onSaveAndAdd, onDelete, forecast, ch
           </View>
         </View>
       </BottomBar>
+      {guard}
     </StackedScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { useMemo } from "react";
 import { useController, type FieldError, type FieldValues, type Path } from "react-hook-form";
 import { StepperField, type Stepping } from "../../../components/fields/StepperField";
 import { TextField, type TextFieldProps } from "../../../components/fields/TextField";
@@ -17,22 +17,25 @@ interface Props<Typed extends FieldValues, Draft> extends TextFieldProps {
 const inWords = ({ type, message }: FieldError) =>
   type === REFUSED ? message : t(`rule.${message as BrokenRule}`);
 
-function BoundField<Typed extends FieldValues, Draft>(props: Props<Typed, Draft>) {
-  const { of, name, next, stepping, ...rest } = props;
-  const { field, fieldState } = useController({ control: of.control, name });
-  const bound: TextFieldProps = {
-    ...rest,
-    ref(input) {
-      field.ref(input);
-      of.inputs.set(name, input);
-    },
-    onNext: next && (() => of.inputs.get(next)?.focus()),
-    value: field.value,
-    onChangeText: field.onChange,
-    error: fieldState.error && inWords(fieldState.error),
-  };
-  return stepping ? <StepperField stepping={stepping} {...bound} /> : <TextField {...bound} />;
-}
+/** A text field of a form. */
+export function FormText<Typed extends FieldValues, Draft>(props: Props<Typed, Draft>) {
+  const { field, fieldState } = useController({ control: props.of.control, name: props.name });
+  const error = fieldState.error && inWords(fieldState.error);
 
-/** A text field of a form. It redraws only for its own value and error. */
-export const FormText = memo(BoundField) as typeof BoundField;
+  // Each validation wakes every field. Only one with a new value or error is drawn again.
+  return useMemo(() => {
+    const { of, name, next, stepping, ...rest } = props;
+    const bound: TextFieldProps = {
+      ...rest,
+      ref(input) {
+        field.ref(input);
+        of.inputs.set(name, input);
+      },
+      onNext: next && (() => of.inputs.get(next)?.focus()),
+      value: field.value,
+      onChangeText: field.onChange,
+      error,
+    };
+    return stepping ? <StepperField stepping={stepping} {...bound} /> : <TextField {...bound} />;
+  }, [props, field, error]);
+}

@@ -1,8 +1,8 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import {
-  useForm,
+  createFormControl,
   type Control,
   type DefaultValues,
   type FieldValues,
@@ -10,7 +10,6 @@ import {
 } from "react-hook-form";
 import type { TextInput } from "react-native";
 import type { ZodMiniType } from "zod/mini";
-import { confirm } from "../../../components/sheets/confirm";
 import type { Edit, Refusal } from "../../../domain/edits/edit";
 import { RefusedError } from "../../../provider/errors";
 import { usePlanStore } from "../../../provider/usePlan";
@@ -18,6 +17,7 @@ import { t } from "../../../translations";
 import { causeOf } from "../causes";
 import { reportNotSaved } from "../reportFailure";
 import { reportSaved } from "../reportSaved";
+import { LeaveGuard } from "./LeaveGuard";
 
 /** The type of a field error whose message is already in words. */
 export const REFUSED = "refused";
@@ -39,29 +39,20 @@ interface Setup<Typed extends FieldValues, Draft> {
 export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typed, Draft>) {
   const store = usePlanStore();
   const navigation = useNavigation();
-  const form = useForm<Typed, unknown, Draft>({
-    resolver: standardSchemaResolver(setup.schema),
-    defaultValues: setup.initial,
-  });
+  const [form] = useState(() =>
+    createFormControl<Typed, unknown, Draft>({
+      resolver: standardSchemaResolver(setup.schema),
+      defaultValues: setup.initial,
+    }),
+  );
   const [fields] = useState<TextFields<Typed, Draft>>({ control: form.control, inputs: new Map() });
   const saving = useRef(false);
   const finished = useRef(false);
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    const mayLeave =
-      finished.current ||
-      (await confirm({
-        title: t("form.leaveTitle"),
-        body: t("form.leaveBody"),
-        action: t("form.discard"),
-        cancel: t("form.keepEditing"),
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
-  });
-
   return {
     form,
     fields,
+    guard: <LeaveGuard formControl={form.formControl} finished={finished} />,
 
     /** A button's handler: validates, and ignores a second tap. */
     submit: (onValid: (draft: Draft) => Promise<void>) => async () => {
