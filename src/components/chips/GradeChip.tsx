@@ -19,13 +19,13 @@ const UNGRADED = {
 
 const SHAPE = "h-9 min-w-11 items-center justify-center rounded-chip px-0.5";
 
-interface Props {
+export interface GradeChipProps {
   grade?: Pick<Grade, "letter" | "standing">;
   /** Shown where there is no grade. */
   status?: Status;
 }
 
-export function GradeChip({ grade, status = "completed" }: Props) {
+export function GradeChip({ grade, status = "completed" }: GradeChipProps) {
   if (!grade) {
     const { face, icon } = UNGRADED[status];
     return <View className={`${SHAPE} ${face}`}>{icon && <Icon name={icon} size={20} />}</View>;

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Animated, Pressable, StyleSheet, View } from "react-native";
 import { MOTION } from "../../theme/tokens";
 import { t } from "../../translations";
@@ -17,7 +18,7 @@ const touches = StyleSheet.create({
   through: { pointerEvents: "none" },
 });
 
-function NoticeBar({ text, onUndo }: Notice) {
+const NoticeBar = memo(function NoticeBar({ text, onUndo }: Notice) {
   const translateY = useEased(0, MOTION.slide, 16);
   return (
     <Animated.View style={{ transform: [{ translateY }] }}>
@@ -46,7 +47,7 @@ function NoticeBar({ text, onUndo }: Notice) {
       </View>
     </Animated.View>
   );
-}
+});
 
 export function NoticeHost() {
   const notice = useNotice();

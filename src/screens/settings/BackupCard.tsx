@@ -11,21 +11,23 @@ import { restoreFromFile, undoRestore } from "../shared/backup/restoreFlow";
 import { useOneAtATime } from "../shared/useOneAtATime";
 import { useNow } from "./useNow";
 
-export function BackupCard() {
-  const store = usePlanStore();
+function CurrentStatus() {
   const lastBackupAt = usePlan((state) => state.plan.preferences.lastBackupAt);
   const changed = usePlan((state) => state.device.changedSinceBackup);
-  const keptAt = usePlan((state) => state.keptAt);
   const now = useNow();
+  const when = lastBackupAt === null ? null : dayInWords(lastBackupAt, now);
+  return <BackupStatus when={when} changed={changed} />;
+}
+
+export function BackupCard() {
+  const store = usePlanStore();
+  const keptAt = usePlan((state) => state.keptAt);
   const [running, run] = useOneAtATime<"backUp" | "restore" | "undo">();
 
   return (
     <>
       <Card deep className="gap-3 p-gutter">
-        <BackupStatus
-          when={lastBackupAt === null ? null : dayInWords(lastBackupAt, now)}
-          changed={changed}
-        />
+        <CurrentStatus />
         <Pair>
           <Button
             look="gold"

@@ -1,31 +1,42 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { View } from "react-native";
 import { LinkButton } from "../../components/buttons/LinkButton";
 import { Card } from "../../components/cards/Card";
-import { ChipGrid } from "../../components/chips/ChipGrid";
-import { GradeChip } from "../../components/chips/GradeChip";
+import { ChipCell, ChipGrid } from "../../components/chips/ChipGrid";
 import { SectionTitle } from "../../components/layout/SectionTitle";
 import { resetScale } from "../../domain/edits/scale";
-import { gradeTable, toThousandths } from "../../domain/grades";
+import { gradeTable, toThousandths, type Standing } from "../../domain/grades";
+import type { ScaleEntry } from "../../domain/records";
 import { formatPoints } from "../../domain/statistics/figures";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { askToChangeScale } from "../shared/scaleChange";
 
+const Letter = memo(function Letter({
+  entry,
+  standing,
+}: {
+  entry: ScaleEntry;
+  standing?: Standing;
+}) {
+  const navigation = useNavigation();
+  const { id, letter } = entry;
+  const points = formatPoints(toThousandths(entry.points));
+  return (
+    <ChipCell
+      grade={standing && { letter, standing }}
+      caption={points}
+      spoken={t("scale.entry", { letter, points })}
+      onPress={() => navigation.navigate("LetterEdit", { id })}
+    />
+  );
+});
+
 export function ScaleSection() {
   const store = usePlanStore();
   const navigation = useNavigation();
   const scale = usePlan((state) => state.plan.scale);
-
-  const cells = scale.map(({ id, letter, points }) => {
-    const caption = formatPoints(toThousandths(points));
-    return {
-      chip: <GradeChip grade={gradeTable(scale).get(letter)} />,
-      caption,
-      spoken: t("scale.entry", { letter, points: caption }),
-      onPress: () => navigation.navigate("LetterEdit", { id }),
-    };
-  });
 
   const reset = () =>
     askToChangeScale(store, {
@@ -55,7 +66,15 @@ export function ScaleSection() {
         }
       />
       <Card className="px-2 pb-1.5 pt-3">
-        <ChipGrid cellWidth={100} cells={cells} />
+        <ChipGrid cellWidth={100}>
+          {scale.map((entry) => (
+            <Letter
+              key={entry.id}
+              entry={entry}
+              standing={gradeTable(scale).get(entry.letter)?.standing}
+            />
+          ))}
+        </ChipGrid>
         <LinkButton label={t("scale.reset")} onPress={reset} className="px-2" />
       </Card>
     </View>

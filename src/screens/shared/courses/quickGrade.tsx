@@ -1,6 +1,5 @@
 import { Card } from "../../../components/cards/Card";
-import { ChipGrid } from "../../../components/chips/ChipGrid";
-import { GradeChip } from "../../../components/chips/GradeChip";
+import { ChipCell, ChipGrid } from "../../../components/chips/ChipGrid";
 import { ask } from "../../../components/sheets/ask";
 import { AppText } from "../../../components/text/AppText";
 import { setResult, type Result } from "../../../domain/edits/courses";
@@ -23,30 +22,38 @@ function Results({ course, grades, onChoose }: Props) {
     selected: result.status === course.status && result.grade === course.grade,
     onPress: () => onChoose(result),
   });
-  const graded = [...grades.values()].map((grade) => ({
-    ...choice({ status: "completed", grade: grade.letter }),
-    chip: <GradeChip grade={grade} />,
-    caption: gradeCaption(grade),
-    spoken: gradeName(grade.letter),
-    hasPoints: grade.thousandths !== null,
-  }));
-  const ungraded = STATUSES.map((status) => ({
-    ...choice({ status, grade: null }),
-    chip: <GradeChip status={status} />,
-    caption: status === "completed" ? t("quickGrade.noGrade") : t(`status.${status}`),
-  }));
+  const graded = (hasPoints: boolean) =>
+    [...grades.values()]
+      .filter((grade) => hasPoints === (grade.thousandths !== null))
+      .map((grade) => (
+        <ChipCell
+          key={grade.letter}
+          {...choice({ status: "completed", grade: grade.letter })}
+          grade={grade}
+          caption={gradeCaption(grade)}
+          spoken={gradeName(grade.letter)}
+        />
+      ));
+  const ungraded = STATUSES.map((status) => (
+    <ChipCell
+      key={status}
+      {...choice({ status, grade: null })}
+      status={status}
+      caption={status === "completed" ? t("quickGrade.noGrade") : t(`status.${status}`)}
+    />
+  ));
 
   return (
     <>
       <AppText variant="strong">{dotted(course.title, course.code)}</AppText>
       <Card className="p-2">
-        <ChipGrid cellWidth={100} cells={graded.filter((cell) => cell.hasPoints)} />
+        <ChipGrid cellWidth={100}>{graded(true)}</ChipGrid>
       </Card>
       <Card className="p-2">
-        <ChipGrid
-          cellWidth={150}
-          cells={[...graded.filter((cell) => !cell.hasPoints), ...ungraded]}
-        />
+        <ChipGrid cellWidth={150}>
+          {graded(false)}
+          {ungraded}
+        </ChipGrid>
       </Card>
     </>
   );
