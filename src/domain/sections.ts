@@ -1,6 +1,6 @@
 import type { Course, Plan } from "./records";
 
-interface Section<Owner> {
+export interface Section<Owner> {
   /** Null for Ungrouped or Unassigned. */
   owner: Owner | null;
   courses: Course[];

@@ -1,3 +1,5 @@
+import { Finger, middleOf } from "../support/Finger";
+import { failNextWrite } from "../support/mishaps";
 import { planOf } from "../support/plans";
 import { expect, test } from "./fixtures";
 
@@ -31,6 +33,23 @@ test("two taps grade a course, every tab follows, and Undo takes it back", async
   await student.expectFigures({ gpa: "3.00", completedHours: 3 });
 });
 
+test("a grade that finds the disk full is not kept, and a second try is", async ({ student }) => {
+  const grade = (letter: string) => student.tapChip("Writing").then(() => student.tap(letter));
+  // After a first change, a grade is a single statement.
+  await grade("C");
+  await expect(student.notice()).toContainText("Writing graded C");
+  await failNextWrite(student.page);
+  await grade("A");
+  await expect(student.sheet()).toContainText("storage is full");
+  await student.tap("Close");
+  await student.expectFigures({ gpa: "2.00" });
+  await student.goTo("Plan");
+  await grade("A-");
+  await student.expectFigures({ gpa: "3.67" });
+  await student.reopen();
+  await student.expectFigures({ gpa: "3.67" });
+});
+
 test("a swipe deletes a course, and Undo puts it back in its place", async ({ student }) => {
   await student.swipe("Ethics");
   await student.tap("Delete");
@@ -54,6 +73,30 @@ test("a swipe edits a course or a group", async ({ student }) => {
     await student.tap("Back");
   }
 });
+
+for (const tab of ["Plan", "Semesters"]) {
+  test(`in ${tab}, only the row under the finger swipes, and one stays open at most`, async ({
+    student,
+  }) => {
+    const left = async (name: string) => (await student.row(name).boundingBox())?.x;
+    const expectLefts = (...lefts: number[]) =>
+      expect.poll(() => Promise.all(["Ethics", "Logic"].map(left))).toEqual(lefts);
+    const [shut, open] = [16, 16 - 144];
+    const finger = await Finger.on(student.page);
+    await student.goTo(tab);
+
+    await student.swipe("Ethics");
+    await expectLefts(open, shut);
+    await student.swipe("Logic");
+    await expectLefts(shut, open);
+    await student.swipe("Logic", 150);
+    await expectLefts(shut, shut);
+    await student.swipe("Ethics", -40);
+    await finger.slide(await middleOf(student.button(/^Add course to/).first()), -150, 0);
+    await expect(student.button("Edit")).toHaveCount(0);
+    await expectLefts(shut, shut);
+  });
+}
 
 test("a swipe by mouse shows the actions without opening the course", async ({ student }) => {
   await student.row("Ethics").dragTo(student.row("Ethics"), {

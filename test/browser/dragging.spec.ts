@@ -1,5 +1,5 @@
 import { Finger, middleOf } from "../support/Finger";
-import { failNextWrite } from "../support/mishaps";
+import { failNextWrite, spoilWrite } from "../support/mishaps";
 import { planOf } from "../support/plans";
 import type { Student } from "../support/Student";
 import { expect, test } from "./fixtures";
@@ -95,6 +95,28 @@ test.describe("in a short plan", () => {
     await student.page.mouse.move(x, y, { steps: 20 });
     await student.page.mouse.up();
     await expectLastingOrder(student, "Core Biology Civics Art Drama Major Ethics French");
+  });
+
+  test("a dropped course stays in its new place while a slow disk saves it", async ({
+    student,
+  }) => {
+    await spoilWrite(student.page, 0, 3000);
+    await student.drag("Biology", "Ethics");
+    const rows = await student.rows().allInnerTexts();
+    expect(rows.findIndex((row) => row.startsWith("Biology"))).toBe(6);
+    await expect(student.row("Major")).toContainText("3 / 9 hours");
+    await expectLastingOrder(student, "Core Art Civics Drama Major Ethics Biology French");
+  });
+
+  test("a drag that starts sideways is no swipe", async ({ student }) => {
+    const finger = await student.lift(student.row("Art"));
+    await finger.moveBy(-100, 0);
+    await finger.moveBy(0, 60);
+    await student.drop(finger);
+    await expect(student.button("Edit")).toHaveCount(0);
+    await student.swipe("Art");
+    await expect(student.button("Edit")).toBeVisible();
+    await expectLastingOrder(student, "Core Biology Art Civics Drama Major Ethics French");
   });
 
   test("a drop that can't be saved goes back", async ({ student }) => {

@@ -15,6 +15,18 @@ const FIGURE_IDS: Record<keyof Figures, string> = {
   coursesInPlan: "stat-courses-planned",
 };
 
+/** Playwright takes two like frames for rest, but a sliding sheet or list can skip one. */
+const untilStill = (target: Locator) =>
+  target.evaluate(async (element) => {
+    for (let still = 0, last = ""; still < 4;) {
+      await new Promise(requestAnimationFrame);
+      const box = JSON.stringify(element.getBoundingClientRect());
+      [still, last] = [box === last ? still + 1 : 0, box];
+    }
+  });
+
+const tapOnceStill = (target: Locator) => untilStill(target).then(() => target.tap());
+
 /** Uses the app as a student does: by touch, and by the words on the screen. */
 export class Student {
   constructor(readonly page: Page) {}
@@ -39,7 +51,7 @@ export class Student {
   }
 
   reopen = () => this.open(new URL("/", this.page.url()).href);
-  tap = (name: string | RegExp) => this.button(name).tap();
+  tap = (name: string | RegExp) => tapOnceStill(this.button(name));
   goTo = (tab: string) => this.page.getByRole("tab", { name: tab, exact: true }).tap();
   openRow = (name: string) =>
     this.row(name)
@@ -52,6 +64,7 @@ export class Student {
 
   async choose(label: string, option: string) {
     await this.picker(label).tap();
+    await untilStill(this.page.getByRole("radiogroup", { name: label }));
     await this.page.getByRole("radio", { name: option, exact: true }).tap();
   }
 
@@ -92,9 +105,9 @@ export class Student {
     return file;
   }
 
-  async swipe(name: string) {
+  async swipe(name: string, by = -150) {
     const finger = await Finger.on(this.page);
-    await finger.slide(await middleOf(this.row(name)), -150, 0);
+    await finger.slide(await middleOf(this.row(name)), by, 0);
   }
 
   /** Holds a row until it lifts, and gives back the finger that is on it. */

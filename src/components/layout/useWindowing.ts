@@ -1,15 +1,18 @@
-import { useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 import { SIZES } from "../../theme/tokens";
 import { SCROLLING_COLUMN } from "./column";
 
 /** Header and tab bar, at their smallest. */
 const CHROME = 140;
 
+// In a flex column, a browser lays out every row again when one of them changes.
+const CONTENT = { ...SCROLLING_COLUMN, ...Platform.select<object>({ web: { display: "block" } }) };
+
 /** List props that draw one screenful first, and little more than is in view after that. */
 export function useWindowing() {
   const { height } = useWindowDimensions();
   return {
-    contentContainerStyle: SCROLLING_COLUMN,
+    contentContainerStyle: CONTENT,
     initialNumToRender: Math.max(1, Math.ceil((height - CHROME) / SIZES.row)),
     maxToRenderPerBatch: 2,
     updateCellsBatchingPeriod: 16,

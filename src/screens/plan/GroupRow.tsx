@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
 import { Pressable, View } from "react-native";
 import { GroupHeading } from "../../components/rows/GroupHeading";
 import { Lift } from "../../components/rows/Lift";
@@ -10,7 +9,6 @@ import { usePlanStore } from "../../provider/usePlan";
 import { MOTION } from "../../theme/tokens";
 import { t } from "../../translations";
 import { askToDeleteGroup } from "../shared/deleting";
-import { useLiftedGroup } from "./useLiftedGroup";
 import { useStepActions } from "./useStepActions";
 
 interface Props {
@@ -32,32 +30,26 @@ export function GroupRow({ group, onLift, lifted, ...hours }: Props) {
     delete: () => void askToDeleteGroup(store, group),
   };
 
-  useEffect(() => {
-    if (!lifted) return;
-    useLiftedGroup.setState(id, true);
-    return () => useLiftedGroup.setState(undefined, true);
-  }, [lifted, id]);
-
   return (
     <Lift lifted={lifted}>
       <View className={`overflow-hidden ${lifted ? "rounded-card" : "-mx-2 rounded-chip"}`}>
-        <SwipeRow onEdit={actions.edit} onDelete={actions.delete} disabled={lifted}>
-          {(swiped) => (
-            <View testID="group-row" className={lifted ? "bg-card px-2" : "bg-canvas"}>
-              <Pressable
-                role="button"
-                aria-label={t("plan.spokenGroup", { name, completed: hours.completedHours, goal })}
-                {...screenReaderActions(actions)}
-                onPress={swiped ? undefined : actions.edit}
-                onLongPress={onLift}
-                delayLongPress={MOTION.hold}
-                className="rounded-chip p-2 active:opacity-60"
-              >
-                <GroupHeading name={name} {...hours} />
-              </Pressable>
-              <RowActionsButton title={name} actions={actions} />
-            </View>
-          )}
+        <SwipeRow
+          actions={actions}
+          testID="group-row"
+          className={lifted ? "bg-card px-2" : "bg-canvas"}
+        >
+          <Pressable
+            role="button"
+            aria-label={t("plan.spokenGroup", { name, completed: hours.completedHours, goal })}
+            {...screenReaderActions(actions)}
+            onPress={actions.edit}
+            onLongPress={onLift}
+            delayLongPress={MOTION.hold}
+            className="rounded-chip p-2 active:opacity-60"
+          >
+            <GroupHeading name={name} {...hours} />
+          </Pressable>
+          <RowActionsButton title={name} actions={actions} />
         </SwipeRow>
       </View>
     </Lift>

@@ -1,48 +1,30 @@
-import { useState } from "react";
-import DraggableFlatList, {
-  type DragEndParams,
-  type RenderItem,
-} from "react-native-draggable-flatlist";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import type { ReactNode } from "react";
+import DraggableFlatList, { type RenderItem } from "react-native-draggable-flatlist";
 import { useWindowing } from "../../components/layout/useWindowing";
-import { haptics } from "../../components/motion/haptics";
-import { isRefusal, REHEARSAL } from "../../domain/edits/edit";
-import { usePlanStore } from "../../provider/usePlan";
+import { SwipeArea } from "../../components/rows/SwipeArea";
 import { ownKey } from "../shared/courses/keyedList";
-import { runEdit } from "../shared/runEdit";
-import { dropEdit } from "./moves";
-import { planItems, planItemsIn, usePlanKeys } from "./planItems";
 import { PlanRow } from "./PlanRow";
+import { useDragging } from "./useDragging";
+import { useLiftedKey } from "./useLiftedKey";
 
 const FILL = { flex: 1 };
-/** Stiff and quick to rest, since the drop is saved only once the row has settled. */
+/** Stiff, so that a dropped row is all but in its place by the time its move is saved. */
 const SPRING = { mass: 0.2, stiffness: 500, damping: 20, energyThreshold: 1e-3 };
 
 const renderItem: RenderItem<string> = (row) => <PlanRow {...row} />;
 
+function SwipeUnlessDragging({ children }: { children: ReactNode }) {
+  return <SwipeArea disabled={useLiftedKey() !== null}>{children}</SwipeArea>;
+}
+
 export function PlanList() {
-  const store = usePlanStore();
-  const keys = usePlanKeys();
-  // The list shows a drop at once, or the row would jump back until the write ends.
-  const [dropped, setDropped] = useState<string[]>();
-
-  async function drop({ from, to }: DragEndParams<string>) {
-    const { plan, statistics } = store.getState();
-    const edit = dropEdit(planItemsIn(store.getState()), from, to);
-    const expected = edit?.(plan, REHEARSAL);
-    if (!edit || !expected || isRefusal(expected) || expected === plan) return;
-    setDropped(planItems(expected, statistics).map((item) => item.key));
-    await runEdit(store, edit);
-    setDropped(undefined);
-  }
-
   return (
-    <GestureHandlerRootView>
+    <SwipeUnlessDragging>
       <DraggableFlatList
         {...useWindowing()}
+        {...useDragging()}
         testID="plan-list"
         containerStyle={FILL}
-        data={dropped ?? keys}
         keyExtractor={ownKey}
         renderItem={renderItem}
         // Far enough that a swipe or a scroll starts before a drag does.
@@ -50,10 +32,7 @@ export function PlanList() {
         autoscrollThreshold={60}
         autoscrollSpeed={160}
         animationConfig={SPRING}
-        onDragBegin={haptics.lift}
-        onPlaceholderIndexChange={haptics.pass}
-        onDragEnd={drop}
       />
-    </GestureHandlerRootView>
+    </SwipeUnlessDragging>
   );
 }

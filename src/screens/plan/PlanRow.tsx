@@ -1,14 +1,14 @@
+import { startTransition, useEffect } from "react";
 import { View } from "react-native";
 import type { RenderItemParams } from "react-native-draggable-flatlist";
 import { GroupHeading } from "../../components/rows/GroupHeading";
 import { Lift } from "../../components/rows/Lift";
-import { t } from "../../translations";
 import { AddCourseRow } from "../shared/courses/AddCourseRow";
 import { CourseRow } from "../shared/courses/CourseRow";
-import type { CourseItem } from "../shared/courses/listRows";
+import { sectionKey, type CourseItem } from "../shared/courses/listRows";
 import { GroupRow } from "./GroupRow";
-import { usePlanItem } from "./planItems";
-import { useLiftedGroup } from "./useLiftedGroup";
+import { usePlanItem } from "./planRows";
+import { useLiftedKey } from "./useLiftedKey";
 import { useStepActions } from "./useStepActions";
 
 function MovableCourse(row: { item: CourseItem; onLift: () => void; lifted: boolean }) {
@@ -17,15 +17,27 @@ function MovableCourse(row: { item: CourseItem; onLift: () => void; lifted: bool
 
 export function PlanRow({ item: key, drag, isActive }: RenderItemParams<string>) {
   const item = usePlanItem(key);
-  const follows = useLiftedGroup((lifted) => item && lifted === item.sectionId);
+  const follows = useLiftedKey(
+    (lifted) => item && lifted === sectionKey("heading", item.sectionId),
+  );
+
+  useEffect(() => {
+    if (!isActive) return;
+    useLiftedKey.setState(key, true);
+    return () => useLiftedKey.setState(null, true);
+  }, [isActive, key]);
+
+  // A lift redraws every cell, which a transition does in short steps.
+  const lift = () => startTransition(drag);
+
   if (!item) return null;
-  if (item.kind !== "group") {
+  if (item.kind !== "heading") {
     return (
       <Lift lifted={isActive} follows={follows}>
         {item.kind === "add" ? (
           <AddCourseRow item={item} presets="groupId" />
         ) : (
-          <MovableCourse item={item} onLift={drag} lifted={isActive} />
+          <MovableCourse item={item} onLift={lift} lifted={isActive} />
         )}
       </Lift>
     );
@@ -35,10 +47,10 @@ export function PlanRow({ item: key, drag, isActive }: RenderItemParams<string>)
   return (
     <View className="pb-0.5 pt-3">
       {item.group ? (
-        <GroupRow group={item.group} {...hours} onLift={drag} lifted={isActive} />
+        <GroupRow group={item.group} {...hours} onLift={lift} lifted={isActive} />
       ) : (
         <View accessible testID="group-row" className="py-2">
-          <GroupHeading name={t("common.ungrouped")} {...hours} />
+          <GroupHeading name={item.name} {...hours} />
         </View>
       )}
     </View>

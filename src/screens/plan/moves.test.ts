@@ -4,7 +4,7 @@ import type { Plan } from "../../domain/records";
 import { groupSections } from "../../domain/sections";
 import { computeStatistics } from "../../domain/statistics/statistics";
 import { dropEdit, stepCourse, stepGroup } from "./moves";
-import { planItems } from "./planItems";
+import { planRows } from "./planRows";
 
 // In the list: 0 g1, 1 c1, 2 c2, 3 c3, 4 add, 5 g2, 6 add, 7 Ungrouped, 8 c4, 9 add.
 const PLAN = planOf({
@@ -19,7 +19,7 @@ const outline = (plan: Plan) =>
     .join(" ");
 
 function dropped(plan: Plan, from: number, to: number) {
-  const edit = dropEdit(planItems(plan, computeStatistics(plan)), from, to);
+  const edit = dropEdit(planRows(plan, computeStatistics(plan)), from, to);
   return outline(edit ? edited(plan, edit) : plan);
 }
 

@@ -4,8 +4,9 @@ import { moveGroup } from "../../domain/edits/groups";
 import type { Plan } from "../../domain/records";
 import { groupSections } from "../../domain/sections";
 import { t } from "../../translations";
+import type { Rows } from "../shared/courses/listRows";
 import { groupName } from "../shared/wording";
-import { isShown, type PlanItem } from "./planItems";
+import { isShown } from "./planRows";
 
 /** Ungrouped is not a group, so a group that is moved onto it becomes the last one. */
 function groupPosition(plan: Plan, id: string | null): number {
@@ -13,15 +14,15 @@ function groupPosition(plan: Plan, id: string | null): number {
 }
 
 /** The edit for dragging the item at `from` until it stands at `to`. */
-export function dropEdit(items: PlanItem[], from: number, to: number): Edit | undefined {
+export function dropEdit({ itemAt }: Rows, from: number, to: number): Edit | undefined {
   if (from === to) return undefined;
-  const others = items.filter((_, at) => at !== from);
-  const [above, moved, below] = [others[to - 1], items[from], others[to]];
+  const otherAt = (index: number) => itemAt(index < from ? index : index + 1);
+  const [above, moved, below] = [otherAt(to - 1), itemAt(from), otherAt(to)];
 
   if (moved?.kind === "course") {
     // Above the first heading is the top of that group. Below "+ course" is the end of its group.
     const groupId = (above ?? below)?.sectionId ?? null;
-    const leader = above?.kind === "add" ? others[to - 2] : above;
+    const leader = above?.kind === "add" ? otherAt(to - 2) : above;
     const afterId = leader?.kind === "course" ? leader.course.id : null;
     return moveCourse(moved.course.id, { groupId, afterId });
   }

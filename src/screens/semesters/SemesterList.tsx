@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { FlatList, Pressable, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useWindowing } from "../../components/layout/useWindowing";
 import { SemesterHeading } from "../../components/rows/SemesterHeading";
+import { SwipeArea } from "../../components/rows/SwipeArea";
 import { AddCourseRow } from "../shared/courses/AddCourseRow";
 import { CourseRow } from "../shared/courses/CourseRow";
 import { ownKey } from "../shared/courses/keyedList";
-import { useSemesterItem, useSemesterKeys } from "./semesterItems";
+import { useSemesterItem, useSemesterKeys } from "./semesterRows";
 
 const ListRow = memo(function ListRow({ itemKey }: { itemKey: string }) {
   const navigation = useNavigation();
@@ -44,7 +44,7 @@ const renderItem = ({ item }: { item: string }) => <ListRow itemKey={item} />;
 
 export function SemesterList() {
   return (
-    <GestureHandlerRootView>
+    <SwipeArea>
       <FlatList
         {...useWindowing()}
         testID="semester-list"
@@ -52,6 +52,6 @@ export function SemesterList() {
         keyExtractor={ownKey}
         renderItem={renderItem}
       />
-    </GestureHandlerRootView>
+    </SwipeArea>
   );
 }

@@ -1,5 +1,11 @@
 import { PASS, WITHDRAWN, type Grade } from "../../domain/grades";
-import type { Course, GroupDraft, SemesterDraft } from "../../domain/records";
+import {
+  findById,
+  type Course,
+  type GroupDraft,
+  type Semester,
+  type SemesterDraft,
+} from "../../domain/records";
 import { formatGradePoints, formatPoints, toHours } from "../../domain/statistics/figures";
 import type { Tally } from "../../domain/statistics/tally";
 import { t } from "../../translations";
@@ -19,6 +25,11 @@ export function semesterName(semester?: SemesterDraft | null): string {
   return label
     ? t("semesterName.labelled", { term, year, label })
     : t("semesterName.plain", { term, year });
+}
+
+export function semesterNameOf(course: Course, semesters: readonly Semester[]) {
+  const semester = findById(semesters, course.semesterId);
+  return semester && semesterName(semester);
 }
 
 export function gradeName(letter: string): string {

@@ -5,10 +5,10 @@ import { GradeChip } from "../../../components/chips/GradeChip";
 import { CardSlice } from "../../../components/rows/CardSlice";
 import { Row } from "../../../components/rows/Row";
 import { gradeOf, gradeTable } from "../../../domain/grades";
-import { findById, type Course } from "../../../domain/records";
+import type { Course } from "../../../domain/records";
 import { usePlan } from "../../../provider/usePlan";
 import { t } from "../../../translations";
-import { courseDetail, semesterName } from "../wording";
+import { courseDetail, semesterNameOf } from "../wording";
 
 const PAGE = 20;
 
@@ -23,20 +23,17 @@ export function CourseList({ courses, onOpen }: Props) {
   const [shown, setShown] = useState(PAGE);
   return (
     <Card>
-      {courses.slice(0, shown).map((course, at) => {
-        const semester = findById(semesters, course.semesterId);
-        return (
-          <CardSlice key={course.id} first={at === 0}>
-            <Row
-              title={course.title}
-              detail={courseDetail(course, semester && semesterName(semester))}
-              onPress={onOpen && (() => onOpen(course.id))}
-            >
-              <GradeChip status={course.status} grade={gradeOf(course, gradeTable(scale))} />
-            </Row>
-          </CardSlice>
-        );
-      })}
+      {courses.slice(0, shown).map((course, at) => (
+        <CardSlice key={course.id} first={at === 0}>
+          <Row
+            title={course.title}
+            detail={courseDetail(course, semesterNameOf(course, semesters))}
+            onPress={onOpen && (() => onOpen(course.id))}
+          >
+            <GradeChip status={course.status} grade={gradeOf(course, gradeTable(scale))} />
+          </Row>
+        </CardSlice>
+      ))}
       {courses.length > shown && (
         <CardSlice>
           <LinkButton

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import { GradeChip } from "../../../components/chips/GradeChip";
 import { CardSlice } from "../../../components/rows/CardSlice";
 import {
@@ -44,36 +44,32 @@ export function CourseRow({
 
   return (
     <CardSlice first={first || lifted} last={lifted}>
-      <SwipeRow onEdit={actions.edit} onDelete={actions.delete} disabled={lifted}>
-        {(swiped) => (
-          <View testID="course-row" className="min-h-row flex-row bg-card">
-            <Pressable
-              role="button"
-              aria-label={`${title}, ${detail}`}
-              {...screenReaderActions(actions)}
-              onPress={swiped ? undefined : actions.edit}
-              onLongPress={onLift}
-              delayLongPress={MOTION.hold}
-              className="flex-1 flex-row items-center py-2 pl-gutter active:opacity-60"
-            >
-              <RowText title={title} detail={detail} />
-            </Pressable>
-            <Pressable
-              role="button"
-              aria-label={t("courseRow.gradeOf", { title, result })}
-              onPress={swiped ? undefined : () => askForGrade(store, course)}
-              onLongPress={onLift}
-              delayLongPress={MOTION.hold}
-              className="justify-center pl-2 pr-gutter active:opacity-60"
-            >
-              <GradeChip
-                status={status}
-                grade={grade && standing ? { letter: grade, standing } : undefined}
-              />
-            </Pressable>
-            <RowActionsButton title={title} actions={actions} />
-          </View>
-        )}
+      <SwipeRow actions={actions} testID="course-row" className="min-h-row flex-row bg-card">
+        <Pressable
+          role="button"
+          aria-label={`${title}, ${detail}`}
+          {...screenReaderActions(actions)}
+          onPress={actions.edit}
+          onLongPress={onLift}
+          delayLongPress={MOTION.hold}
+          className="flex-1 flex-row items-center py-2 pl-gutter active:opacity-60"
+        >
+          <RowText title={title} detail={detail} />
+        </Pressable>
+        <Pressable
+          role="button"
+          aria-label={t("courseRow.gradeOf", { title, result })}
+          onPress={() => askForGrade(store, course)}
+          onLongPress={onLift}
+          delayLongPress={MOTION.hold}
+          className="justify-center pl-2 pr-gutter active:opacity-60"
+        >
+          <GradeChip
+            status={status}
+            grade={grade && standing ? { letter: grade, standing } : undefined}
+          />
+        </Pressable>
+        <RowActionsButton title={title} actions={actions} />
       </SwipeRow>
     </CardSlice>
   );

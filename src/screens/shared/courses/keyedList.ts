@@ -3,29 +3,29 @@ import type { Plan } from "../../../domain/records";
 import type { Statistics } from "../../../domain/statistics/statistics";
 import type { PlanState } from "../../../provider/planStore";
 import { usePlan } from "../../../provider/usePlan";
+import type { Rows } from "./listRows";
 
 /**
  * A list that is given only its keys, while each row reads its own item.
  * An edit then redraws the rows that it changed, and the list only if their order changed.
  */
-export function keyedList<Item extends { key: string }>(
-  build: (plan: Plan, statistics: Statistics) => Item[],
-) {
-  let last: { plan: Plan; keys: string[]; items: Map<string, Item> } | undefined;
+export function keyedList<Heading>(build: (plan: Plan, statistics: Statistics) => Rows<Heading>) {
+  let last: (Rows<Heading> & { plan: Plan }) | undefined;
 
-  function listOf({ plan, statistics }: PlanState) {
+  function rowsIn({ plan, statistics }: PlanState): Rows<Heading> {
     if (last?.plan === plan) return last;
-    const items = new Map<string, Item>();
-    for (const item of build(plan, statistics)) items.set(item.key, item);
-    const [known, keys] = [last?.keys, [...items.keys()]];
+    const [known, { keys, itemAt }] = [last?.keys, build(plan, statistics)];
     const sameOrder = known?.length === keys.length && known.every((key, at) => key === keys[at]);
-    return (last = { plan, items, keys: sameOrder ? known : keys });
+    last = { plan, itemAt, keys: sameOrder ? known : keys };
+    return last;
   }
 
+  const itemOf = ({ keys, itemAt }: Rows<Heading>, key: string) => itemAt(keys.indexOf(key));
+
   return {
-    itemsIn: (state: PlanState) => [...listOf(state).items.values()],
-    useKeys: () => usePlan((state) => listOf(state).keys),
-    useItem: (key: string) => usePlan(useShallow((state) => listOf(state).items.get(key))),
+    rowsIn,
+    useKeys: () => usePlan((state) => rowsIn(state).keys),
+    useItem: (key: string) => usePlan(useShallow((state) => itemOf(rowsIn(state), key))),
   };
 }
 

@@ -1,0 +1,45 @@
+import { useRef, useState } from "react";
+import { haptics } from "../../components/motion/haptics";
+import { isRefusal, REHEARSAL, type Edit } from "../../domain/edits/edit";
+import { usePlanStore } from "../../provider/usePlan";
+import { runEdit } from "../shared/runEdit";
+import { dropEdit } from "./moves";
+import { planRows, planRowsIn, usePlanKeys } from "./planRows";
+
+/** The list's keys and drag handlers. A drop is saved while its row glides into place. */
+export function useDragging() {
+  const store = usePlanStore();
+  const keys = usePlanKeys();
+  const [unsavedKeys, setUnsavedKeys] = useState<string[]>();
+  const gap = useRef(0);
+  const saving = useRef<Edit>(undefined);
+
+  return {
+    data: unsavedKeys ?? keys,
+
+    onDragBegin(from: number) {
+      gap.current = from;
+      haptics.lift();
+    },
+
+    onPlaceholderIndexChange(to: number) {
+      gap.current = to;
+      haptics.pass();
+    },
+
+    async onRelease(from: number) {
+      saving.current = dropEdit(planRowsIn(store.getState()), from, gap.current);
+      if (saving.current) await runEdit(store, saving.current);
+      saving.current = undefined;
+      setUnsavedKeys(undefined);
+    },
+
+    // A row that lands before the write ends would jump back until then.
+    onDragEnd() {
+      const { plan, statistics } = store.getState();
+      const expected = saving.current?.(plan, REHEARSAL);
+      if (!expected || isRefusal(expected)) return;
+      setUnsavedKeys(planRows(expected, statistics).keys);
+    },
+  };
+}
