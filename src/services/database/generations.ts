@@ -5,26 +5,37 @@ import { query } from "./query";
 // A damaged database is never deleted or overwritten. Its successor takes the next number,
 // and the highest number that was ever filled is the student's.
 
-export const openGeneration = (generation: number) =>
-  openDatabaseAsync(`pennant-${generation}.db`, { useNewConnection: true });
-
-export async function schemaVersion(db: SQLiteDatabase): Promise<number> {
-  const row = await query<{ user_version: number }>(db, "PRAGMA user_version");
-  return row?.user_version ?? 0;
+export interface Generation {
+  db: SQLiteDatabase;
+  /** Of its schema. It is read while the next generation opens, and rejects if this one is damaged. */
+  version: Promise<number>;
 }
 
-async function wasFilled(generation: number): Promise<boolean> {
-  const db = await openGeneration(generation);
+async function openGeneration(number: number): Promise<Generation> {
+  const db = await openDatabaseAsync(`pennant-${number}.db`, { useNewConnection: true });
+  const version = query<{ user_version: number }>(db, "PRAGMA user_version").then(
+    (row) => row?.user_version ?? 0,
+  );
+  // Nothing awaits the version of one that has a successor.
+  version.catch(() => undefined);
+  return { db, version };
+}
+
+async function wasFilled({ version }: Generation): Promise<boolean> {
   try {
-    return (await schemaVersion(db)) !== 0;
+    return (await version) !== 0;
   } catch (error) {
     if (toStorageError(error).fault === "damaged") return true;
     throw error;
   }
 }
 
-export async function currentGeneration(): Promise<number> {
-  let generation = 1;
-  while (await wasFilled(generation + 1)) generation += 1;
-  return generation;
+/** The student's database, and the empty one that would succeed it. */
+export async function openGenerations() {
+  let current = await openGeneration(1);
+  for (let number = 2; ; number++) {
+    const next = await openGeneration(number);
+    if (!(await wasFilled(next))) return { current, next };
+    current = next;
+  }
 }

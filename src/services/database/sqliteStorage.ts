@@ -1,15 +1,15 @@
 import type { Plan } from "../../domain/records";
 import { NEW_DEVICE, StorageError, type PlanStorage } from "../../interfaces/repository";
 import { rethrowAsStorageError } from "./faults";
-import { currentGeneration, openGeneration, schemaVersion } from "./generations";
+import { openGenerations, type Generation } from "./generations";
 import { MIGRATIONS } from "./migrations";
 import { askToPersist } from "./persistence";
 import { sqliteRepository } from "./sqliteRepository";
 import { runSteps, stepsToFill } from "./writeSteps";
 
-async function connect(generation: number, firstPlan: () => Plan) {
-  const db = await openGeneration(generation);
-  const version = await schemaVersion(db);
+async function connect(generation: Generation, firstPlan: () => Plan) {
+  const { db } = generation;
+  const version = await generation.version;
   if (version > MIGRATIONS.length) throw new StorageError("newer", `Schema version ${version}`);
 
   if (version < MIGRATIONS.length) {
@@ -27,11 +27,11 @@ async function connect(generation: number, firstPlan: () => Plan) {
 
 export const sqliteStorage: PlanStorage = {
   open: (firstPlan) =>
-    currentGeneration()
-      .then((generation) => connect(generation, firstPlan))
+    openGenerations()
+      .then(({ current }) => connect(current, firstPlan))
       .catch(rethrowAsStorageError),
   startOver: (plan) =>
-    currentGeneration()
-      .then((generation) => connect(generation + 1, () => plan))
+    openGenerations()
+      .then(({ next }) => connect(next, () => plan))
       .catch(rethrowAsStorageError),
 };
