@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { Animated, Pressable, StyleSheet, View } from "react-native";
 import { MOTION } from "../../theme/tokens";
 import { t } from "../../translations";
@@ -50,7 +50,8 @@ const NoticeBar = memo(function NoticeBar({ text, onUndo }: Notice) {
 });
 
 export function NoticeHost() {
-  const notice = useNotice();
+  // The edit itself is drawn first.
+  const notice = useDeferredValue(useNotice());
   const bottom = useBottomBarHeight() + 8;
   return (
     <View
