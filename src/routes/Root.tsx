@@ -8,7 +8,7 @@ import { PlanStoreScope } from "../provider/usePlan";
 import { CrashBoundary } from "../screens/trouble/CrashBoundary";
 import { UnopenedScreen } from "../screens/trouble/UnopenedScreen";
 import { useFontsSettled } from "../theme/fonts";
-import { Routes } from "./Routes";
+import { MeFirst } from "./MeFirst";
 import { Shell } from "./Shell";
 
 const ignoreChanges = () => () => undefined;
@@ -16,12 +16,12 @@ const ignoreChanges = () => () => undefined;
 const ROUTES = (
   <CrashBoundary>
     <Overlays>
-      <Routes />
+      <MeFirst />
     </Overlays>
   </CrashBoundary>
 );
 
-/** The navigators mount behind the splash while the database opens. Screens wait for the store. */
+/** Me's frame is drawn behind the splash while the database opens. */
 export function Root({ launch }: { launch: Launch }) {
   const fontsSettled = useFontsSettled();
   const state = useStore(launch.state, (latest) => (fontsSettled ? latest : undefined));

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useMemo } from "react";
 import { useReducedMotion } from "../components/motion/reducedMotion";
-import type { StackParams } from "../screens/navigation";
+import { rootNavigation, type StackParams } from "../screens/navigation";
 import { usePalette } from "../theme/PaletteScope";
 import { deferred } from "./deferred";
 import { Scene } from "./Scene";
@@ -32,7 +32,7 @@ export function Routes() {
   );
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={rootNavigation} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

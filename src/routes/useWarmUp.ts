@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useState } from "react";
-import { useIsPlanOpen } from "../provider/usePlan";
+import { afterNextFrame } from "../components/motion/afterNextFrame";
 import { MOTION } from "../theme/tokens";
 import { loadDeferredScreens, useDeferredScreens } from "./deferred";
 
@@ -8,13 +8,10 @@ import { loadDeferredScreens, useDeferredScreens } from "./deferred";
  * never waits for all of it. Gives how many of the other tabs should be drawn by now.
  */
 export function useWarmUp(otherTabs: number): number {
-  const isOpen = useIsPlanOpen();
   const screens = useDeferredScreens();
   const [drawn, setDrawn] = useState(0);
 
-  useEffect(() => {
-    if (isOpen) requestAnimationFrame(() => setTimeout(loadDeferredScreens));
-  }, [isOpen]);
+  useEffect(() => afterNextFrame(loadDeferredScreens), []);
 
   useEffect(() => {
     if (!screens) return;

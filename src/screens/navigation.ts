@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from "@react-navigation/native";
+import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
 
 export type TabParams = Record<"Me" | "Plan" | "Semesters" | "Settings", undefined>;
@@ -17,6 +17,9 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
+
+/** For Me, which is first drawn outside the navigators. */
+export const rootNavigation = createNavigationContainerRef<StackParams>();
 
 declare global {
   namespace ReactNavigation {

@@ -43,6 +43,8 @@ async function launch(plan?: typeof PLAN) {
   if (plan) await openSqlite(plan);
   render(<Root launch={startLaunch(services)} />);
   await screen.findByTestId("stat-gpa");
+  // The navigators come a frame later.
+  await act(() => jest.advanceTimersByTimeAsync(20));
 }
 
 beforeEach(() => {

@@ -14,7 +14,7 @@ interface Tab {
 interface Props {
   tabs: readonly Tab[];
   selected: number;
-  onSelect: (name: string) => void;
+  onSelect?: (name: string) => void;
 }
 
 const TabButton = memo(function TabButton(tab: Tab & { on: boolean } & Pick<Props, "onSelect">) {
@@ -24,7 +24,7 @@ const TabButton = memo(function TabButton(tab: Tab & { on: boolean } & Pick<Prop
       role="tab"
       aria-label={label}
       aria-selected={on}
-      onPress={() => onSelect(name)}
+      onPress={() => onSelect?.(name)}
       className="flex-1 items-center gap-0.5 rounded-button pb-1 pt-2 active:opacity-60"
     >
       <View

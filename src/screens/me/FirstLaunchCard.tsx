@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
@@ -6,13 +5,13 @@ import { AppText } from "../../components/text/AppText";
 import { FittedText } from "../../components/text/FittedText";
 import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
+import { rootNavigation } from "../navigation";
 import { useOneAtATime } from "../shared/useOneAtATime";
 
 const STEPS = ["group", "courses", "grades"] as const;
 
 export function FirstLaunchCard() {
   const store = usePlanStore();
-  const navigation = useNavigation();
   const [running, run] = useOneAtATime();
 
   async function restore() {
@@ -40,7 +39,7 @@ export function FirstLaunchCard() {
         <Button
           icon="plus"
           label={t("me.firstLaunch.addGroup")}
-          onPress={() => navigation.navigate("GroupEdit", {})}
+          onPress={() => rootNavigation.navigate("GroupEdit", {})}
         />
         <Button
           look="quiet"

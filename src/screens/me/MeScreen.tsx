@@ -1,27 +1,45 @@
-import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue } from "react";
 import { useWindowDimensions } from "react-native";
 import { RoundButton } from "../../components/buttons/RoundButton";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
 import { isUnstarted } from "../../domain/newPlan";
 import { formatGpa } from "../../domain/statistics/figures";
-import { usePlan } from "../../provider/usePlan";
+import { useIsPlanOpen, usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
+import { rootNavigation } from "../navigation";
 import { CompletionCard } from "./CompletionCard";
 import { FirstLaunchCard } from "./FirstLaunchCard";
 import { GpaPennant } from "./GpaPennant";
 import { GradesCard } from "./GradesCard";
 
-export function MeScreen() {
-  const navigation = useNavigation();
+interface Props {
+  /** Leaves out the chart, for the first frame. */
+  figuresOnly?: boolean;
+}
+
+function Standing({ figuresOnly }: Props) {
   const statistics = usePlan((state) => state.statistics);
   const unstarted = usePlan((state) => isUnstarted(state.plan));
-  // The figures come first, and the chart a frame later.
-  const figuresDrawn = useDeferredValue(true, false);
   // On a short screen, the empty ring would push the first step out of view.
   const short = useWindowDimensions().height < 780;
 
+  return (
+    <>
+      {" "}
+      <GpaPennant
+        gpa={formatGpa(statistics.gpa)}
+        withTransfer={formatGpa(statistics.gpaWithTransfer)}
+        onPress={() => rootNavigation.navigate("Breakdown")}
+      />
+      {unstarted && short && <FirstLaunchCard />}
+      <CompletionCard statistics={statistics} />
+      {unstarted && !short && <FirstLaunchCard />}
+      {!unstarted && !figuresOnly && <GradesCard distribution={statistics.distribution} />}
+    </>
+  );
+}
+
+export function MeScreen({ figuresOnly }: Props) {
   return (
     <Screen
       title={t("appName")}
@@ -30,20 +48,12 @@ export function MeScreen() {
         <RoundButton
           label={t("help.title")}
           icon="help"
-          onPress={() => navigation.navigate("Help")}
+          onPress={() => rootNavigation.navigate("Help")}
         />
       }
     >
       <ScrollingColumn>
-        <GpaPennant
-          gpa={formatGpa(statistics.gpa)}
-          withTransfer={formatGpa(statistics.gpaWithTransfer)}
-          onPress={() => navigation.navigate("Breakdown")}
-        />
-        {unstarted && short && <FirstLaunchCard />}
-        <CompletionCard statistics={statistics} />
-        {unstarted && !short && <FirstLaunchCard />}
-        {!unstarted && figuresDrawn && <GradesCard distribution={statistics.distribution} />}
+        {useIsPlanOpen() && <Standing figuresOnly={figuresOnly} />}{" "}
       </ScrollingColumn>
     </Screen>
   );
