@@ -6,7 +6,7 @@ const SIGNS: [RegExp, StorageFault][] = [
   // SQLite rolls back by itself when the disk fails it. expo-sqlite's own ROLLBACK then throws
   // "cannot rollback", which hides the first error.
   [/disk is full|quota|disk I\/O|cannot rollback/i, "full"],
-  [/malformed|not a database|file format|no such (table|column)|already exists/i, "damaged"],
+  [/malformed|not a database|file format|no such (table|column|index)|already exists/i, "damaged"],
 ];
 
 export function toStorageError(error: unknown): StorageError {

@@ -70,4 +70,9 @@ export const MIGRATIONS: readonly string[] = [
     backupText TEXT NOT NULL
   ) STRICT;
   `,
+  // No query reads them, and each write, restore and check paid for them.
+  `
+  DROP INDEX coursesByGroup;
+  DROP INDEX coursesBySemester;
+  `,
 ];

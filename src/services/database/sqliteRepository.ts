@@ -10,7 +10,7 @@ import {
 } from "../../interfaces/repository";
 import { rethrowAsStorageError } from "./faults";
 import { query } from "./query";
-import { READ_ALL, READ_KEPT } from "./statements";
+import { READ_ALL, READ_CHECK, READ_KEPT } from "./statements";
 import { runSteps, stepsToChange, stepsToReplace, type Step } from "./writeSteps";
 
 async function read<T>(db: SQLiteDatabase, statement: string): Promise<T> {
@@ -19,16 +19,21 @@ async function read<T>(db: SQLiteDatabase, statement: string): Promise<T> {
   return Object.fromEntries(columns.map(([name, json]) => [name, JSON.parse(json ?? "null")])) as T;
 }
 
+/** Rejects unless SQLite finds the whole file sound. `statement` starts as READ_CHECK does. */
+export async function readChecked<T>(db: SQLiteDatabase, statement = READ_CHECK): Promise<T> {
+  const row = await read<T & { check: string }>(db, statement);
+  if (row.check !== "ok") throw new StorageError("damaged", row.check);
+  return row;
+}
+
 interface Contents extends Omit<Plan, "preferences"> {
-  check: string;
   preferences: Preferences | null;
   device: Device | null;
   keptAt: number | null;
 }
 
 async function list(db: SQLiteDatabase): Promise<Stored> {
-  const contents = await read<Contents>(db, READ_ALL);
-  if (contents.check !== "ok") throw new StorageError("damaged", contents.check);
+  const contents = await readChecked<Contents>(db, READ_ALL);
   const { preferences, device, keptAt } = contents;
   if (!preferences || !device || contents.scale.length === 0) {
     throw new StorageError("damaged", "Rows that every plan has are missing");

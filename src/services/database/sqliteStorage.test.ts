@@ -51,7 +51,7 @@ test("foreign keys are on", async () => {
   );
 });
 
-describe("the frozen version 1", () => {
+describe("the frozen formats", () => {
   const text = readFileSync(fixturePath("released/backup-v1.json"), "utf8");
   const { groups, semesters, courses, scale, preferences } = JSON.parse(text);
   const plan = {
@@ -62,13 +62,15 @@ describe("the frozen version 1", () => {
     courses: courses.map((course: object) => ({ isReplaced: false, ...course })),
   };
 
-  beforeEach(() => disk.put(FIRST, readFileSync(fixturePath("released/database-v1.db"))));
+  const install = (version: number) =>
+    disk.put(FIRST, readFileSync(fixturePath(`released/database-v${version}.db`)));
 
-  test("backup opens whole", () => {
+  test("backup 1 opens whole", () => {
     expect(readBackup(text).plan).toEqual(plan);
   });
 
-  test("database opens whole, with the plan that it kept", async () => {
+  test.each([1, 2])("database %i opens whole, with the plan that it kept", async (version) => {
+    await install(version);
     const repository = await openSqlite();
     expect(await repository.list()).toEqual({
       plan,
@@ -78,7 +80,18 @@ describe("the frozen version 1", () => {
     expect(readBackup((await repository.readKept())!.backupText).plan).toEqual(casePlan("retakes"));
   });
 
-  test("database goes through a later migration whole, or not at all", async () => {
+  test("database 1 with any one page ruined is not migrated", async () => {
+    await install(1);
+    for (let page = disk.bytes(FIRST).length - 4096; page >= 0; page -= 4096) {
+      await install(1);
+      await overwrite(page);
+      await expect(onDisk()).rejects.toMatchObject({ fault: "damaged" });
+    }
+    expect(commitsToFirst()).toEqual([]);
+  });
+
+  test("database 1 goes through a later migration whole, or not at all", async () => {
+    await install(1);
     const migrations = MIGRATIONS as string[];
     const addColumn = "ALTER TABLE courses ADD COLUMN room TEXT;";
     try {
@@ -112,6 +125,8 @@ describe("a database that won't open", () => {
   });
 
   test("with any one page ruined never shows part of a plan", async () => {
+    // A free page holds nothing to ruin.
+    await runSql("VACUUM");
     const sound = disk.bytes(FIRST);
     for (let page = 0; page < sound.length; page += 4096) {
       await disk.put(FIRST, sound);

@@ -4,15 +4,18 @@ import { rethrowAsStorageError } from "./faults";
 import { openGenerations, type Generation } from "./generations";
 import { MIGRATIONS } from "./migrations";
 import { askToPersist } from "./persistence";
-import { sqliteRepository } from "./sqliteRepository";
+import { readChecked, sqliteRepository } from "./sqliteRepository";
 import { runSteps, stepsToFill } from "./writeSteps";
 
 async function connect(generation: Generation, firstPlan: () => Plan) {
   const { db } = generation;
   const version = await generation.version;
   if (version > MIGRATIONS.length) throw new StorageError("newer", `Schema version ${version}`);
+  if (version < 0) throw new StorageError("damaged", `Schema version ${version}`);
 
   if (version < MIGRATIONS.length) {
+    // A damaged file is never written to.
+    await readChecked(db);
     // One transaction, so that no database is ever half made or made without its plan.
     await db.withTransactionAsync(async () => {
       for (const migration of MIGRATIONS.slice(version)) await db.execAsync(migration);

@@ -43,11 +43,13 @@ const oneRow = (table: SqlTable) => `(SELECT ${asObject(table)} FROM "${table}")
 const allRows = (table: SqlTable) =>
   `(SELECT json_group_array(${asObject(table)}) FROM "${table}") AS "${table}"`;
 
-// Each column of these two is JSON, or null.
+// Each column of these is JSON, or null.
+
+export const READ_CHECK = `SELECT
+  (SELECT json_quote(quick_check) FROM pragma_quick_check LIMIT 1) AS "check"`;
 
 export const READ_KEPT = `SELECT ${oneRow("keptPlan")}`;
 
-export const READ_ALL = `SELECT
-  (SELECT json_quote(quick_check) FROM pragma_quick_check LIMIT 1) AS "check",
+export const READ_ALL = `${READ_CHECK},
   ${TABLE_NAMES.map(allRows).join()}, ${oneRow("preferences")}, ${oneRow("device")},
   (SELECT json_quote(replacedAt) FROM keptPlan) AS keptAt`;
