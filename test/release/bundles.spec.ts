@@ -29,6 +29,7 @@ for (const platform of ["ios", "android", "web"]) {
   test(`the ${platform} bundle exports, with nothing from test/ or dev/`, () => {
     const sources = Object.values(exportBundles(platform)).flat();
     expect(sources).toContain("/src/screens/plan/PlanScreen.tsx");
+    expect(matching(sources, /react-hook-form\/dist/)).toHaveLength(1);
     expect(matching(sources, /^\/(test|dev)\/|\.test\.tsx?$/)).toEqual([]);
   });
 }
