@@ -4,6 +4,7 @@ import { CardSections } from "../../components/layout/CardSections";
 import { StackedScreen } from "../../components/layout/Screen";
 import { Row } from "../../components/rows/Row";
 import { AppText } from "../../components/text/AppText";
+import { formatGpa } from "../../domain/statistics/figures";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
 import type { ScreenProps } from "../navigation";
@@ -34,10 +35,10 @@ export function BreakdownScreen({ navigation }: ScreenProps<"Breakdown">) {
       <CardSections
         top={top}
         sections={breakdownSections(plan, statistics)}
-        renderRow={({ key, title, detail, gpa }) => (
-          <Row title={title} detail={detail}>
+        renderRow={({ key, gpa, words }) => (
+          <Row {...words()}>
             <AppText testID={`gpa-${key}`} variant="section">
-              {gpa}
+              {formatGpa(gpa)}
             </AppText>
           </Row>
         )}

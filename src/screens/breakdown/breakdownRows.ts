@@ -7,9 +7,9 @@ import { dotted, gpaArithmetic, groupName, semesterName } from "../shared/wordin
 
 interface GpaRow {
   key: string;
-  title: string;
-  detail: string;
-  gpa: string;
+  gpa: Tally;
+  /** Asked for only when the row is drawn. */
+  words: () => { title: string; detail: string };
 }
 
 /** Those that hold graded hours, the ownerless bucket too, so that they add up to the total. */
@@ -29,19 +29,20 @@ export function breakdownSections(plan: Plan, statistics: Statistics) {
   const bySemester = withGradedHours(plan.semesters, statistics.semesters).map(
     ({ owner, gpa, cumulative }) => ({
       key: `semester-${owner?.id ?? ""}`,
-      title: semesterName(owner),
-      detail: dotted(
-        gradedHours(gpa),
-        t("breakdown.cumulativeGpa", { gpa: formatGpa(cumulative) }),
-      ),
-      gpa: formatGpa(gpa),
+      gpa,
+      words: () => ({
+        title: semesterName(owner),
+        detail: dotted(
+          gradedHours(gpa),
+          t("breakdown.cumulativeGpa", { gpa: formatGpa(cumulative) }),
+        ),
+      }),
     }),
   );
   const byGroup = withGradedHours(plan.groups, statistics.groups).map(({ owner, gpa }) => ({
     key: `group-${owner?.id ?? ""}`,
-    title: groupName(owner),
-    detail: gradedHours(gpa),
-    gpa: formatGpa(gpa),
+    gpa,
+    words: () => ({ title: groupName(owner), detail: gradedHours(gpa) }),
   }));
   const sections: { title: string; data: GpaRow[] }[] = [
     { title: t("breakdown.bySemester"), data: bySemester },
@@ -52,9 +53,11 @@ export function breakdownSections(plan: Plan, statistics: Statistics) {
   if (gpaWithTransfer.halfHours > gpa.halfHours) {
     const row = {
       key: "transfer",
-      title: t("breakdown.includingTransfer"),
-      detail: gpaArithmetic(gpaWithTransfer),
-      gpa: formatGpa(gpaWithTransfer),
+      gpa: gpaWithTransfer,
+      words: () => ({
+        title: t("breakdown.includingTransfer"),
+        detail: gpaArithmetic(gpaWithTransfer),
+      }),
     };
     sections.push({ title: t("breakdown.withTransfer"), data: [row] });
   }
