@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { GradeChip } from "../../components/chips/GradeChip";
 import { RowText } from "../../components/rows/RowText";
 import { gradeTable } from "../../domain/grades";
@@ -13,14 +14,18 @@ export function LetterPreview({
   letter,
   points,
 }: Partial<ScaleEntryDraft> & { stored?: ScaleEntry }) {
-  const { plan, statistics } = usePlan((state) => state);
-  const others = plan.scale.filter((entry) => entry.id !== stored?.id);
+  const others = usePlan(
+    useShallow(({ plan }) => plan.scale.filter((entry) => entry.id !== stored?.id)),
+  );
+  const count = usePlan(
+    ({ statistics }) =>
+      statistics.distribution.find((bar) => bar.grade.letter === stored?.letter)?.count,
+  );
   const grade =
     letter !== undefined && points !== undefined
       ? gradeTable([...others, { letter, points }]).get(letter)
       : undefined;
   const outcome = grade?.standing === "noCredit" ? "fails" : "earns";
-  const count = statistics.distribution.find((bar) => bar.grade.letter === stored?.letter)?.count;
 
   return (
     <Preview label={t("letter.preview")}>

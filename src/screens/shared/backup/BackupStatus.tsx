@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { Icon } from "../../../components/icons/Icon";
 import { AppText } from "../../../components/text/AppText";
@@ -10,7 +11,7 @@ interface Props {
 }
 
 /** Drawn for a deep card. The shield is gold only while a backup holds all of the plan. */
-export function BackupStatus({ when, changed }: Props) {
+export const BackupStatus = memo(function BackupStatus({ when, changed }: Props) {
   const safe = when !== null && !changed;
   return (
     <View className="flex-row items-center gap-3">
@@ -31,4 +32,4 @@ export function BackupStatus({ when, changed }: Props) {
       </View>
     </View>
   );
-}
+});
