@@ -50,6 +50,25 @@ test("a grade that finds the disk full is not kept, and a second try is", async 
   await student.expectFigures({ gpa: "3.67" });
 });
 
+test("what changes with taken courses hidden or shown is there when the switch turns", async ({
+  student,
+}) => {
+  const turn = () => student.toggle("Hide taken courses").tap();
+  await turn();
+  await student.expectRows(["Core", "Ethics", "Logic", "Major"]);
+  await student.tapChip("Ethics");
+  await student.tap("A");
+  await student.expectRows(["Core", "Logic", "Major"]);
+  await turn();
+  await expect(student.button("Grade Ethics, now A")).toBeVisible();
+  await expect(student.row("Core")).toContainText("6 / 9 hours");
+  await student.tapChip("Logic");
+  await student.tap("B");
+  await turn();
+  await student.expectRows(["Core", "Major"]);
+  await expect(student.row("Core")).toContainText("9 / 9 hours");
+});
+
 test("a swipe deletes a course, and Undo puts it back in its place", async ({ student }) => {
   await student.swipe("Ethics");
   await student.tap("Delete");

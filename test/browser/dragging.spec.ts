@@ -17,8 +17,7 @@ const SHORT = planOf({
 });
 const LONG = planOf({ groups: [{}], courses: Array(50).fill({ groupId: "g1" }) });
 
-const scrollTop = (student: Student) =>
-  student.page.getByTestId("plan-list").evaluate((list) => list.scrollTop);
+const scrollTop = (student: Student) => student.planList().evaluate((list) => list.scrollTop);
 
 async function expectLastingOrder(student: Student, names: string) {
   await student.expectRows(names.split(" "));
@@ -71,7 +70,9 @@ test.describe("in a short plan", () => {
   test("a group's courses fade only while it is lifted, however the drag ends", async ({
     student,
   }) => {
-    const faded = student.page.locator("[style*='opacity: 0.3'] [data-testid=course-row]");
+    const faded = student.page
+      .locator("[style*='opacity: 0.3'] [data-testid=course-row]")
+      .filter({ visible: true });
     const finger = await student.lift(student.row("Core"));
     await expect(faded).toHaveCount(4);
     await student.toggle("Hide taken courses").press("Space");

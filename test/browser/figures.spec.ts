@@ -69,3 +69,21 @@ test("a withdrawn course is owed until its retake is counted once", async ({ stu
   await student.expectFigures({ completionPercent: 100, plannedHours: 3, coursesInPlan: 1 });
   await expect(student.button(/to retake/)).toHaveCount(0);
 });
+
+test("from the frame in which the GPA first shows, it is true and never leaves", async ({
+  student,
+}) => {
+  await student.restore(caseText("junior"));
+  await student.page.addInitScript(() => {
+    const seen: unknown[] = [];
+    Reflect.set(window, "gpas", seen);
+    new MutationObserver(() => {
+      const gpa = document.querySelector("[data-testid=stat-gpa]")?.textContent;
+      if (gpa !== seen.at(-1)) seen.push(gpa);
+    }).observe(document, { subtree: true, childList: true, characterData: true });
+  });
+  await student.reopen();
+  await student.goTo("Plan");
+  await expect(student.row("Algorithms")).toBeVisible();
+  expect(await student.page.evaluate("gpas")).toEqual([EXPECTED.junior.gpa]);
+});

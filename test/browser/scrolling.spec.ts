@@ -34,7 +34,7 @@ test("a long plan shows every course, with no blank stretch, after rows come and
 }) => {
   test.slow();
   const plan = seededPlan(120, 11);
-  const list = student.page.getByTestId("plan-list");
+  const list = student.planList();
   await student.restore(plan, "Plan");
   expect(await coursesSeen(list, 1)).toBe(120);
 

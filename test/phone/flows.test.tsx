@@ -138,6 +138,17 @@ test("a screen reader's actions move and delete a course", async () => {
   expect(await titles()).toEqual(["Biology"]);
 });
 
+test("hiding taken courses hides them from a screen reader too", async () => {
+  await launch(PLAN);
+  await tap("Plan", "tab");
+  await find(/^Biology, /);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await tap("Hide taken courses", "switch");
+  await waitFor(() => expect(screen.queryByText("Biology")).toBeNull());
+  await tap(/^Ethics, /);
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Ethics");
+});
+
 test("holding a course lifts it, with a haptic tap", async () => {
   await launch(PLAN);
   await tap("Plan", "tab");

@@ -41,6 +41,8 @@ export class Student {
   notice = () => this.page.getByRole("status");
   errors = () => this.page.getByRole("alert");
 
+  planList = () => this.page.getByTestId("plan-list").filter({ visible: true });
+
   /** The headings and courses of the list in view. */
   rows = () => this.page.getByTestId(/-row$/).filter({ visible: true });
   row = (name: string) => this.rows().filter({ has: this.page.getByText(name, { exact: true }) });

@@ -5,9 +5,10 @@ import { GroupHeading } from "../../components/rows/GroupHeading";
 import { Lift } from "../../components/rows/Lift";
 import { AddCourseRow } from "../shared/courses/AddCourseRow";
 import { CourseRow } from "../shared/courses/CourseRow";
+import { useItem } from "../shared/courses/keyedList";
 import { sectionKey, type CourseItem } from "../shared/courses/listRows";
 import { GroupRow } from "./GroupRow";
-import { usePlanItem } from "./planRows";
+import type { PlanRows } from "./planRows";
 import { useLiftedKey } from "./useLiftedKey";
 import { useStepActions } from "./useStepActions";
 
@@ -15,8 +16,12 @@ function MovableCourse(row: { item: CourseItem; onLift: () => void; lifted: bool
   return <CourseRow {...row} moves={useStepActions("course", row.item.course.id)} />;
 }
 
-export function PlanRow({ item: key, drag, isActive }: RenderItemParams<string>) {
-  const item = usePlanItem(key);
+interface Props extends RenderItemParams<string> {
+  rows: PlanRows;
+}
+
+export function PlanRow({ rows, item: key, drag, isActive }: Props) {
+  const item = useItem(rows, key);
   const follows = useLiftedKey(
     (lifted) => item && lifted === sectionKey("heading", item.sectionId),
   );

@@ -13,7 +13,7 @@ import { isUnstarted } from "../../domain/newPlan";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { runEdit } from "../shared/runEdit";
-import { PlanList } from "./PlanList";
+import { PlanLists } from "./PlanLists";
 
 function HideTakenSwitch() {
   const store = usePlanStore();
@@ -51,7 +51,7 @@ export function PlanScreen() {
       ) : (
         <>
           <HideTakenSwitch />
-          <PlanList />
+          <PlanLists />
         </>
       )}
     </Screen>

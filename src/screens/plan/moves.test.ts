@@ -19,7 +19,8 @@ const outline = (plan: Plan) =>
     .join(" ");
 
 function dropped(plan: Plan, from: number, to: number) {
-  const edit = dropEdit(planRows(plan, computeStatistics(plan)), from, to);
+  const rows = planRows(plan.preferences.hideTaken)({ plan, statistics: computeStatistics(plan) });
+  const edit = dropEdit(rows, from, to);
   return outline(edit ? edited(plan, edit) : plan);
 }
 

@@ -44,7 +44,9 @@ export const stepGroup =
 function locate(plan: Plan, id: string) {
   const sections = groupSections(plan);
   const sectionAt = sections.findIndex(({ courses }) => courses.some((course) => course.id === id));
-  const shown = sections[sectionAt]?.courses.filter((course) => isShown(plan, course)) ?? [];
+  const shown =
+    sections[sectionAt]?.courses.filter((course) => isShown(plan.preferences.hideTaken, course)) ??
+    [];
   return { sections, sectionAt, shown, at: shown.findIndex((course) => course.id === id) };
 }
 

@@ -2,14 +2,15 @@ import { useRef, useState } from "react";
 import { haptics } from "../../components/motion/haptics";
 import { isRefusal, REHEARSAL, type Edit } from "../../domain/edits/edit";
 import { usePlanStore } from "../../provider/usePlan";
+import { useKeys } from "../shared/courses/keyedList";
 import { runEdit } from "../shared/runEdit";
 import { dropEdit } from "./moves";
-import { planRows, planRowsIn, usePlanKeys } from "./planRows";
+import type { PlanRows } from "./planRows";
 
 /** The list's keys and drag handlers. A drop is saved while its row glides into place. */
-export function useDragging() {
+export function useDragging(rowsIn: PlanRows) {
   const store = usePlanStore();
-  const keys = usePlanKeys();
+  const keys = useKeys(rowsIn);
   const [unsavedKeys, setUnsavedKeys] = useState<string[]>();
   const gap = useRef(0);
   const saving = useRef<Edit>(undefined);
@@ -28,7 +29,7 @@ export function useDragging() {
     },
 
     async onRelease(from: number) {
-      saving.current = dropEdit(planRowsIn(store.getState()), from, gap.current);
+      saving.current = dropEdit(rowsIn(store.getState()), from, gap.current);
       if (saving.current) await runEdit(store, saving.current);
       saving.current = undefined;
       setUnsavedKeys(undefined);
@@ -39,7 +40,7 @@ export function useDragging() {
       const { plan, statistics } = store.getState();
       const expected = saving.current?.(plan, REHEARSAL);
       if (!expected || isRefusal(expected)) return;
-      setUnsavedKeys(planRows(expected, statistics).keys);
+      setUnsavedKeys(rowsIn({ plan: expected, statistics }).keys);
     },
   };
 }

@@ -6,12 +6,12 @@ import { SemesterHeading } from "../../components/rows/SemesterHeading";
 import { SwipeArea } from "../../components/rows/SwipeArea";
 import { AddCourseRow } from "../shared/courses/AddCourseRow";
 import { CourseRow } from "../shared/courses/CourseRow";
-import { ownKey } from "../shared/courses/keyedList";
-import { useSemesterItem, useSemesterKeys } from "./semesterRows";
+import { ownKey, useItem, useKeys } from "../shared/courses/keyedList";
+import { semesterRows } from "./semesterRows";
 
 const ListRow = memo(function ListRow({ itemKey }: { itemKey: string }) {
   const navigation = useNavigation();
-  const item = useSemesterItem(itemKey);
+  const item = useItem(semesterRows, itemKey);
   if (!item) return null;
   if (item.kind === "course") return <CourseRow item={item} />;
   if (item.kind === "add") {
@@ -48,7 +48,7 @@ export function SemesterList() {
       <FlatList
         {...useWindowing()}
         testID="semester-list"
-        data={useSemesterKeys()}
+        data={useKeys(semesterRows)}
         keyExtractor={ownKey}
         renderItem={renderItem}
       />

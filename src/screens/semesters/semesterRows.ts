@@ -4,12 +4,11 @@ import { keyedList } from "../shared/courses/keyedList";
 import { listRows } from "../shared/courses/listRows";
 import { semesterSummary } from "../shared/summaries";
 
-export const { useKeys: useSemesterKeys, useItem: useSemesterItem } = keyedList(
-  (plan, statistics) =>
-    listRows(plan, {
-      sections: semesterSections(plan),
-      headingOf: (semester) =>
-        semesterSummary(semester, statistics.semesters.get(semester?.id ?? null)),
-      placeOf: (course) => findById(plan.groups, course.groupId)?.name,
-    }),
+export const semesterRows = keyedList((plan, statistics) =>
+  listRows(plan, {
+    sections: semesterSections(plan),
+    headingOf: (semester) =>
+      semesterSummary(semester, statistics.semesters.get(semester?.id ?? null)),
+    placeOf: (course) => findById(plan.groups, course.groupId)?.name,
+  }),
 );

@@ -27,9 +27,13 @@ export function semesterName(semester?: SemesterDraft | null): string {
     : t("semesterName.plain", { term, year });
 }
 
+/** Every drawn row asks again at each edit. */
+const semesterNames = new WeakMap<Semester, string>();
+
 export function semesterNameOf(course: Course, semesters: readonly Semester[]) {
   const semester = findById(semesters, course.semesterId);
-  return semester && semesterName(semester);
+  if (semester && !semesterNames.has(semester)) semesterNames.set(semester, semesterName(semester));
+  return semester && semesterNames.get(semester);
 }
 
 export function gradeName(letter: string): string {

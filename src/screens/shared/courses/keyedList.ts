@@ -12,21 +12,28 @@ import type { Rows } from "./listRows";
 export function keyedList<Heading>(build: (plan: Plan, statistics: Statistics) => Rows<Heading>) {
   let last: (Rows<Heading> & { plan: Plan }) | undefined;
 
-  function rowsIn({ plan, statistics }: PlanState): Rows<Heading> {
+  return function rowsIn({
+    plan,
+    statistics,
+  }: Pick<PlanState, "plan" | "statistics">): Rows<Heading> {
     if (last?.plan === plan) return last;
     const [known, { keys, itemAt }] = [last?.keys, build(plan, statistics)];
     const sameOrder = known?.length === keys.length && known.every((key, at) => key === keys[at]);
     last = { plan, itemAt, keys: sameOrder ? known : keys };
     return last;
-  }
-
-  const itemOf = ({ keys, itemAt }: Rows<Heading>, key: string) => itemAt(keys.indexOf(key));
-
-  return {
-    rowsIn,
-    useKeys: () => usePlan((state) => rowsIn(state).keys),
-    useItem: (key: string) => usePlan(useShallow((state) => itemOf(rowsIn(state), key))),
   };
+}
+
+export const useKeys = (rowsIn: (state: PlanState) => Rows) =>
+  usePlan((state) => rowsIn(state).keys);
+
+export function useItem<Heading>(rowsIn: (state: PlanState) => Rows<Heading>, key: string) {
+  return usePlan(
+    useShallow((state) => {
+      const { keys, itemAt } = rowsIn(state);
+      return itemAt(keys.indexOf(key));
+    }),
+  );
 }
 
 export const ownKey = (key: string) => key;
