@@ -21,8 +21,14 @@ async function main() {
 
   async function walk(device: string, colorScheme: "light" | "dark", leg: string) {
     const { text = 1, ...viewport } = DEVICES[device];
-    const page = await browser.newPage({ ...PHONE, viewport, colorScheme, deviceScaleFactor: 2 });
-    const settings = await page.context().newCDPSession(page);
+    const profile = await browser.newContext({
+      ...PHONE,
+      viewport,
+      colorScheme,
+      deviceScaleFactor: 2,
+    });
+    const page = await profile.newPage();
+    const settings = await profile.newCDPSession(page);
     await settings.send("Page.setFontSizes", { fontSizes: { standard: 16 * text } });
     const student = new Student(page);
     await student.open(site.url);
@@ -30,7 +36,7 @@ async function main() {
       await page.waitForTimeout(600);
       await page.screenshot({ path: `build/screenshots/${device}-${colorScheme}/${name}.png` });
     });
-    await page.close();
+    await profile.close();
   }
 
   try {

@@ -3,9 +3,11 @@ import type { Page } from "@playwright/test";
 /** The browser's SQLite keeps each database behind a header of this size, which starts with its path. */
 const HEADER = 4096;
 
+/** Goes to a page of the same origin without the app, whose worker holds the file. */
+const leaveApp = (page: Page) => page.goto(new URL("/splash.svg", page.url()).href);
+
 async function onDatabaseFile(page: Page, patch?: { at: number; bytes: number[] }) {
-  // A page of the same origin without the app, whose worker holds the file.
-  await page.goto(new URL("/splash.svg", page.url()).href);
+  await leaveApp(page);
   return page.evaluate(
     async ([header, change]) => {
       const folder = await (
@@ -90,4 +92,28 @@ export async function crashAScreen(page: Page) {
   });
   await page.getByTestId("stat-gpa").tap();
   await page.getByRole("button", { name: "Back to Me" }).waitFor();
+}
+
+/** Opens the app while another tab holds the plan, and gives that tab. */
+export async function reopenAsSecondTab(page: Page) {
+  const site = new URL("/", page.url()).href;
+  await leaveApp(page);
+  const first = await page.context().newPage();
+  await first.goto(site);
+  await first.getByTestId("stat-gpa").waitFor();
+  await page.goto(site);
+  return first;
+}
+
+export async function reopenWithFullDisk(page: Page) {
+  const refuse = `navigator.storage.getDirectory = async () => { throw new DOMException("No room", "QuotaExceededError") };`;
+  await page.route(
+    "**/worker-*.js",
+    async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, body: refuse + (await response.text()) });
+    },
+    { times: 1 },
+  );
+  await page.reload();
 }

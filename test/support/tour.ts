@@ -5,6 +5,8 @@ import {
   failNextBackupFile,
   failNextWrite,
   makeDatabaseNewer,
+  reopenAsSecondTab,
+  reopenWithFullDisk,
 } from "./mishaps";
 import { planOf } from "./plans";
 import type { Student } from "./Student";
@@ -256,6 +258,16 @@ export const TOUR: Record<string, Leg> = {
     await student.reopen();
     await crashAScreen(student.page);
     await stop("crash");
+    const firstTab = await reopenAsSecondTab(student.page);
+    await student.text("Close the other tab").waitFor();
+    await stop("database-in-another-tab");
+    await firstTab.close();
+    await reopenWithFullDisk(student.page);
+    await student
+      .text(/storage is full/)
+      .first()
+      .waitFor();
+    await stop("database-storage-full");
     await makeDatabaseNewer(student.page);
     await student.button("Try again").waitFor();
     await stop("database-newer");
