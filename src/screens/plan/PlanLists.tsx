@@ -1,11 +1,9 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { startTransition, useCallback, useState } from "react";
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { outOfReach } from "../../components/access/outOfReach";
 import { Layer } from "../../components/layout/Layer";
 import { usePlan } from "../../provider/usePlan";
 import { WhileInSight } from "../../provider/WhileInSight";
-import { MOTION } from "../../theme/tokens";
 import { PlanList } from "./PlanList";
 
 const UNSEEN = { opacity: 0, pointerEvents: "none" } as const;
@@ -13,14 +11,7 @@ const UNSEEN = { opacity: 0, pointerEvents: "none" } as const;
 /** The plan with its taken courses and without them. Both stay drawn, so the switch only swaps them. */
 export function PlanLists() {
   const hideTaken = usePlan((state) => state.plan.preferences.hideTaken);
-  const [both, setBoth] = useState(false);
-
-  useFocusEffect(
-    useCallback(() => {
-      const pause = setTimeout(() => startTransition(() => setBoth(true)), MOTION.press);
-      return () => clearTimeout(pause);
-    }, []),
-  );
+  const both = useDeferredValue(true, false);
 
   return (
     <View className="flex-1">
