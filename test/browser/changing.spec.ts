@@ -104,13 +104,21 @@ for (const tab of ["Plan", "Semesters"]) {
     const finger = await Finger.on(student.page);
     await student.goTo(tab);
 
-    await student.swipe("Ethics");
+    await finger.down(await middleOf(student.row("Ethics")));
+    await finger.moveBy(-120, 0);
+    await expect.poll(() => left("Ethics")).toBeLessThan(shut - 90);
+    expect(await left("Ethics")).toBeGreaterThanOrEqual(shut - 120);
+    await finger.up();
     await expectLefts(open, shut);
     await student.swipe("Logic");
     await expectLefts(shut, open);
     await student.swipe("Logic", 150);
     await expectLefts(shut, shut);
-    await student.swipe("Ethics", -40);
+    // Short, and too slow for a flick.
+    await finger.down(await middleOf(student.row("Ethics")));
+    for (let step = 0; step < 20; step++) await finger.moveBy(-2, 0);
+    await finger.up();
+    await expect(student.button("Edit")).toHaveCount(0);
     await finger.slide(await middleOf(student.button(/^Add course to/).first()), -150, 0);
     await expect(student.button("Edit")).toHaveCount(0);
     await expectLefts(shut, shut);

@@ -5,8 +5,14 @@ import { SCROLLING_COLUMN } from "./column";
 /** Header and tab bar, at their smallest. */
 const CHROME = 140;
 
-// In a flex column, a browser lays out every row again when one of them changes.
-const CONTENT = { ...SCROLLING_COLUMN, ...Platform.select<object>({ web: { display: "block" } }) };
+const IN_A_BROWSER = {
+  // In a flex column, every row is laid out again when one of them changes.
+  display: "block",
+  // Or the browser takes a sideways move for its own, and cancels the swipe.
+  touchAction: "pan-y",
+};
+
+const CONTENT = { ...SCROLLING_COLUMN, ...Platform.select<object>({ web: IN_A_BROWSER }) };
 
 /** List props that draw one screenful first, and little more than is in view after that. */
 export function useWindowing() {

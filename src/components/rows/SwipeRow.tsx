@@ -10,7 +10,7 @@ interface Props extends ViewProps {
 }
 
 /** In a SwipeArea, swipes left to show Edit and Delete. At rest it is one plain view. */
-export function SwipeRow({ actions, className, ...view }: Props) {
+export function SwipeRow({ actions, ...view }: Props) {
   const id = useId();
   const swipe = useSwipe((current) => (current?.rowId === id ? current : null));
   const [uncovered, setUncovered] = useState(false);
@@ -22,13 +22,7 @@ export function SwipeRow({ actions, className, ...view }: Props) {
     return () => clearTimeout(closing);
   }, [swipe, uncovered]);
 
-  const row = (
-    <View
-      {...view}
-      className={`web:[touch-action:pan-y] ${className}`}
-      onStartShouldSetResponderCapture={() => noteTouch(id)}
-    />
-  );
+  const row = <View {...view} onStartShouldSetResponderCapture={() => noteTouch(id)} />;
   if (!uncovered) return row;
   return (
     <SwipedRow rowId={id} swipe={swipe} actions={actions}>
