@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { haptics } from "../../components/motion/haptics";
 import { isRefusal, REHEARSAL, type Edit } from "../../domain/edits/edit";
+import type { Plan } from "../../domain/records";
 import { usePlanStore } from "../../provider/usePlan";
 import { useKeys } from "../shared/courses/keyedList";
 import { runEdit } from "../shared/runEdit";
@@ -13,7 +14,7 @@ export function useDragging(rowsIn: PlanRows) {
   const keys = useKeys(rowsIn);
   const [unsavedKeys, setUnsavedKeys] = useState<string[]>();
   const gap = useRef(0);
-  const saving = useRef<Edit>(undefined);
+  const saving = useRef<{ edit: Edit; before: Plan }>(undefined);
 
   return {
     data: unsavedKeys ?? keys,
@@ -29,8 +30,10 @@ export function useDragging(rowsIn: PlanRows) {
     },
 
     async onRelease(from: number) {
-      saving.current = dropEdit(rowsIn(store.getState()), from, gap.current);
-      if (saving.current) await runEdit(store, saving.current);
+      const edit = dropEdit(rowsIn(store.getState()), from, gap.current);
+      if (!edit) return;
+      saving.current = { edit, before: store.getState().plan };
+      await runEdit(store, edit);
       saving.current = undefined;
       setUnsavedKeys(undefined);
     },
@@ -38,9 +41,9 @@ export function useDragging(rowsIn: PlanRows) {
     // A row that lands before the write ends would jump back until then.
     onDragEnd() {
       const { plan, statistics } = store.getState();
-      const expected = saving.current?.(plan, REHEARSAL);
-      if (!expected || isRefusal(expected)) return;
-      setUnsavedKeys(rowsIn({ plan: expected, statistics }).keys);
+      if (saving.current?.before !== plan) return;
+      const expected = saving.current.edit(plan, REHEARSAL);
+      if (!isRefusal(expected)) setUnsavedKeys(rowsIn({ plan: expected, statistics }).keys);
     },
   };
 }
