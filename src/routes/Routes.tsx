@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useMemo } from "react";
+import { Platform } from "react-native";
 import { useReducedMotion } from "../components/motion/reducedMotion";
 import { rootNavigation, type StackParams } from "../screens/navigation";
 import { usePalette } from "../theme/PaletteScope";
@@ -38,8 +39,8 @@ export function Routes() {
           headerShown: false,
           // Without it, a browser lets the card grow and nothing scrolls.
           cardStyle: { flex: 1 },
-          // Going back then has nothing to lay out again.
-          detachPreviousScreen: false,
+          // A browser would lay a detached screen out again on the way back.
+          detachPreviousScreen: Platform.OS !== "web",
           ...(reducedMotion && { animation: "none" }),
         }}
         screenLayout={({ children }) => <Scene>{children}</Scene>}
