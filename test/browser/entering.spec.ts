@@ -153,6 +153,17 @@ test.describe("in a new course's form", () => {
     await student.expectRows(["Core", "Choir"]);
   });
 
+  test("a new choice in a picker counts as a change, until it is taken back", async ({
+    student,
+  }) => {
+    await student.choose("Group", "Ungrouped");
+    await student.tap("Back");
+    await student.tap("Keep editing");
+    await student.choose("Group", "Core");
+    await student.tap("Back");
+    await student.expectRows(["Core", "Choir"]);
+  });
+
   test("a double tap on Save saves once", async ({ student }) => {
     await student.fillCourse({ title: "Ethics" });
     await student.button("Save").evaluate((save: HTMLElement) => [save.click(), save.click()]);

@@ -1,44 +1,39 @@
-import { useWatch } from "react-hook-form";
 import { Card } from "../../components/cards/Card";
 import { SwitchRow } from "../../components/fields/SwitchRow";
 import { CardSlice } from "../../components/rows/CardSlice";
 import { t } from "../../translations";
+import { useChoice } from "../shared/forms/useChoice";
 import type { CourseForm } from "./courseValues";
 
 export function CourseSwitches({ form }: { form: CourseForm }) {
-  const [status, isTransfer, excludeFromGpa, isReplaced] = useWatch({
-    control: form.control,
-    name: ["status", "isTransfer", "excludeFromGpa", "isReplaced"],
-  });
+  const status = useChoice(form, "status").value;
+  const transfer = useChoice(form, "isTransfer");
+  const excluded = useChoice(form, "excludeFromGpa");
+  const replaced = useChoice(form, "isReplaced");
 
-  const turn = (name: "isTransfer" | "excludeFromGpa" | "isReplaced") => (on: boolean) => {
-    form.setValue(name, on, { shouldDirty: true });
-    if (name === "isTransfer" && on) turn("excludeFromGpa")(true);
-  };
+  function turnTransfer(on: boolean) {
+    transfer.onChange(on);
+    if (on) excluded.onChange(true);
+  }
 
   return (
     <Card className="mt-1">
       <SwitchRow
         label={t("course.transfer")}
         detail={t("course.transferDetail")}
-        value={isTransfer}
-        onChange={turn("isTransfer")}
+        value={transfer.value}
+        onChange={turnTransfer}
       />
       <CardSlice>
-        <SwitchRow
-          label={t("course.exclude")}
-          detail={t("course.excludeDetail")}
-          value={excludeFromGpa}
-          onChange={turn("excludeFromGpa")}
-        />
+        <SwitchRow label={t("course.exclude")} detail={t("course.excludeDetail")} {...excluded} />
       </CardSlice>
       {status === "completed" && (
         <CardSlice>
           <SwitchRow
             label={t("course.replaced")}
             detail={t("course.replacedDetail")}
-            value={!!isReplaced}
-            onChange={turn("isReplaced")}
+            value={!!replaced.value}
+            onChange={replaced.onChange}
           />
         </CardSlice>
       )}

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useController } from "react-hook-form";
 import { Pair } from "../../components/layout/Pair";
 import { Picker } from "../../components/fields/Picker";
 import { Icon } from "../../components/icons/Icon";
 import { AppText } from "../../components/text/AppText";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
+import { useChoice } from "../shared/forms/useChoice";
 import { groupName, semesterName } from "../shared/wording";
 import type { CourseForm } from "./courseValues";
 
@@ -17,12 +17,12 @@ const optionsFor = <T extends { id: string }>(
   name: (one: T | null) => string,
 ) => [...records, null].map((record) => ({ value: record?.id ?? null, label: name(record) }));
 
-export function PlacePickers({ form: { control } }: { form: CourseForm }) {
+export function PlacePickers({ form }: { form: CourseForm }) {
   const navigation = useNavigation();
   const groups = usePlan((state) => state.plan.groups);
   const semesters = usePlan((state) => state.plan.semesters);
-  const { field: group } = useController({ control, name: "groupId" });
-  const { field: semester } = useController({ control, name: "semesterId" });
+  const group = useChoice(form, "groupId");
+  const semester = useChoice(form, "semesterId");
 
   const label = t("course.newSemester");
   const face = (
@@ -36,12 +36,7 @@ export function PlacePickers({ form: { control } }: { form: CourseForm }) {
 
   return (
     <Pair>
-      <Picker
-        label={t("course.group")}
-        options={optionsFor(groups, groupName)}
-        value={group.value}
-        onChange={group.onChange}
-      />
+      <Picker label={t("course.group")} options={optionsFor(groups, groupName)} {...group} />
       <Picker
         label={t("course.semester")}
         options={[...optionsFor(semesters, semesterName), { value: NEW_SEMESTER, label, face }]}

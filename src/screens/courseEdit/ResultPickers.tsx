@@ -1,4 +1,3 @@
-import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { GradeChip } from "../../components/chips/GradeChip";
 import { Pair } from "../../components/layout/Pair";
@@ -9,6 +8,7 @@ import { STATUSES } from "../../domain/records";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { mayClearGrade } from "../shared/courses/mayClearGrade";
+import { useChoice } from "../shared/forms/useChoice";
 import { gradeCaption, gradeName } from "../shared/wording";
 import type { CourseForm } from "./courseValues";
 
@@ -34,8 +34,8 @@ const gradeOption = (grade: Grade) => ({
 
 export function ResultPickers({ form }: { form: CourseForm }) {
   const grades = usePlan((state) => gradeTable(state.plan.scale));
-  const { field: status } = useController({ control: form.control, name: "status" });
-  const { field: grade } = useController({ control: form.control, name: "grade" });
+  const status = useChoice(form, "status");
+  const grade = useChoice(form, "grade");
   const completed = status.value === "completed";
 
   async function changeStatus(next: string) {
@@ -63,8 +63,7 @@ export function ResultPickers({ form }: { form: CourseForm }) {
           { value: null, label: t("grade.none") },
           ...[...grades.values()].map(gradeOption),
         ]}
-        value={grade.value}
-        onChange={grade.onChange}
+        {...grade}
       />
     </Pair>
   );

@@ -15,6 +15,7 @@ import { askToDeleteSemester } from "../shared/deleting";
 import { FormScreen } from "../shared/forms/FormScreen";
 import { FormText } from "../shared/forms/FormText";
 import { Preview } from "../shared/forms/Preview";
+import { useChoice } from "../shared/forms/useChoice";
 import { useRecordForm } from "../shared/forms/useRecordForm";
 import { useStoredRecord } from "../shared/forms/useStoredRecord";
 import { semesterSummary } from "../shared/summaries";
@@ -32,6 +33,7 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
     fieldFor: { repeatedSemester: "label" },
   });
   const typed = useWatch({ control: form.control });
+  const term = useChoice(form, "term");
 
   // A clash with another semester shows under Label, but a new term or year mends it too.
   useEffect(() => form.clearErrors("label"), [form, typed.term, typed.year]);
@@ -59,8 +61,7 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
         <Picker
           label={t("semester.term")}
           options={TERMS.map((value) => ({ value, label: t(`term.${value}`) }))}
-          value={typed.term ?? start.term}
-          onChange={(term) => form.setValue("term", term, { shouldDirty: true })}
+          {...term}
         />
         <FormText
           of={fields}
