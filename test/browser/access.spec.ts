@@ -7,9 +7,19 @@ import { expect, test } from "./fixtures";
 
 const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
+/** Text outside any Text. A browser draws or skips it, but to React Native it is an error. */
+function bareText() {
+  return [...document.querySelectorAll("#root :not([dir=auto], [dir=auto] *)")]
+    .filter((view) => [...view.childNodes].some((child) => child instanceof Text))
+    .map((view) => view.outerHTML.slice(0, 200));
+}
+
 for (const colorScheme of ["light", "dark"] as const) {
   for (const [leg, walk] of Object.entries(TOUR)) {
-    test(`axe finds no violation in ${colorScheme}: ${leg}`, async ({ student, complaints }) => {
+    test(`no axe violation or bare text in ${colorScheme}: ${leg}`, async ({
+      student,
+      complaints,
+    }) => {
       await student.page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
       await walk(student, async (stop) => {
         // Lets a closed sheet leave, and a pressed control come back to its colour.
@@ -22,6 +32,7 @@ for (const colorScheme of ["light", "dark"] as const) {
           ({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`,
         );
         expect.soft(found, stop).toEqual([]);
+        expect.soft(await student.page.evaluate(bareText), stop).toEqual([]);
       });
       if (leg === "trouble")
         expect(complaints.splice(0)).toEqual([expect.stringContaining("toFixed")]);

@@ -25,7 +25,6 @@ function Standing({ figuresOnly }: Props) {
 
   return (
     <>
-      {" "}
       <GpaPennant
         gpa={formatGpa(statistics.gpa)}
         withTransfer={formatGpa(statistics.gpaWithTransfer)}
@@ -52,9 +51,7 @@ export function MeScreen({ figuresOnly }: Props) {
         />
       }
     >
-      <ScrollingColumn>
-        {useIsPlanOpen() && <Standing figuresOnly={figuresOnly} />}{" "}
-      </ScrollingColumn>
+      <ScrollingColumn>{useIsPlanOpen() && <Standing figuresOnly={figuresOnly} />}</ScrollingColumn>
     </Screen>
   );
 }
