@@ -47,3 +47,13 @@ test("a long plan shows every course, with no blank stretch, after rows come and
     );
   }
 });
+
+test("a long breakdown scrolls to its last row", async ({ student }) => {
+  await student.restore(seededPlan(2000, 11));
+  await student.tap(/^Overall GPA/);
+  await student.heading("By semester").hover();
+  await expect(async () => {
+    await student.page.mouse.wheel(0, 600);
+    await expect(student.page.getByTestId("gpa-transfer")).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50], timeout: 30_000 });
+});

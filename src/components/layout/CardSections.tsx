@@ -3,6 +3,7 @@ import { SectionList, View } from "react-native";
 import { CardSlice } from "../rows/CardSlice";
 import { SCROLLING_COLUMN } from "./column";
 import { SectionTitle } from "./SectionTitle";
+import { SHORT_STEPS } from "./useWindowing";
 
 interface Props<T> {
   top: ReactElement;
@@ -14,6 +15,8 @@ interface Props<T> {
 export function CardSections<T extends { key: string }>({ top, sections, renderRow }: Props<T>) {
   return (
     <SectionList
+      {...SHORT_STEPS}
+      windowSize={7}
       tabIndex={0}
       contentContainerStyle={SCROLLING_COLUMN}
       stickySectionHeadersEnabled={false}

@@ -14,14 +14,16 @@ const IN_A_BROWSER = {
 
 const CONTENT = { ...SCROLLING_COLUMN, ...Platform.select<object>({ web: IN_A_BROWSER }) };
 
-/** List props that draw one screenful first, and little more than is in view after that. */
+/** List props that add rows in steps too short to hold up a scroll. */
+export const SHORT_STEPS = { maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 16 };
+
+/** Props for a list of courses: one screenful first, and little more than is in view after that. */
 export function useWindowing() {
   const { height } = useWindowDimensions();
   return {
+    ...SHORT_STEPS,
     contentContainerStyle: CONTENT,
     initialNumToRender: Math.max(1, Math.ceil((height - CHROME) / SIZES.row)),
-    maxToRenderPerBatch: 2,
-    updateCellsBatchingPeriod: 16,
     windowSize: 3,
     // Without it, a list redraws every cell whenever it redraws one.
     strictMode: true,
