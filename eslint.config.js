@@ -1,10 +1,15 @@
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
 const expo = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 
+const BELOW_FEATURES = ["components", "theme", "translations", "provider", "interfaces", "domain"];
+
 /** What each folder of src may import, besides itself. */
 const MAY_IMPORT = {
-  routes: ["screens", "components", "theme", "translations", "provider", "interfaces", "domain"],
-  screens: ["components", "theme", "translations", "provider", "interfaces", "domain"],
+  routes: ["screens", "features", ...BELOW_FEATURES],
+  screens: ["features", ...BELOW_FEATURES],
+  features: BELOW_FEATURES,
   components: ["theme", "translations", "domain"],
   provider: ["interfaces", "domain"],
   services: ["interfaces", "domain"],
@@ -19,6 +24,12 @@ const zones = [
     target: `./src/${folder}`,
     from: "./src",
     except: [folder, ...allowed].map((name) => `./${name}`),
+  })),
+  // No screen imports another.
+  ...readdirSync(path.join(__dirname, "src/screens")).map((screen) => ({
+    target: `./src/screens/${screen}`,
+    from: "./src/screens",
+    except: [`./${screen}`, "./navigation.ts"],
   })),
   { target: "./src", from: ["./test", "./dev"] },
 ];

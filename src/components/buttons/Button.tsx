@@ -5,7 +5,7 @@ import { usePalette } from "../../theme/PaletteScope";
 import { Icon, type IconName } from "../icons/Icon";
 import { SheetPosition } from "../sheets/present";
 import { AppText } from "../text/AppText";
-import { Giving } from "./Giving";
+import { ButtonBase } from "./ButtonBase";
 
 const LOOKS = {
   main: { face: "bg-brand", text: "white" },
@@ -46,7 +46,7 @@ export function Button({
 }: Props) {
   const { face, text } = LOOKS[look];
   return (
-    <Giving
+    <ButtonBase
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
@@ -59,6 +59,6 @@ export function Button({
       <AppText variant="action" color={text} className="shrink text-center">
         {label}
       </AppText>
-    </Giving>
+    </ButtonBase>
   );
 }

@@ -1,5 +1,5 @@
 import { Icon, type IconName } from "../icons/Icon";
-import { Giving } from "./Giving";
+import { ButtonBase } from "./ButtonBase";
 
 interface Props {
   /** Spoken, since the button shows only its icon. */
@@ -11,13 +11,13 @@ interface Props {
 
 export function RoundButton({ label, icon, onPress, main }: Props) {
   return (
-    <Giving
+    <ButtonBase
       aria-label={label}
       onPress={onPress}
       className="h-round w-round rounded-full"
       face={`items-center justify-center rounded-full ${main ? "bg-brand" : "bg-card"}`}
     >
       <Icon name={icon} color={main ? "white" : "ink"} size={main ? 28 : 24} />
-    </Giving>
+    </ButtonBase>
   );
 }

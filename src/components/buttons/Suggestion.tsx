@@ -1,16 +1,16 @@
 import { AppText } from "../text/AppText";
-import { Giving } from "./Giving";
+import { ButtonBase } from "./ButtonBase";
 
 /** A one-tap value for a field. */
 export function Suggestion({ label, onPress }: { label: string; onPress: () => void }) {
   return (
-    <Giving
+    <ButtonBase
       aria-label={label}
       onPress={onPress}
       className="rounded-full"
       face="min-h-touch justify-center rounded-full bg-tint px-5"
     >
       <AppText variant="strong">{label}</AppText>
-    </Giving>
+    </ButtonBase>
   );
 }

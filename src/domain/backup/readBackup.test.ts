@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { anyPlan } from "../../../test/support/arbitraries";
 import { alteredCase, caseText } from "../../../test/support/cases";
 import { backupOf } from "../../../test/support/plans";
-import { causeOf } from "../../screens/shared/causes";
+import { causeOf } from "../../features/editing/causes";
 import { computeStatistics } from "../statistics/statistics";
 import { readBackupText } from "./bytes";
 import { InvalidBackupError } from "./format";

@@ -6,7 +6,7 @@ import {
   checkRoom,
   GONE,
   newStamp,
-  REHEARSAL,
+  PREVIEW_CONTEXT,
   revise,
   withSaved,
   type Edit,
@@ -47,7 +47,7 @@ function toCourse(plan: Plan, draft: CourseDraft, context: EditContext, id?: str
 
 /** The attempts that saving with `countOnce` would mark. Where there are any, ask the student. */
 export const findEarlierAttempts = (plan: Plan, draft: CourseDraft, id?: string) =>
-  earlierAttempts(plan, toCourse(plan, draft, REHEARSAL, id));
+  earlierAttempts(plan, toCourse(plan, draft, PREVIEW_CONTEXT, id));
 
 export const saveCourse =
   (draft: CourseDraft, id?: string, countOnce = false): Edit =>

@@ -47,4 +47,4 @@ export function withSaved<T extends { id: string }>(
 }
 
 /** For asking what an edit would do. Whatever it makes is newer than all else, and never stored. */
-export const REHEARSAL: EditContext = { now: Number.MAX_SAFE_INTEGER, newId: () => "" };
+export const PREVIEW_CONTEXT: EditContext = { now: Number.MAX_SAFE_INTEGER, newId: () => "" };

@@ -8,7 +8,7 @@ import { AppText } from "../../components/text/AppText";
 import { FittedText } from "../../components/text/FittedText";
 import { t } from "../../translations";
 import type { ScreenProps } from "../navigation";
-import { dotted } from "../shared/wording";
+import { dotted } from "../../features/wording/wording";
 import licenses from "./licenses.json";
 
 function Banner() {

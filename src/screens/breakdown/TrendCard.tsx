@@ -10,8 +10,8 @@ import { gpaHundredths } from "../../domain/statistics/tally";
 import { SIZES } from "../../theme/tokens";
 import { useColumnWidth } from "../../theme/useColumn";
 import { t } from "../../translations";
-import { GpaWorking } from "../shared/GpaWorking";
-import { semesterName } from "../shared/wording";
+import { GpaWorking } from "../../features/gpa/GpaWorking";
+import { semesterName } from "../../features/wording/wording";
 import { withGradedHours } from "./breakdownRows";
 
 const shortName = ({ term, year }: Semester) =>

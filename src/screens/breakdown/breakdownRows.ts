@@ -3,7 +3,7 @@ import { formatGpa, toHours } from "../../domain/statistics/figures";
 import type { Statistics } from "../../domain/statistics/statistics";
 import type { Tally } from "../../domain/statistics/tally";
 import { t } from "../../translations";
-import { dotted, gpaArithmetic, groupName, semesterName } from "../shared/wording";
+import { dotted, gpaArithmetic, groupName, semesterName } from "../../features/wording/wording";
 
 interface GpaRow {
   key: string;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { Pair } from "../../components/layout/Pair";
+import { SideBySide } from "../../components/layout/SideBySide";
 import { saveCourse } from "../../domain/edits/courses";
 import { LIMITS } from "../../domain/limits";
 import type { CourseDraft } from "../../domain/records";
@@ -7,11 +7,11 @@ import { courseForm } from "../../domain/validation/forms";
 import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import type { ScreenProps } from "../navigation";
-import { askToDeleteCourse } from "../shared/deleting";
-import { FormScreen } from "../shared/forms/FormScreen";
-import { FormText } from "../shared/forms/FormText";
-import { useRecordForm } from "../shared/forms/useRecordForm";
-import { useStoredRecord } from "../shared/forms/useStoredRecord";
+import { askToDeleteCourse } from "../../features/editing/deleting";
+import { FormScreen } from "../../features/forms/FormScreen";
+import { FormText } from "../../features/forms/FormText";
+import { useRecordForm } from "../../features/forms/useRecordForm";
+import { useStoredRecord } from "../../features/forms/useStoredRecord";
 import { askAboutRetake } from "./askAboutRetake";
 import { CourseForecast } from "./CourseForecast";
 import { CourseSwitches } from "./CourseSwitches";
@@ -76,7 +76,7 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
         autoCapitalize="words"
         next="code"
       />
-      <Pair>
+      <SideBySide>
         <FormText
           of={fields}
           name="code"
@@ -92,7 +92,7 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
           enterKeyHint="done"
           stepping={HOURS}
         />
-      </Pair>
+      </SideBySide>
       <PlacePickers form={form} />
       <ResultPickers form={form} />
       <CourseSwitches form={form} />

@@ -2,7 +2,7 @@ import { Card } from "../../components/cards/Card";
 import { SwitchRow } from "../../components/fields/SwitchRow";
 import { CardSlice } from "../../components/rows/CardSlice";
 import { t } from "../../translations";
-import { useChoice } from "../shared/forms/useChoice";
+import { useChoice } from "../../features/forms/useChoice";
 import type { CourseForm } from "./courseValues";
 
 export function CourseSwitches({ form }: { form: CourseForm }) {

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { Pair } from "../../components/layout/Pair";
+import { SideBySide } from "../../components/layout/SideBySide";
 import { Picker } from "../../components/fields/Picker";
 import { Icon } from "../../components/icons/Icon";
 import { AppText } from "../../components/text/AppText";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { useChoice } from "../shared/forms/useChoice";
-import { groupName, semesterName } from "../shared/wording";
+import { useChoice } from "../../features/forms/useChoice";
+import { groupName, semesterName } from "../../features/wording/wording";
 import type { CourseForm } from "./courseValues";
 
 /** No id is empty, so this can't be mistaken for one. */
@@ -35,7 +35,7 @@ export function PlacePickers({ form }: { form: CourseForm }) {
   );
 
   return (
-    <Pair>
+    <SideBySide>
       <Picker label={t("course.group")} options={optionsFor(groups, groupName)} {...group} />
       <Picker
         label={t("course.semester")}
@@ -47,6 +47,6 @@ export function PlacePickers({ form }: { form: CourseForm }) {
             : semester.onChange(id)
         }
       />
-    </Pair>
+    </SideBySide>
   );
 }

@@ -1,15 +1,15 @@
 import { View } from "react-native";
 import { GradeChip } from "../../components/chips/GradeChip";
-import { Pair } from "../../components/layout/Pair";
+import { SideBySide } from "../../components/layout/SideBySide";
 import { Picker } from "../../components/fields/Picker";
 import { AppText } from "../../components/text/AppText";
 import { gradeTable, type Grade } from "../../domain/grades";
 import { STATUSES } from "../../domain/records";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { mayClearGrade } from "../shared/courses/mayClearGrade";
-import { useChoice } from "../shared/forms/useChoice";
-import { gradeCaption, gradeName } from "../shared/wording";
+import { mayClearGrade } from "../../features/editing/mayClearGrade";
+import { useChoice } from "../../features/forms/useChoice";
+import { gradeCaption, gradeName } from "../../features/wording/wording";
 import type { CourseForm } from "./courseValues";
 
 const gradeOption = (grade: Grade) => ({
@@ -48,7 +48,7 @@ export function ResultPickers({ form }: { form: CourseForm }) {
   }
 
   return (
-    <Pair>
+    <SideBySide>
       <Picker
         label={t("course.status")}
         options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
@@ -65,6 +65,6 @@ export function ResultPickers({ form }: { form: CourseForm }) {
         ]}
         {...grade}
       />
-    </Pair>
+    </SideBySide>
   );
 }

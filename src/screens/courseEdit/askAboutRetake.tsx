@@ -2,7 +2,7 @@ import { ask } from "../../components/sheets/ask";
 import { findEarlierAttempts } from "../../domain/edits/courses";
 import type { CourseDraft, Plan } from "../../domain/records";
 import { t } from "../../translations";
-import { CourseList } from "../shared/courses/CourseList";
+import { CoursesCard } from "../../features/editing/CoursesCard";
 
 /** How to count the course's hours. It asks only where the course looks like a retake. */
 export async function askAboutRetake(plan: Plan, draft: CourseDraft, id?: string) {
@@ -10,7 +10,7 @@ export async function askAboutRetake(plan: Plan, draft: CourseDraft, id?: string
   if (earlier.length === 0) return "both";
   return ask({
     title: t("retake.title"),
-    subject: () => <CourseList courses={earlier} />,
+    subject: () => <CoursesCard courses={earlier} />,
     body: t("retake.body", { count: earlier.length }),
     choices: [
       { label: t("retake.once"), value: "once" },

@@ -1,19 +1,19 @@
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Suggestion } from "../../components/buttons/Suggestion";
-import { GroupHeading } from "../../components/rows/GroupHeading";
+import { GroupHeading } from "../../components/headings/GroupHeading";
 import { saveGroup } from "../../domain/edits/groups";
 import { groupForm } from "../../domain/validation/forms";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import type { ScreenProps } from "../navigation";
-import { askToDeleteGroup } from "../shared/deleting";
-import { FormScreen } from "../shared/forms/FormScreen";
-import { FormText } from "../shared/forms/FormText";
-import { Preview } from "../shared/forms/Preview";
-import { useRecordForm } from "../shared/forms/useRecordForm";
-import { useStoredRecord } from "../shared/forms/useStoredRecord";
-import { groupHours } from "../shared/summaries";
+import { askToDeleteGroup } from "../../features/editing/deleting";
+import { FormScreen } from "../../features/forms/FormScreen";
+import { FormText } from "../../features/forms/FormText";
+import { Preview } from "../../features/forms/Preview";
+import { useRecordForm } from "../../features/forms/useRecordForm";
+import { useStoredRecord } from "../../features/forms/useStoredRecord";
+import { groupHours } from "../../features/wording/summaries";
 
 const USUAL_NAMES = ["group.core", "group.major", "group.electives"] as const;
 

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { GradeChip } from "../../components/chips/GradeChip";
 import { SwitchTrack } from "../../components/fields/SwitchRow";
 import { Icon } from "../../components/icons/Icon";
-import { GroupHeading } from "../../components/rows/GroupHeading";
+import { GroupHeading } from "../../components/headings/GroupHeading";
 import { RowText } from "../../components/rows/RowText";
-import { SemesterHeading } from "../../components/rows/SemesterHeading";
+import { SemesterHeading } from "../../components/headings/SemesterHeading";
 import { AppText } from "../../components/text/AppText";
 import { t } from "../../translations";
-import { BackupStatus } from "../shared/backup/BackupStatus";
+import { BackupStatus } from "../../features/backup/BackupStatus";
 
 export const TOPICS = ["groups", "semesters", "hiding", "exclusion", "scale", "backup"] as const;
 type Topic = (typeof TOPICS)[number];

@@ -5,8 +5,8 @@ import { AppText } from "../../components/text/AppText";
 import { formatGradePoints } from "../../domain/statistics/figures";
 import { addTo, courseTally, emptyTally } from "../../domain/statistics/tally";
 import { t } from "../../translations";
-import { GpaWorking } from "../shared/GpaWorking";
-import { gradeCaption, hoursInWords } from "../shared/wording";
+import { GpaWorking } from "../../features/gpa/GpaWorking";
+import { gradeCaption, hoursInWords } from "../../features/wording/wording";
 
 const EXAMPLE = [
   { creditHours: 3, grade: { letter: "A", thousandths: 4000, standing: "high" } },

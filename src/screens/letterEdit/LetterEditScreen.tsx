@@ -1,5 +1,5 @@
 import { useWatch } from "react-hook-form";
-import { Pair } from "../../components/layout/Pair";
+import { SideBySide } from "../../components/layout/SideBySide";
 import { AppText } from "../../components/text/AppText";
 import { deleteLetter, saveLetter } from "../../domain/edits/scale";
 import { toThousandths } from "../../domain/grades";
@@ -9,11 +9,11 @@ import { letterForm } from "../../domain/validation/forms";
 import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import type { ScreenProps } from "../navigation";
-import { FormScreen } from "../shared/forms/FormScreen";
-import { FormText } from "../shared/forms/FormText";
-import { useRecordForm } from "../shared/forms/useRecordForm";
-import { useStoredRecord } from "../shared/forms/useStoredRecord";
-import { askToChangeScale } from "../shared/scaleChange";
+import { FormScreen } from "../../features/forms/FormScreen";
+import { FormText } from "../../features/forms/FormText";
+import { useRecordForm } from "../../features/forms/useRecordForm";
+import { useStoredRecord } from "../../features/forms/useStoredRecord";
+import { askToChangeScale } from "../../features/scale/scaleChange";
 import { LetterPreview } from "./LetterPreview";
 
 export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit">) {
@@ -58,7 +58,7 @@ export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit"
         letter={letterForm.shape.letter.safeParse(typed.letter).data}
         points={letterForm.shape.points.safeParse(typed.points).data}
       />
-      <Pair>
+      <SideBySide>
         <FormText
           of={fields}
           name="letter"
@@ -76,7 +76,7 @@ export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit"
           selectTextOnFocus
           onSubmitEditing={onSave}
         />
-      </Pair>
+      </SideBySide>
       <AppText variant="small" color="muted" className="px-0.5">
         {t("letter.failsHint")}
       </AppText>

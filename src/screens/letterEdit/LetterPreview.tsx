@@ -6,7 +6,7 @@ import { gradeTable } from "../../domain/grades";
 import type { ScaleEntry, ScaleEntryDraft } from "../../domain/records";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { Preview } from "../shared/forms/Preview";
+import { Preview } from "../../features/forms/Preview";
 
 /** `letter` and `points` are missing while what is typed is not valid. */
 export function LetterPreview({

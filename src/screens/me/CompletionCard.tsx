@@ -8,7 +8,7 @@ import { toHours } from "../../domain/statistics/figures";
 import type { Load, Statistics } from "../../domain/statistics/statistics";
 import { useColumnWidth, useHasRoom } from "../../theme/useColumn";
 import { t } from "../../translations";
-import { hoursInWords } from "../shared/wording";
+import { hoursInWords } from "../../features/wording/wording";
 import { ToRetake } from "./ToRetake";
 
 const RING = 128;

@@ -6,7 +6,7 @@ import { FittedText } from "../../components/text/FittedText";
 import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { rootNavigation } from "../navigation";
-import { useOneAtATime } from "../shared/useOneAtATime";
+import { useOneAtATime } from "../../components/buttons/useOneAtATime";
 
 const STEPS = ["group", "courses", "grades"] as const;
 

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { Giving } from "../../components/buttons/Giving";
+import { ButtonBase } from "../../components/buttons/ButtonBase";
 import { swallowtail } from "../../components/drawings/shapes";
 import { Icon } from "../../components/icons/Icon";
 import { FittedText } from "../../components/text/FittedText";
@@ -38,7 +38,7 @@ export function GpaPennant({ gpa, withTransfer, onPress }: Props) {
   const line = { color: "white", most: lineScale } as const;
 
   return (
-    <Giving
+    <ButtonBase
       aria-label={t("me.spokenGpas", { gpa: spoken(gpa), transfer: spoken(withTransfer) })}
       onPress={onPress}
       style={{ height }}
@@ -83,6 +83,6 @@ export function GpaPennant({ gpa, withTransfer, onPress }: Props) {
           <FittedText {...line}>{t("me.withTransfer")}</FittedText>
         </View>
       </View>
-    </Giving>
+    </ButtonBase>
   );
 }

@@ -6,7 +6,7 @@ import type { Statistics } from "../../domain/statistics/statistics";
 import { SIZES } from "../../theme/tokens";
 import { useColumnWidth } from "../../theme/useColumn";
 import { t } from "../../translations";
-import { gradeName } from "../shared/wording";
+import { gradeName } from "../../features/wording/wording";
 
 export function GradesCard({ distribution }: Pick<Statistics, "distribution">) {
   const width = useColumnWidth() - 2 * SIZES.gutter;

@@ -5,7 +5,7 @@ import { AppText } from "../../components/text/AppText";
 import type { Course } from "../../domain/records";
 import { t } from "../../translations";
 import { rootNavigation } from "../navigation";
-import { CourseList } from "../shared/courses/CourseList";
+import { CoursesCard } from "../../features/editing/CoursesCard";
 
 /** Leads to the course that is still owed, or to a list of them. */
 export function ToRetake({ courses }: { courses: Course[] }) {
@@ -14,7 +14,7 @@ export function ToRetake({ courses }: { courses: Course[] }) {
   const chooseCourse = () =>
     ask<string>({
       title: label,
-      subject: (answer) => <CourseList courses={courses} onOpen={answer} />,
+      subject: (answer) => <CoursesCard courses={courses} onOpen={answer} />,
       body: t("me.toRetakeBody"),
       cancel: t("common.close"),
     });

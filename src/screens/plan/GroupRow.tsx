@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { Pressable, View } from "react-native";
-import { GroupHeading } from "../../components/rows/GroupHeading";
-import { Lift } from "../../components/rows/Lift";
+import { GroupHeading } from "../../components/headings/GroupHeading";
+import { DragHighlight } from "../../components/rows/DragHighlight";
 import { RowActionsButton, screenReaderActions } from "../../components/rows/RowActions";
 import { SwipeRow } from "../../components/rows/SwipeRow";
 import type { Group } from "../../domain/records";
 import { usePlanStore } from "../../provider/usePlan";
 import { MOTION } from "../../theme/tokens";
 import { t } from "../../translations";
-import { askToDeleteGroup } from "../shared/deleting";
+import { askToDeleteGroup } from "../../features/editing/deleting";
 import { useStepActions } from "./useStepActions";
 
 interface Props {
@@ -31,7 +31,7 @@ export function GroupRow({ group, onLift, lifted, ...hours }: Props) {
   };
 
   return (
-    <Lift lifted={lifted}>
+    <DragHighlight lifted={lifted}>
       <View className={`overflow-hidden ${lifted ? "rounded-card" : "-mx-2 rounded-chip"}`}>
         <SwipeRow
           actions={actions}
@@ -52,6 +52,6 @@ export function GroupRow({ group, onLift, lifted, ...hours }: Props) {
           <RowActionsButton title={name} actions={actions} />
         </SwipeRow>
       </View>
-    </Lift>
+    </DragHighlight>
   );
 }

@@ -2,7 +2,7 @@ import { memo, useCallback, type ReactNode } from "react";
 import DraggableFlatList, { type RenderItem } from "react-native-draggable-flatlist";
 import { useWindowing } from "../../components/layout/useWindowing";
 import { SwipeArea } from "../../components/rows/SwipeArea";
-import { ownKey } from "../shared/courses/keyedList";
+import { ownKey } from "../../features/courseList/keyedList";
 import { PlanRow } from "./PlanRow";
 import { planRows } from "./planRows";
 import { useDragging } from "./useDragging";

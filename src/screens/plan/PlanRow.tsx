@@ -1,12 +1,12 @@
 import { startTransition, useEffect } from "react";
 import { View } from "react-native";
 import type { RenderItemParams } from "react-native-draggable-flatlist";
-import { GroupHeading } from "../../components/rows/GroupHeading";
-import { Lift } from "../../components/rows/Lift";
-import { AddCourseRow } from "../shared/courses/AddCourseRow";
-import { CourseRow } from "../shared/courses/CourseRow";
-import { useItem } from "../shared/courses/keyedList";
-import { sectionKey, type CourseItem } from "../shared/courses/listRows";
+import { GroupHeading } from "../../components/headings/GroupHeading";
+import { DragHighlight } from "../../components/rows/DragHighlight";
+import { AddCourseRow } from "../../features/courseList/AddCourseRow";
+import { CourseRow } from "../../features/courseList/CourseRow";
+import { useItem } from "../../features/courseList/keyedList";
+import { sectionKey, type CourseItem } from "../../features/courseList/listRows";
 import { GroupRow } from "./GroupRow";
 import type { PlanRows } from "./planRows";
 import { useLiftedKey } from "./useLiftedKey";
@@ -38,13 +38,13 @@ export function PlanRow({ rows, item: key, drag, isActive }: Props) {
   if (!item) return null;
   if (item.kind !== "heading") {
     return (
-      <Lift lifted={isActive} follows={follows}>
+      <DragHighlight lifted={isActive} follows={follows}>
         {item.kind === "add" ? (
           <AddCourseRow item={item} presets="groupId" />
         ) : (
           <MovableCourse item={item} onLift={lift} lifted={isActive} />
         )}
-      </Lift>
+      </DragHighlight>
     );
   }
 

@@ -12,7 +12,7 @@ import { setHideTaken } from "../../domain/edits/preferences";
 import { isUnstarted } from "../../domain/newPlan";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { runEdit } from "../shared/runEdit";
+import { runEdit } from "../../features/editing/runEdit";
 import { PlanLists } from "./PlanLists";
 
 function HideTakenSwitch() {

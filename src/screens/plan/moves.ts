@@ -4,8 +4,8 @@ import { moveGroup } from "../../domain/edits/groups";
 import type { Plan } from "../../domain/records";
 import { groupSections } from "../../domain/sections";
 import { t } from "../../translations";
-import type { Rows } from "../shared/courses/listRows";
-import { groupName } from "../shared/wording";
+import type { Rows } from "../../features/courseList/listRows";
+import { groupName } from "../../features/wording/wording";
 import { isShown } from "./planRows";
 
 /** Ungrouped is not a group, so a group that is moved onto it becomes the last one. */

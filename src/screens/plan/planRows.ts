@@ -1,9 +1,9 @@
 import type { Course } from "../../domain/records";
 import { groupSections } from "../../domain/sections";
-import { keyedList } from "../shared/courses/keyedList";
-import { listRows } from "../shared/courses/listRows";
-import { groupHours } from "../shared/summaries";
-import { groupName, semesterNameOf } from "../shared/wording";
+import { keyedList } from "../../features/courseList/keyedList";
+import { listRows } from "../../features/courseList/listRows";
+import { groupHours } from "../../features/wording/summaries";
+import { groupName, semesterNameOf } from "../../features/wording/wording";
 
 export const isShown = (hidesTaken: boolean, course: Course) =>
   !hidesTaken || course.status !== "completed";

@@ -1,10 +1,10 @@
 import { useRef, useState } from "react";
 import { haptics } from "../../components/motion/haptics";
-import { isRefusal, REHEARSAL, type Edit } from "../../domain/edits/edit";
+import { isRefusal, PREVIEW_CONTEXT, type Edit } from "../../domain/edits/edit";
 import type { Plan } from "../../domain/records";
 import { usePlanStore } from "../../provider/usePlan";
-import { useKeys } from "../shared/courses/keyedList";
-import { runEdit } from "../shared/runEdit";
+import { useKeys } from "../../features/courseList/keyedList";
+import { runEdit } from "../../features/editing/runEdit";
 import { dropEdit } from "./moves";
 import type { PlanRows } from "./planRows";
 
@@ -42,7 +42,7 @@ export function useDragging(rowsIn: PlanRows) {
     onDragEnd() {
       const { plan, statistics } = store.getState();
       if (saving.current?.before !== plan) return;
-      const expected = saving.current.edit(plan, REHEARSAL);
+      const expected = saving.current.edit(plan, PREVIEW_CONTEXT);
       if (!isRefusal(expected)) setUnsavedKeys(rowsIn({ plan: expected, statistics }).keys);
     },
   };

@@ -1,7 +1,7 @@
 import type { RowActions } from "../../components/rows/RowActions";
 import { usePlanStore } from "../../provider/usePlan";
-import { reportSaved } from "../shared/reportSaved";
-import { runEdit } from "../shared/runEdit";
+import { reportSaved } from "../../features/editing/runEdit";
+import { runEdit } from "../../features/editing/runEdit";
 import { coursePlaceInWords, groupPlaceInWords, stepCourse, stepGroup } from "./moves";
 
 const STEPS = {

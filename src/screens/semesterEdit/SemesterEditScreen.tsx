@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
-import { Pair } from "../../components/layout/Pair";
+import { SideBySide } from "../../components/layout/SideBySide";
 import { Picker } from "../../components/fields/Picker";
-import { SemesterHeading } from "../../components/rows/SemesterHeading";
+import { SemesterHeading } from "../../components/headings/SemesterHeading";
 import { saveSemester } from "../../domain/edits/semesters";
 import { LIMITS } from "../../domain/limits";
 import { TERMS } from "../../domain/records";
@@ -11,15 +11,15 @@ import { semesterForm } from "../../domain/validation/forms";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import type { ScreenProps } from "../navigation";
-import { askToDeleteSemester } from "../shared/deleting";
-import { FormScreen } from "../shared/forms/FormScreen";
-import { FormText } from "../shared/forms/FormText";
-import { Preview } from "../shared/forms/Preview";
-import { useChoice } from "../shared/forms/useChoice";
-import { useRecordForm } from "../shared/forms/useRecordForm";
-import { useStoredRecord } from "../shared/forms/useStoredRecord";
-import { semesterSummary } from "../shared/summaries";
-import { semesterName } from "../shared/wording";
+import { askToDeleteSemester } from "../../features/editing/deleting";
+import { FormScreen } from "../../features/forms/FormScreen";
+import { FormText } from "../../features/forms/FormText";
+import { Preview } from "../../features/forms/Preview";
+import { useChoice } from "../../features/forms/useChoice";
+import { useRecordForm } from "../../features/forms/useRecordForm";
+import { useStoredRecord } from "../../features/forms/useStoredRecord";
+import { semesterSummary } from "../../features/wording/summaries";
+import { semesterName } from "../../features/wording/wording";
 
 export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterEdit">) {
   const store = usePlanStore();
@@ -57,7 +57,7 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
           {...semesterSummary(semesterForm.safeParse(typed).data ?? start, figures)}
         />
       </Preview>
-      <Pair>
+      <SideBySide>
         <Picker
           label={t("semester.term")}
           options={TERMS.map((value) => ({ value, label: t(`term.${value}`) }))}
@@ -76,7 +76,7 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
           }}
           next="label"
         />
-      </Pair>
+      </SideBySide>
       <FormText
         of={fields}
         name="label"

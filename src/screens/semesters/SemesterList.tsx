@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { FlatList, Pressable, View } from "react-native";
 import { useWindowing } from "../../components/layout/useWindowing";
-import { SemesterHeading } from "../../components/rows/SemesterHeading";
+import { SemesterHeading } from "../../components/headings/SemesterHeading";
 import { SwipeArea } from "../../components/rows/SwipeArea";
-import { AddCourseRow } from "../shared/courses/AddCourseRow";
-import { CourseRow } from "../shared/courses/CourseRow";
-import { ownKey, useItem, useKeys } from "../shared/courses/keyedList";
+import { AddCourseRow } from "../../features/courseList/AddCourseRow";
+import { CourseRow } from "../../features/courseList/CourseRow";
+import { ownKey, useItem, useKeys } from "../../features/courseList/keyedList";
 import { semesterRows } from "./semesterRows";
 
 const ListRow = memo(function ListRow({ itemKey }: { itemKey: string }) {

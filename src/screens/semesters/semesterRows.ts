@@ -1,8 +1,8 @@
 import { findById } from "../../domain/records";
 import { semesterSections } from "../../domain/sections";
-import { keyedList } from "../shared/courses/keyedList";
-import { listRows } from "../shared/courses/listRows";
-import { semesterSummary } from "../shared/summaries";
+import { keyedList } from "../../features/courseList/keyedList";
+import { listRows } from "../../features/courseList/listRows";
+import { semesterSummary } from "../../features/wording/summaries";
 
 export const semesterRows = keyedList((plan, statistics) =>
   listRows(plan, {

@@ -1,14 +1,14 @@
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
-import { Pair } from "../../components/layout/Pair";
+import { SideBySide } from "../../components/layout/SideBySide";
 import { Row } from "../../components/rows/Row";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { backUp } from "../shared/backup/backUp";
-import { BackupStatus } from "../shared/backup/BackupStatus";
-import { dayInWords, longDate } from "../shared/backup/dates";
-import { restoreFromFile, undoRestore } from "../shared/backup/restoreFlow";
-import { useOneAtATime } from "../shared/useOneAtATime";
+import { backUp } from "../../features/backup/backUp";
+import { BackupStatus } from "../../features/backup/BackupStatus";
+import { dayInWords, longDate } from "../../features/backup/dates";
+import { restoreFromFile, undoRestore } from "../../features/backup/restoreFlow";
+import { useOneAtATime } from "../../components/buttons/useOneAtATime";
 import { useNow } from "./useNow";
 
 function CurrentStatus() {
@@ -28,7 +28,7 @@ export function BackupCard() {
     <>
       <Card deep className="gap-3 p-gutter">
         <CurrentStatus />
-        <Pair>
+        <SideBySide>
           <Button
             look="gold"
             label={t("backup.backUp")}
@@ -41,7 +41,7 @@ export function BackupCard() {
             busy={running === "restore"}
             onPress={() => run("restore", () => restoreFromFile(store))}
           />
-        </Pair>
+        </SideBySide>
       </Card>
       {keptAt !== null && (
         <Card>

@@ -11,7 +11,7 @@ import type { ScaleEntry } from "../../domain/records";
 import { formatPoints } from "../../domain/statistics/figures";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { askToChangeScale } from "../shared/scaleChange";
+import { askToChangeScale } from "../../features/scale/scaleChange";
 
 const Letter = memo(function Letter({
   entry,

@@ -10,7 +10,7 @@ import { Row } from "../../components/rows/Row";
 import { APPEARANCES } from "../../interfaces/repository";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { reportNotSaved } from "../shared/reportFailure";
+import { reportNotSaved } from "../../features/editing/runEdit";
 import { BackupCard } from "./BackupCard";
 import { ScaleSection } from "./ScaleSection";
 

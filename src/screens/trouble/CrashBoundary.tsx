@@ -2,7 +2,7 @@ import { Component, type ReactNode } from "react";
 import { Button } from "../../components/buttons/Button";
 import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { useOneAtATime } from "../shared/useOneAtATime";
+import { useOneAtATime } from "../../components/buttons/useOneAtATime";
 import { TroubleScreen } from "./TroubleScreen";
 
 function CrashScreen({ onBack }: { onBack: () => void }) {

@@ -2,8 +2,8 @@ import { Button } from "../../components/buttons/Button";
 import { StorageError } from "../../interfaces/repository";
 import type { Launch } from "../../provider/launch";
 import { t } from "../../translations";
-import { causeOf } from "../shared/causes";
-import { useOneAtATime } from "../shared/useOneAtATime";
+import { causeOf } from "../../features/editing/causes";
+import { useOneAtATime } from "../../components/buttons/useOneAtATime";
 import { TroubleScreen } from "./TroubleScreen";
 
 /** Stands in for the whole app when the database won't open. */

@@ -1,0 +1,76 @@
+import { Card } from "../../components/cards/Card";
+import { ChipCell, ChipGrid } from "../../components/chips/ChipGrid";
+import { ask } from "../../components/sheets/ask";
+import { AppText } from "../../components/text/AppText";
+import { setResult, type Result } from "../../domain/edits/courses";
+import { gradeTable, type GradeTable } from "../../domain/grades";
+import { STATUSES, type Course } from "../../domain/records";
+import type { PlanStore } from "../../provider/planStore";
+import { t } from "../../translations";
+import { runEdit } from "./runEdit";
+import { dotted, gradeCaption, gradeName } from "../wording/wording";
+import { mayClearGrade } from "./mayClearGrade";
+
+interface Props {
+  course: Course;
+  grades: GradeTable;
+  onChoose: (result: Result) => void;
+}
+
+function Results({ course, grades, onChoose }: Props) {
+  const choice = (result: Result) => ({
+    selected: result.status === course.status && result.grade === course.grade,
+    onPress: () => onChoose(result),
+  });
+  const graded = (hasPoints: boolean) =>
+    [...grades.values()]
+      .filter((grade) => hasPoints === (grade.thousandths !== null))
+      .map((grade) => (
+        <ChipCell
+          key={grade.letter}
+          {...choice({ status: "completed", grade: grade.letter })}
+          grade={grade}
+          caption={gradeCaption(grade)}
+          spoken={gradeName(grade.letter)}
+        />
+      ));
+  const ungraded = STATUSES.map((status) => (
+    <ChipCell
+      key={status}
+      {...choice({ status, grade: null })}
+      status={status}
+      caption={status === "completed" ? t("quickGrade.noGrade") : t(`status.${status}`)}
+    />
+  ));
+
+  return (
+    <>
+      <AppText variant="strong">{dotted(course.title, course.code)}</AppText>
+      <Card className="p-2">
+        <ChipGrid cellWidth={100}>{graded(true)}</ChipGrid>
+      </Card>
+      <Card className="p-2">
+        <ChipGrid cellWidth={150}>
+          {graded(false)}
+          {ungraded}
+        </ChipGrid>
+      </Card>
+    </>
+  );
+}
+
+/** The sheet behind a row's chip, where one tap completes the course with a grade. */
+export async function askForGrade(store: PlanStore, course: Course): Promise<void> {
+  const grades = gradeTable(store.getState().plan.scale);
+  const result = await ask<Result>({
+    title: t("quickGrade.title"),
+    subject: (answer) => <Results course={course} grades={grades} onChoose={answer} />,
+  });
+  if (!result || (result.status !== "completed" && !(await mayClearGrade(course.grade)))) return;
+
+  const { title } = course;
+  const done = result.grade
+    ? t("quickGrade.graded", { title, result: gradeName(result.grade) })
+    : t(`quickGrade.${result.status}`, { title });
+  await runEdit(store, setResult(course.id, result), done);
+}
