@@ -26,11 +26,13 @@ const zones = [
     except: [folder, ...allowed].map((name) => `./${name}`),
   })),
   // No screen imports another.
-  ...readdirSync(path.join(__dirname, "src/screens")).map((screen) => ({
-    target: `./src/screens/${screen}`,
-    from: "./src/screens",
-    except: [`./${screen}`, "./navigation.ts"],
-  })),
+  ...readdirSync(path.join(__dirname, "src/screens"))
+    .filter((name) => !path.extname(name))
+    .map((screen) => ({
+      target: `./src/screens/${screen}`,
+      from: "./src/screens",
+      except: [`./${screen}`, "./navigation.ts"],
+    })),
   { target: "./src", from: ["./test", "./dev"] },
 ];
 

@@ -1,5 +1,5 @@
 // Takes every screen and state in both themes. Arguments narrow it: `small dark scale`.
-import { TOUR } from "../test/support/tour";
+import { TOUR } from "../test/tour";
 import { launchChromium, PHONE } from "../test/support/chromium";
 import { serve } from "../test/support/serve";
 import { Student } from "../test/support/Student";

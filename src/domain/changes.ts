@@ -35,3 +35,23 @@ export const changesBetween = (before: Plan, after: Plan): PlanChanges => ({
 
 export const touchesRecords = (changes: PlanChanges) =>
   TABLE_NAMES.some((name) => changes[name].save.length + changes[name].delete.length > 0);
+
+/** The preferences that are none of the student's work. Any other, a new one too, is. */
+export const incidentals = ({ preferences: { hideTaken, lastBackupAt } }: Plan) => ({
+  hideTaken,
+  lastBackupAt,
+});
+
+/** Whether the plans differ in anything that a figure, a backup or an Undo depends on. */
+export function workDiffers(
+  before: Plan,
+  after: Plan,
+  changes = changesBetween(before, after),
+): boolean {
+  const preferences = { ...after.preferences, ...incidentals(before) };
+  const fields = Object.keys(preferences) as (keyof Preferences)[];
+  return (
+    touchesRecords(changes) ||
+    fields.some((field) => preferences[field] !== before.preferences[field])
+  );
+}

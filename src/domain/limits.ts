@@ -14,7 +14,11 @@ export const LIMITS = {
 
   creditHours: 12,
   requiredHours: 300,
+  leastDegreeHours: 0.5,
+  degreeHours: 600,
   points: 10,
+  leastGoalGpa: 0.01,
+  goalGpa: 10,
   firstYear: 1950,
   lastYear: 2100,
 

@@ -1,4 +1,5 @@
 import type { Plan, ScaleEntry } from "./records";
+import { UNUSED } from "./storedFields";
 
 const DEFAULT_POINTS = Object.entries({
   A: 4,
@@ -23,7 +24,15 @@ export const newPlan = (newId: () => string): Plan => ({
   semesters: [],
   courses: [],
   scale: defaultScale(newId),
-  preferences: { hideTaken: false, scaleVersion: 1, lastBackupAt: null },
+  preferences: {
+    hideTaken: false,
+    scaleVersion: 1,
+    lastBackupAt: null,
+    degreeHours: UNUSED.degreeHours,
+    gpaDecimals: UNUSED.gpaDecimals,
+    gpaRounding: UNUSED.gpaRounding,
+    goalGpa: UNUSED.goalGpa,
+  },
 });
 
 export const isUnstarted = (plan: Plan) => plan.groups.length === 0 && plan.courses.length === 0;

@@ -15,6 +15,8 @@ export interface Stamped {
 export interface GroupDraft {
   name: string;
   requiredHours: number | null;
+  /** "Choose from these". A menu needs required hours. */
+  isMenu: boolean;
 }
 
 export interface Group extends GroupDraft, Stamped {
@@ -33,6 +35,8 @@ export interface Semester extends SemesterDraft, Stamped {
 
 export interface CourseDraft {
   groupId: string | null;
+  /** The other groups that it counts in. Empty where it has no group of its own. */
+  alsoGroupIds: readonly string[];
   semesterId: string | null;
   code: string | null;
   title: string;
@@ -61,10 +65,18 @@ export interface ScaleEntry extends ScaleEntryDraft {
   sortIndex: number;
 }
 
-export interface Preferences {
+/** How the student's school prints a GPA. */
+export interface GpaDigits {
+  gpaDecimals: 2 | 3;
+  gpaRounding: "round" | "cut";
+}
+
+export interface Preferences extends GpaDigits {
   hideTaken: boolean;
   scaleVersion: number;
   lastBackupAt: number | null;
+  degreeHours: number | null;
+  goalGpa: number | null;
 }
 
 export interface Tables {
@@ -82,31 +94,6 @@ export const TABLE_NAMES = ["groups", "semesters", "courses", "scale"] as const;
 export type Plan = { readonly [Name in TableName]: readonly Tables[Name][] } & {
   readonly preferences: Preferences;
 };
-
-/** What is stored of each record, in the database and in a backup. */
-export const FIELDS = {
-  groups: ["id", "name", "requiredHours", "sortIndex", "createdAt", "updatedAt"],
-  semesters: ["id", "term", "year", "label", "sortKey", "createdAt", "updatedAt"],
-  courses: [
-    "id",
-    "groupId",
-    "semesterId",
-    "code",
-    "title",
-    "creditHours",
-    "status",
-    "grade",
-    "excludeFromGpa",
-    "isTransfer",
-    "notes",
-    "isReplaced",
-    "sortIndex",
-    "createdAt",
-    "updatedAt",
-  ],
-  scale: ["id", "letter", "points", "sortIndex"],
-  preferences: ["hideTaken", "scaleVersion", "lastBackupAt"],
-} as const;
 
 export function findById<T extends { id: string }>(
   records: readonly T[],

@@ -35,7 +35,7 @@ describe.each([
   test("saves and deletes in every table at once", async () => {
     const plan = edited(
       JUNIOR,
-      saveGroup({ name: "Minor", requiredHours: 18.5 }),
+      saveGroup({ name: "Minor", requiredHours: 18.5, isMenu: false }),
       deleteGroup("math", "delete"),
       saveSemester({ term: "other", year: 2030, label: "Abroad" }, "f24"),
       deleteSemester("s25"),

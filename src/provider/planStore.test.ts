@@ -6,7 +6,8 @@ import { casePlan } from "../../test/support/cases";
 import { onDisk, openStore } from "../../test/support/openStore";
 import { backupOf, courseDraft } from "../../test/support/plans";
 import { readBackup } from "../domain/backup/readBackup";
-import { deleteCourse, moveCourse, saveCourse } from "../domain/edits/courses";
+import { deleteCourse, saveCourse } from "../domain/edits/courses";
+import { moveCourse } from "../domain/edits/moves";
 import { deleteGroup, moveGroup } from "../domain/edits/groups";
 import { resetScale, saveLetter } from "../domain/edits/scale";
 import { deleteSemester } from "../domain/edits/semesters";
@@ -18,7 +19,7 @@ import { prepareUndoRestore, restore } from "./restoring";
 const JUNIOR = casePlan("junior");
 
 async function expectInStep(store: PlanStore) {
-  const { statistics, ...stored } = store.getState();
+  const { statistics, revision: _, ...stored } = store.getState();
   expect(stored).toEqual(await onDisk());
   expect(statistics).toEqual(computeStatistics(stored.plan));
 }

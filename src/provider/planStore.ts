@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { changesBetween, touchesRecords } from "../domain/changes";
+import { changesBetween, incidentals, workDiffers } from "../domain/changes";
 import { isRefusal, type Edit } from "../domain/edits/edit";
 import { withPreferences } from "../domain/edits/preferences";
 import type { Plan } from "../domain/records";
@@ -11,6 +11,8 @@ import { createWriteQueue } from "./writeQueue";
 
 export interface PlanState extends Stored {
   statistics: Statistics;
+  /** Goes up with each change to the student's work, which ends any offer to undo. */
+  revision: number;
 }
 
 interface Replacement {
@@ -42,6 +44,7 @@ export async function createPlanStore(
   const { getState, setState, subscribe } = createStore<PlanState>(() => ({
     ...stored,
     ...derive(stored.plan),
+    revision: 0,
   }));
   const enqueue = createWriteQueue();
 
@@ -49,20 +52,30 @@ export async function createPlanStore(
   async function commit(plan: Plan, knownMark?: boolean) {
     const before = getState();
     const changes = changesBetween(before.plan, plan);
-    const recordsChanged = touchesRecords(changes);
-    const changedSinceBackup = knownMark ?? (before.device.changedSinceBackup || recordsChanged);
+    const changed = workDiffers(before.plan, plan, changes);
+    const changedSinceBackup = knownMark ?? (before.device.changedSinceBackup || changed);
     const device =
       changedSinceBackup === before.device.changedSinceBackup
         ? undefined
         : { ...before.device, changedSinceBackup };
     await repository.write(changes, device);
-    setState({ ...(recordsChanged ? derive(plan) : { plan }), device: device ?? before.device });
+    setState({
+      ...(changed ? { ...derive(plan), revision: before.revision + 1 } : { plan }),
+      device: device ?? before.device,
+    });
   }
 
-  const undoTo = (before: PlanState, after: Plan) => () =>
+  const undoTo = (before: PlanState, revision: number) => () =>
     enqueue(async () => {
-      if (getState().plan !== after) throw new RefusedError({ refused: "undoExpired" });
-      await commit(before.plan, before.device.changedSinceBackup);
+      const now = getState();
+      if (now.revision !== revision) throw new RefusedError({ refused: "undoExpired" });
+      // A backup made since the edit holds the edit, so taking it back is a change.
+      const backedUpSince =
+        now.plan.preferences.lastBackupAt !== before.plan.preferences.lastBackupAt;
+      await commit(
+        withPreferences(before.plan, incidentals(now.plan)),
+        backedUpSince || before.device.changedSinceBackup,
+      );
     });
 
   return {
@@ -76,7 +89,7 @@ export async function createPlanStore(
         const next = edit(before.plan, { now: services.now(), newId: services.newId });
         if (isRefusal(next)) throw new RefusedError(next);
         await commit(next);
-        return undoTo(before, next);
+        return undoTo(before, getState().revision);
       }),
 
     setAppearance: (appearance) =>
@@ -89,7 +102,7 @@ export async function createPlanStore(
     markBackedUp: (saved, savedAt) =>
       enqueue(() => {
         const { plan } = getState();
-        const changedMeanwhile = touchesRecords(changesBetween(saved, plan));
+        const changedMeanwhile = workDiffers(saved, plan);
         return commit(withPreferences(plan, { lastBackupAt: savedAt }), changedMeanwhile);
       }),
 
@@ -100,7 +113,7 @@ export async function createPlanStore(
         const device = { ...current.device, changedSinceBackup };
         await repository.replaceAll(plan, device, kept);
         const keptAt = kept === undefined ? current.keptAt : (kept?.replacedAt ?? null);
-        setState({ ...derive(plan), device, keptAt });
+        setState({ ...derive(plan), device, keptAt, revision: current.revision + 1 });
       }),
 
     readKept: () => enqueue(() => repository.readKept()),

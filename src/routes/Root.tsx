@@ -34,7 +34,7 @@ export function Root({ launch }: { launch: Launch }) {
 
   // An offer to undo ends with the next edit.
   useEffect(
-    () => store?.subscribe((now, before) => now.plan !== before.plan && clearNotice()),
+    () => store?.subscribe((now, before) => now.revision !== before.revision && clearNotice()),
     [store],
   );
 

@@ -17,6 +17,10 @@ const NAMES = [
   "GroupEdit",
   "SemesterEdit",
   "LetterEdit",
+  "Degree",
+  "WhatIf",
+  "Import",
+  "ImportReview",
   "Help",
   "About",
 ] as const;

@@ -13,3 +13,7 @@ export { SettingsScreen as Settings } from "./settings/SettingsScreen";
 export { backUp } from "../features/backup/backUp";
 export { restoreFromFile, restoreIntoNewDatabase } from "../features/backup/restoreFlow";
 export { warmForms } from "../features/forms/warmForms";
+export { DegreeScreen as Degree } from "./degree/DegreeScreen";
+export { WhatIfScreen as WhatIf } from "./whatIf/WhatIfScreen";
+export { ImportScreen as Import } from "./import/ImportScreen";
+export { ImportReviewScreen as ImportReview } from "./import/ImportReviewScreen";

@@ -1,17 +1,34 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
 
-export type TabParams = Record<"Me" | "Plan" | "Semesters" | "Settings", undefined>;
+/** `reveal` is the group or semester to scroll to. Null is Ungrouped or Unassigned. */
+type ListParams = { reveal?: string | null } | undefined;
+
+export type TabParams = {
+  Me: undefined;
+  Plan: ListParams;
+  Semesters: ListParams;
+  Settings: undefined;
+};
 
 /** A form without an id makes a new record. */
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Breakdown: undefined;
   /** `semesterId` is a new course's first choice, or the semester just made for this course. */
-  CourseEdit: { id?: string; groupId?: string | null; semesterId?: string | null };
+  CourseEdit: {
+    id?: string;
+    retakeOf?: string;
+    groupId?: string | null;
+    semesterId?: string | null;
+  };
   GroupEdit: { id?: string };
   SemesterEdit: { id?: string; forCourse?: boolean };
   LetterEdit: { id?: string };
+  Degree: undefined;
+  WhatIf: undefined;
+  Import: undefined;
+  ImportReview: { text: string };
   Help: undefined;
   About: undefined;
 };

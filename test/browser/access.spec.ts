@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import type { Locator } from "@playwright/test";
 import { caseText } from "../support/cases";
 import { planOf } from "../support/plans";
-import { TOUR } from "../support/tour";
+import { TOUR } from "../tour";
 import { expect, test } from "./fixtures";
 
 const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
-import { deleteCourse, moveCourse, saveCourse, setResult } from "../../src/domain/edits/courses";
+import { deleteCourse, saveCourse, setResult } from "../../src/domain/edits/courses";
+import { moveCourse } from "../../src/domain/edits/moves";
 import type { Edit } from "../../src/domain/edits/edit";
 import { deleteGroup, moveGroup, saveGroup } from "../../src/domain/edits/groups";
 import { setHideTaken } from "../../src/domain/edits/preferences";

@@ -1,8 +1,15 @@
 import * as fc from "fast-check";
 import { isReservedLetter, letterKey, tidyLetter } from "../../src/domain/grades";
 import { LIMITS } from "../../src/domain/limits";
+import { inGroups } from "../../src/domain/membership";
 import { inOrder } from "../../src/domain/order";
-import { STATUSES, TERMS, type CourseDraft, type Plan } from "../../src/domain/records";
+import {
+  STATUSES,
+  TERMS,
+  type CourseDraft,
+  type GroupDraft,
+  type Plan,
+} from "../../src/domain/records";
 import { semesterIdentity, semesterSortKey } from "../../src/domain/semesters";
 
 export const AWKWARD_TEXTS = [
@@ -44,7 +51,12 @@ const stamp = { id, createdAt: time, updatedAt: time };
 const group = {
   name: text(LIMITS.nameLength),
   requiredHours: fc.option(steps(LIMITS.requiredHours, 2)),
+  isMenu: fc.boolean(),
 };
+const asValidGroup = <T extends GroupDraft>(one: T): T => ({
+  ...one,
+  isMenu: one.isMenu && !!one.requiredHours,
+});
 const semester = {
   term: fc.constantFrom(...TERMS),
   year: fc.oneof(fc.constant(2026), fc.integer({ min: LIMITS.firstYear, max: LIMITS.lastYear })),
@@ -60,7 +72,7 @@ const entry = {
   points: fc.oneof(fc.constantFrom(0, 3.67, 4), steps(LIMITS.points, 1000)),
 };
 
-export const anyGroupDraft = record(group);
+export const anyGroupDraft = record(group).map(asValidGroup);
 export const anySemesterDraft = record(semester);
 export const anyLetterDraft = record(entry);
 
@@ -68,7 +80,7 @@ export const nth = <T>(list: readonly T[], at: number): T => list[at % list.leng
 
 /** A course for whichever plan it is then given. */
 export const anyCourseDraft = record({
-  picks: fc.tuple(fc.nat(), fc.nat(), fc.nat()),
+  picks: fc.tuple(fc.array(fc.nat(), { maxLength: 3 }), fc.nat(), fc.nat()),
   code: fc.option(fc.oneof(fc.constantFrom("CS 101", "cs101"), text(LIMITS.codeLength))),
   title: text(LIMITS.titleLength),
   creditHours: steps(LIMITS.creditHours, 2),
@@ -82,7 +94,7 @@ export const anyCourseDraft = record({
   const grades = [...plan.scale.map(({ letter }) => letter), "P", "W", null];
   return {
     ...fields,
-    groupId: nth([...plan.groups, null], picks[0])?.id ?? null,
+    ...inGroups(picks[0].map((pick) => nth([...plan.groups, null], pick)?.id ?? null)),
     semesterId: nth([...plan.semesters, null], picks[1])?.id ?? null,
     grade: completed ? nth(grades, picks[2]) : null,
     isReplaced: completed && fields.isReplaced,
@@ -97,7 +109,7 @@ const table = <T extends { id: string }>(row: fc.Arbitrary<T>, maxLength: number
   fc.uniqueArray(row, { selector: (one) => one.id, minLength, maxLength, size: "max" });
 
 export const anyPlan: fc.Arbitrary<Plan> = record({
-  groups: table(record({ ...stamp, ...group, sortIndex }), 4),
+  groups: table(record({ ...stamp, ...group, sortIndex }).map(asValidGroup), 4),
   semesters: table(record({ ...stamp, ...semester }), 4).map((all) =>
     distinct(all, semesterIdentity).map((one) => ({ ...one, sortKey: semesterSortKey(one) })),
   ),
@@ -109,6 +121,10 @@ export const anyPlan: fc.Arbitrary<Plan> = record({
     hideTaken: fc.boolean(),
     scaleVersion: fc.integer({ min: 1 }),
     lastBackupAt: fc.option(time),
+    degreeHours: fc.option(steps(LIMITS.degreeHours, 2).filter(Boolean), { freq: 2 }),
+    gpaDecimals: fc.constantFrom(2, 3),
+    gpaRounding: fc.constantFrom("round", "cut"),
+    goalGpa: fc.option(steps(LIMITS.goalGpa, 1000).filter((goal) => goal >= LIMITS.leastGoalGpa)),
   }),
 }).map(({ courses, ...rest }) =>
   inOrder({

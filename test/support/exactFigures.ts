@@ -13,12 +13,15 @@ function exactly(value: number): Fraction {
 const sum = (terms: Fraction[]) =>
   terms.reduce<Fraction>(([a, b], [c, d]) => [a * d + c * b, b * d], [0n, 1n]);
 const times = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * c, b * d];
-const hundredthsOfRatio = ([a, b]: Fraction, [c, d]: Fraction) =>
-  (200n * a * d + b * c) / (2n * b * c);
+const unitsOfRatio = ([a, b]: Fraction, [c, d]: Fraction, perOne: bigint, cuts = false) =>
+  (2n * perOne * a * d + (cuts ? 0n : b * c)) / (2n * b * c);
 const hoursOf = (courses: Course[]) =>
   courses.reduce((total, course) => total + course.creditHours, 0);
 
-export function exactFigures({ courses, groups, semesters, scale }: Plan) {
+export function exactFigures({ courses, groups, semesters, scale, preferences }: Plan) {
+  const { gpaDecimals, gpaRounding, degreeHours } = preferences;
+  const isIn = (course: Course, id: string) =>
+    course.groupId === id || course.alsoGroupIds.includes(id);
   const pointsOf = (course: Course) => scale.find(({ letter }) => letter === course.grade)?.points;
 
   function gpa(counts: (course: Course) => boolean) {
@@ -29,31 +32,39 @@ export function exactFigures({ courses, groups, semesters, scale }: Plan) {
     const points = sum(
       graded.map((course) => times(exactly(pointsOf(course)!), exactly(course.creditHours))),
     );
-    const hundredths = hundredthsOfRatio(points, exactly(hoursOf(graded)));
-    return `${hundredths / 100n}.${String(hundredths % 100n).padStart(2, "0")}`;
+    const one = gpaDecimals === 3 ? 1000n : 100n;
+    const units = unitsOfRatio(points, exactly(hoursOf(graded)), one, gpaRounding === "cut");
+    return `${units / one}.${String(units % one).padStart(gpaDecimals, "0")}`;
   }
 
-  const gpaBy = (owners: readonly { id: string }[], field: "groupId" | "semesterId") =>
+  const gpaBy = (owners: readonly { id: string }[], holds: typeof isIn) =>
     Object.fromEntries(
-      owners.map(({ id }) => [id, gpa((course) => course[field] === id && !course.excludeFromGpa)]),
+      owners.map(({ id }) => [id, gpa((course) => holds(course, id) && !course.excludeFromGpa)]),
     );
 
-  const counted = courses.filter((course) => !course.isReplaced);
+  const isOption = (course: Course) =>
+    course.status === "planned" &&
+    !course.semesterId &&
+    course.groupId &&
+    groups.every((group) => group.isMenu || !isIn(course, group.id));
+  const counted = courses.filter((course) => !course.isReplaced && !isOption(course));
   const earned = counted.filter(
     (course) =>
       course.status === "completed" &&
       !/^[WF]$/i.test(course.grade ?? "") &&
       pointsOf(course) !== 0,
   );
-  const listedIn = (id: string | null) =>
-    hoursOf(counted.filter((course) => course.groupId === id));
-  const plannedHours = groups.reduce(
-    (total, { id, requiredHours }) => total + Math.max(requiredHours ?? 0, listedIn(id)),
-    listedIn(null),
+  const listedIn = (id: string) => hoursOf(counted.filter((course) => isIn(course, id)));
+  const plannedHours = Math.max(
+    degreeHours ?? 0,
+    groups.reduce(
+      (total, { id, requiredHours }) => total + Math.max((requiredHours ?? 0) - listedIn(id), 0),
+      hoursOf(counted),
+    ),
   );
   const completedHours = hoursOf(earned);
   const percent =
-    plannedHours && Number(hundredthsOfRatio(exactly(completedHours), exactly(plannedHours)));
+    plannedHours && Number(unitsOfRatio(exactly(completedHours), exactly(plannedHours), 100n));
   const grades = courses.flatMap((course) => course.grade ?? []);
 
   return {
@@ -67,7 +78,7 @@ export function exactFigures({ courses, groups, semesters, scale }: Plan) {
     distribution: Object.fromEntries(
       grades.map((grade) => [grade, grades.filter((other) => other === grade).length]),
     ),
-    semesterGpa: gpaBy(semesters, "semesterId"),
-    groupGpa: gpaBy(groups, "groupId"),
+    semesterGpa: gpaBy(semesters, (course, id) => course.semesterId === id),
+    groupGpa: gpaBy(groups, isIn),
   };
 }

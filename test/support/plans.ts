@@ -2,7 +2,14 @@ import { writeBackup } from "../../src/domain/backup/writeBackup";
 import { isRefusal, type Edit } from "../../src/domain/edits/edit";
 import { newPlan } from "../../src/domain/newPlan";
 import { inOrder } from "../../src/domain/order";
-import type { Course, CourseDraft, Group, Plan, Semester } from "../../src/domain/records";
+import type {
+  Course,
+  CourseDraft,
+  Group,
+  Plan,
+  Preferences,
+  Semester,
+} from "../../src/domain/records";
 import { semesterSortKey } from "../../src/domain/semesters";
 
 export const NOW = Date.UTC(2027, 0, 4, 12);
@@ -14,6 +21,7 @@ export function counter(prefix: string) {
 
 export const courseDraft = (fields: Partial<CourseDraft> = {}): CourseDraft => ({
   groupId: null,
+  alsoGroupIds: [],
   semesterId: null,
   code: null,
   title: "Course",
@@ -32,10 +40,17 @@ export interface Sketch {
   semesters?: Partial<Semester>[];
   courses?: Partial<Course>[];
   scale?: [letter: string, points: number][];
+  preferences?: Partial<Preferences>;
 }
 
 /** A plan from only the fields that matter to a test. Ids run g1, s1, c1, e1 and on. */
-export function planOf({ groups = [], semesters = [], courses = [], scale }: Sketch): Plan {
+export function planOf({
+  groups = [],
+  semesters = [],
+  courses = [],
+  scale,
+  preferences,
+}: Sketch): Plan {
   const base = newPlan(counter("e"));
   const stamp = (prefix: string, at: number) => ({
     id: `${prefix}${at + 1}`,
@@ -43,7 +58,7 @@ export function planOf({ groups = [], semesters = [], courses = [], scale }: Ske
     updatedAt: NOW,
   });
   return inOrder({
-    preferences: base.preferences,
+    preferences: { ...base.preferences, ...preferences },
     scale:
       scale?.map(([letter, points], at) => ({ id: `e${at + 1}`, letter, points, sortIndex: at })) ??
       base.scale,
@@ -51,6 +66,7 @@ export function planOf({ groups = [], semesters = [], courses = [], scale }: Ske
       ...stamp("g", at),
       name: `Group ${at + 1}`,
       requiredHours: null,
+      isMenu: false,
       sortIndex: at,
       ...own,
     })),

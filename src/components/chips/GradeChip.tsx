@@ -12,9 +12,13 @@ const GRADED = {
 } as const;
 
 const UNGRADED = {
-  planned: { face: "border-2 border-dashed border-steel", icon: null },
-  in_progress: { face: "border-2 border-ink", icon: "progress-clock" },
-  completed: { face: "bg-tint", icon: "check" },
+  planned: {
+    face: "border-2 border-dashed border-steel",
+    icon: "calendar-blank-outline",
+    color: "muted",
+  },
+  in_progress: { face: "border-2 border-ink", icon: "progress-clock", color: "ink" },
+  completed: { face: "bg-tint", icon: "check", color: "ink" },
 } as const;
 
 const SHAPE = "h-9 min-w-11 items-center justify-center rounded-chip px-0.5";
@@ -27,8 +31,12 @@ export interface GradeChipProps {
 
 export function GradeChip({ grade, status = "completed" }: GradeChipProps) {
   if (!grade) {
-    const { face, icon } = UNGRADED[status];
-    return <View className={`${SHAPE} ${face}`}>{icon && <Icon name={icon} size={20} />}</View>;
+    const { face, icon, color } = UNGRADED[status];
+    return (
+      <View className={`${SHAPE} ${face}`}>
+        <Icon name={icon} color={color} size={20} />
+      </View>
+    );
   }
   const { face, text } = GRADED[grade.standing];
   return (

@@ -8,6 +8,8 @@ export interface Stepping {
   least: number;
   most: number;
   step: number;
+  /** What either button gives where the field holds no number. */
+  start: number;
   /** Spoken names of the two buttons. */
   down: string;
   up: string;
@@ -15,12 +17,12 @@ export interface Stepping {
 
 /** A number that can be typed as well as stepped. */
 export function StepperField({ stepping, ...field }: TextFieldProps & { stepping: Stepping }) {
-  const { least, most, step, down, up } = stepping;
+  const { least, most, step, start, down, up } = stepping;
 
   function move(direction: 1 | -1) {
-    const steps = (readTypedNumber(field.value ?? "") || 0) / step;
+    const steps = (readTypedNumber(field.value ?? "") ?? NaN) / step;
     const next = ((direction > 0 ? Math.floor(steps) : Math.ceil(steps)) + direction) * step;
-    const text = String(Math.min(most, Math.max(least, next)));
+    const text = String(Number.isNaN(next) ? start : Math.min(most, Math.max(least, next)));
     field.onChangeText?.(text);
     announce(text);
   }

@@ -1,14 +1,11 @@
-import { createIconSet } from "@react-native-vector-icons/common";
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from "@react-native-vector-icons/material-design-icons/static";
 import type { ColorName } from "../../theme/colors";
 import { usePalette } from "../../theme/PaletteScope";
-import { GLYPHS } from "./glyphs";
 
-export type IconName = keyof typeof GLYPHS;
-
-const MaterialDesignIcons = createIconSet(GLYPHS, {
-  postScriptName: "MaterialDesignIcons",
-  fontFileName: "MaterialDesignIcons.ttf",
-});
+export type IconName = MaterialDesignIconsIconName;
 
 interface Props {
   name: IconName;

@@ -23,13 +23,16 @@ const LONG_TITLE = 40;
 interface Props {
   title: string;
   onDismiss: () => void;
+  /** Stays in view below the rest, which scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, onDismiss, children }: Props) {
+export function Sheet({ title, onDismiss, footer, children }: Props) {
   const position = useContext(SheetPosition);
   const inFront = position === "front";
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, 16) + 8;
   const { height } = useWindowDimensions();
   const shown = useEased(position === "leaving" ? 0 : 1, MOTION.slide, 0);
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
@@ -68,7 +71,7 @@ export function Sheet({ title, onDismiss, children }: Props) {
           <ScrollView alwaysBounceVertical={false}>
             <View
               className="gap-3 px-gutter pt-6"
-              style={{ paddingBottom: Math.max(insets.bottom, 16) + 8 }}
+              style={{ paddingBottom: footer ? 4 : paddingBottom }}
             >
               <FittedText
                 ref={heading}
@@ -81,6 +84,11 @@ export function Sheet({ title, onDismiss, children }: Props) {
               {children}
             </View>
           </ScrollView>
+          {footer && (
+            <View className="gap-2 px-gutter pt-2" style={{ paddingBottom }}>
+              {footer}
+            </View>
+          )}
         </View>
       </Animated.View>
     </View>

@@ -1,5 +1,6 @@
 import { gradeSpeller, letterKey } from "../grades";
 import { LIMITS } from "../limits";
+import { groupsOf, inGroups } from "../membership";
 import { inOrder } from "../order";
 import { TABLE_NAMES, type Course, type Plan, type TableName } from "../records";
 import { semesterIdentity, semesterSortKey } from "../semesters";
@@ -64,7 +65,7 @@ function linkCourses(plan: Plan): Course[] {
         course.grade &&
         (spell(course.grade) ??
           refuse({ cause: "unknownGrade", record: place(), grade: excerpt(course.grade) })),
-      groupId: groupIds.has(course.groupId) ? course.groupId : null,
+      ...inGroups(groupsOf(course).filter((id) => groupIds.has(id))),
       semesterId: semesterIds.has(course.semesterId) ? course.semesterId : null,
     };
   });

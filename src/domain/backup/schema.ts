@@ -4,7 +4,9 @@ import {
   courseFields,
   groupFields,
   id,
+  menuHasHours,
   orNull,
+  preferenceFields,
   scaleEntryFields,
   semesterFields,
 } from "../validation/fields";
@@ -28,7 +30,7 @@ const sortIndex = z.int();
 export const backupSchema = z.object({
   version: z.literal(BACKUP_VERSION),
   exportedAt: z.union([time, isoTime]),
-  groups: z.array(z.object({ ...groupFields, ...stamp, sortIndex })),
+  groups: z.array(z.object({ ...groupFields, ...stamp, sortIndex }).check(menuHasHours)),
   semesters: z.array(z.object({ ...semesterFields, ...stamp })),
   courses: z.array(z.object({ ...courseFields, ...stamp, sortIndex })),
   scale: z.array(z.object({ ...scaleEntryFields, id, sortIndex })).check(z.minLength(1)),
@@ -36,5 +38,6 @@ export const backupSchema = z.object({
     hideTaken: z.boolean(),
     scaleVersion: z.int().check(z.gte(1)),
     lastBackupAt: orNull(time),
+    ...preferenceFields,
   }),
 });

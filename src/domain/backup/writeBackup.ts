@@ -1,5 +1,5 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { FIELDS } from "../records";
+import { FIELDS, isSameValue, UNUSED, type FieldKinds } from "../storedFields";
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from "./format";
 
 /** With the student's local date. */
@@ -7,10 +7,11 @@ export const backupFileName = (exportedAt: number) =>
   `degree-plan-${lightFormat(exportedAt, "yyyy-MM-dd")}.json`;
 
 /** Keys in a fixed order, so that the same plan always gives the same text. */
-function laidOut<T>(record: T, fields: readonly (keyof T)[]): Partial<T> {
+function laidOut<T>(record: T, fields: FieldKinds<T>): Partial<T> {
   const written: Partial<T> = {};
-  for (const field of fields) {
-    if (field !== "isReplaced" || record[field]) written[field] = record[field];
+  for (const field of Object.keys(fields) as (keyof T)[]) {
+    if (!isSameValue(record[field], UNUSED[field as keyof typeof UNUSED]))
+      written[field] = record[field];
   }
   return written;
 }

@@ -1,18 +1,10 @@
 import { gradeTable } from "../grades";
+import { groupsOf, inGroups } from "../membership";
 import { byPlace } from "../order";
 import { findById, type Course, type CourseDraft, type Plan } from "../records";
 import { attemptsLeftWithoutRetake, earlierAttempts } from "../retakes";
-import {
-  checkRoom,
-  GONE,
-  newStamp,
-  PREVIEW_CONTEXT,
-  revise,
-  withSaved,
-  type Edit,
-  type EditContext,
-} from "./edit";
-import { nextSortIndex, placeAmong } from "./placement";
+import { checkRoom, GONE, newStamp, revise, withSaved, type Edit, type EditContext } from "./edit";
+import { nextSortIndex } from "./placement";
 
 export const withCourses = (plan: Plan, saved: readonly Course[]): Plan =>
   saved.length === 0 ? plan : { ...plan, courses: withSaved(plan.courses, saved, byPlace) };
@@ -27,16 +19,17 @@ export function withoutCourses(plan: Plan, deleted: readonly Course[], now: numb
   );
 }
 
-const hasGroup = (plan: Plan, id: string | null) => id === null || !!findById(plan.groups, id);
-
-const referencesHold = (plan: Plan, { groupId, semesterId, grade }: CourseDraft) =>
-  hasGroup(plan, groupId) &&
-  (semesterId === null || !!findById(plan.semesters, semesterId)) &&
-  (grade === null || gradeTable(plan.scale).has(grade));
+const referencesHold = (plan: Plan, draft: CourseDraft) =>
+  groupsOf(draft).every((id) => findById(plan.groups, id)) &&
+  (draft.semesterId === null || !!findById(plan.semesters, draft.semesterId)) &&
+  (draft.grade === null || gradeTable(plan.scale).has(draft.grade));
 
 function toCourse(plan: Plan, draft: CourseDraft, context: EditContext, id?: string): Course {
-  const fields =
-    draft.status === "completed" ? draft : { ...draft, grade: null, isReplaced: false };
+  const fields = {
+    ...draft,
+    ...inGroups(groupsOf(draft)),
+    ...(draft.status !== "completed" && { grade: null, isReplaced: false }),
+  };
   const stored = findById(plan.courses, id);
   const sortIndex =
     stored?.groupId === fields.groupId ? stored.sortIndex : nextSortIndex(plan.courses);
@@ -47,7 +40,10 @@ function toCourse(plan: Plan, draft: CourseDraft, context: EditContext, id?: str
 
 /** The attempts that saving with `countOnce` would mark. Where there are any, ask the student. */
 export const findEarlierAttempts = (plan: Plan, draft: CourseDraft, id?: string) =>
-  earlierAttempts(plan, toCourse(plan, draft, PREVIEW_CONTEXT, id));
+  earlierAttempts(
+    plan,
+    toCourse(plan, draft, { now: Number.MAX_SAFE_INTEGER, newId: () => "" }, id),
+  );
 
 export const saveCourse =
   (draft: CourseDraft, id?: string, countOnce = false): Edit =>
@@ -77,22 +73,4 @@ export const deleteCourse =
   (plan, { now }) => {
     const course = findById(plan.courses, id);
     return course ? withoutCourses(plan, [course], now) : GONE;
-  };
-
-interface CoursePlace {
-  groupId: string | null;
-  /** The course to follow, or null for the top of the group. */
-  afterId: string | null;
-}
-
-export const moveCourse =
-  (id: string, { groupId, afterId }: CoursePlace): Edit =>
-  (plan, { now }) => {
-    const course = findById(plan.courses, id);
-    if (!course || !hasGroup(plan, groupId)) return GONE;
-    const members = plan.courses.filter((other) => other.groupId === groupId);
-    const others = members.filter((other) => other !== course);
-    const position = others.findIndex((other) => other.id === afterId) + 1;
-    if (members[position] === course) return plan;
-    return withCourses(plan, placeAmong(others, revise(course, { groupId }, now), position, now));
   };

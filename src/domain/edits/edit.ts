@@ -1,5 +1,6 @@
 import { LIMITS } from "../limits";
 import type { Course, Plan, Stamped, TableName } from "../records";
+import { isSameValue } from "../storedFields";
 
 export interface EditContext {
   now: number;
@@ -32,7 +33,9 @@ export const newStamp = ({ now, newId }: EditContext): Stamped => ({
 
 /** The same object where nothing differs, so that an idle save writes nothing. */
 export function revise<T extends Stamped>(record: T, fields: NoInfer<Partial<T>>, now: number): T {
-  const differs = (Object.keys(fields) as (keyof T)[]).some((key) => fields[key] !== record[key]);
+  const differs = (Object.keys(fields) as (keyof T)[]).some(
+    (key) => !isSameValue(fields[key], record[key]),
+  );
   return differs ? { ...record, ...fields, updatedAt: now } : record;
 }
 
@@ -46,5 +49,9 @@ export function withSaved<T extends { id: string }>(
   return [...records.filter((record) => !byId.has(record.id)), ...byId.values()].sort(order);
 }
 
-/** For asking what an edit would do. Whatever it makes is newer than all else, and never stored. */
-export const PREVIEW_CONTEXT: EditContext = { now: Number.MAX_SAFE_INTEGER, newId: () => "" };
+let previewedRecords = 0;
+
+/** What `edit` would give. Whatever it makes is newer than all else, and is never stored. */
+export function preview(plan: Plan, edit: Edit): Plan | Refusal {
+  return edit(plan, { now: Number.MAX_SAFE_INTEGER, newId: () => `preview ${++previewedRecords}` });
+}

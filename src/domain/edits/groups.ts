@@ -1,3 +1,4 @@
+import { groupsOf, inGroups } from "../membership";
 import { byPlace } from "../order";
 import { findById, type GroupDraft } from "../records";
 import { withCourses, withoutCourses } from "./courses";
@@ -23,12 +24,13 @@ export const deleteGroup =
   (plan, { now }) => {
     if (!findById(plan.groups, id)) return GONE;
     const rest = { ...plan, groups: plan.groups.filter((group) => group.id !== id) };
-    const members = plan.courses.filter((course) => course.groupId === id);
-    if (fate === "delete") return withoutCourses(rest, members, now);
-    return withCourses(
-      rest,
-      members.map((course) => revise(course, { groupId: null }, now)),
-    );
+    const members = plan.courses
+      .filter((course) => groupsOf(course).includes(id))
+      .map((course) => revise(course, inGroups(groupsOf(course).filter((own) => own !== id)), now));
+    const released = withCourses(rest, members);
+    // A course that has another group is never deleted with this one.
+    const groupless = members.filter((course) => course.groupId === null);
+    return fate === "delete" ? withoutCourses(released, groupless, now) : released;
   };
 
 export const moveGroup =

@@ -6,7 +6,9 @@ export const withPreferences = (plan: Plan, changed: Partial<Preferences>): Plan
   preferences: { ...plan.preferences, ...changed },
 });
 
-export const setHideTaken =
-  (hideTaken: boolean): Edit =>
+export const setPreferences =
+  (changed: Partial<Preferences>): Edit =>
   (plan) =>
-    withPreferences(plan, { hideTaken });
+    withPreferences(plan, changed);
+
+export const setHideTaken = (hideTaken: boolean) => setPreferences({ hideTaken });

@@ -1,17 +1,18 @@
-import { gpaHundredths, type Tally } from "./tally";
+import type { GpaDigits } from "../records";
+import { printedGpa, type Tally } from "./tally";
 
 export const NO_GPA = "—";
 
-/** Writes `units` × 10^-places in full, with at least two decimals. */
-function decimal(units: number, places: number): string {
+/** Writes `units` × 10^-places in full, with at least `least` decimals. */
+function decimal(units: number, places: number, least = 2): string {
   const digits = String(units).padStart(places + 1, "0");
-  const fraction = digits.slice(-places).replace(/0+$/, "").padEnd(2, "0");
+  const fraction = digits.slice(-places).replace(/0+$/, "").padEnd(least, "0");
   return `${digits.slice(0, -places)}.${fraction}`;
 }
 
-export function formatGpa(tally: Tally): string {
-  const hundredths = gpaHundredths(tally);
-  return hundredths === null ? NO_GPA : decimal(hundredths, 2);
+export function formatGpa(tally: Tally, digits: GpaDigits): string {
+  const units = printedGpa(tally, digits);
+  return units === null ? NO_GPA : decimal(units, digits.gpaDecimals, digits.gpaDecimals);
 }
 
 export const formatPoints = (thousandths: number) => decimal(thousandths, 3);

@@ -1,5 +1,6 @@
 import { gradeOf, gradeTable, type Grade } from "../grades";
-import type { Course, Plan } from "../records";
+import { groupsOf, optionTest } from "../membership";
+import type { Course, Plan, Status } from "../records";
 import { addTo, courseTally, divideHalfUp, emptyTally, toHalfHours, type Tally } from "./tally";
 
 export interface Load {
@@ -7,17 +8,23 @@ export interface Load {
   halfHours: number;
 }
 
+/** Half-hours by how far along they are. */
+export type Progress = Record<"completed" | "inProgress" | "planned" | "toRetake", number>;
+
 export interface GroupStatistics {
   gpa: Tally;
-  completedHalfHours: number;
+  progress: Progress;
+  /** The sum of `progress`. A shared course fills each of its groups. */
   listedHalfHours: number;
   requiredHalfHours: number;
 }
 
-interface SemesterStatistics extends Load {
+export interface SemesterStatistics extends Load {
   gpa: Tally;
   /** This semester and all before it. */
   cumulative: Tally;
+  /** Half-hours by status alone, so that they add up to the load. */
+  byStatus: Record<Status, number>;
 }
 
 export interface Statistics {
@@ -30,6 +37,9 @@ export interface Statistics {
   inProgress: Load;
   planned: Load;
   toRetake: Course[];
+  /** With `toChooseHalfHours`, it adds up to the degree's hours. */
+  progress: Progress;
+  toChooseHalfHours: number;
   distribution: { grade: Grade; count: number }[];
   /** In the plan's order. Null, which comes last, is Ungrouped. */
   groups: ReadonlyMap<string | null, GroupStatistics>;
@@ -44,9 +54,16 @@ function count(load: Load, halfHours: number): void {
   load.halfHours += halfHours;
 }
 
-const emptyGroupStatistics = (requiredHours: number | null): GroupStatistics => ({
+const emptyProgress = (): Progress => ({ completed: 0, inProgress: 0, planned: 0, toRetake: 0 });
+
+const STAGES = { completed: "completed", in_progress: "inProgress", planned: "planned" } as const;
+
+export const halfHoursToChoose = (group: GroupStatistics) =>
+  Math.max(0, group.requiredHalfHours - group.listedHalfHours);
+
+export const emptyGroupStatistics = (requiredHours: number | null): GroupStatistics => ({
   gpa: emptyTally(),
-  completedHalfHours: 0,
+  progress: emptyProgress(),
   listedHalfHours: 0,
   requiredHalfHours: toHalfHours(requiredHours ?? 0),
 });
@@ -55,6 +72,7 @@ export const emptySemesterStatistics = (): SemesterStatistics => ({
   ...emptyLoad(),
   gpa: emptyTally(),
   cumulative: emptyTally(),
+  byStatus: { completed: 0, in_progress: 0, planned: 0 },
 });
 
 function completionPercent(completed: number, planned: number): number {
@@ -77,40 +95,50 @@ export function computeStatistics(plan: Plan): Statistics {
   const [gpa, gpaWithTransfer] = [emptyTally(), emptyTally()];
   const loads = { completed: emptyLoad(), in_progress: emptyLoad(), planned: emptyLoad() };
   const degree = emptyLoad();
+  const progress = emptyProgress();
   const toRetake: Course[] = [];
+  const isOption = optionTest(plan);
   const counts = new Map<Grade, number>();
 
   for (const course of plan.courses) {
-    const group = groups.get(course.groupId) ?? ungrouped;
+    if (isOption(course)) continue;
+    const itsGroups =
+      course.groupId === null
+        ? [ungrouped]
+        : groupsOf(course).map((id) => groups.get(id) ?? ungrouped);
     const semester = semesters.get(course.semesterId) ?? unassigned;
     const halfHours = toHalfHours(course.creditHours);
     const grade = gradeOf(course, grades);
     count(semester, halfHours);
+    semester.byStatus[course.status] += halfHours;
 
     if (grade) {
       counts.set(grade, (counts.get(grade) ?? 0) + 1);
       const share = courseTally(course, grade);
       if (!course.excludeFromGpa || course.isTransfer) addTo(gpaWithTransfer, share);
       if (!course.excludeFromGpa) {
-        addTo(group.gpa, share);
+        for (const group of itsGroups) addTo(group.gpa, share);
         addTo(semester.gpa, share);
       }
     }
 
     if (course.isReplaced) continue;
-    degree.courses += 1;
-    group.listedHalfHours += halfHours;
-    if (grade?.standing === "noCredit") {
-      toRetake.push(course);
-    } else {
-      count(loads[course.status], halfHours);
-      if (course.status === "completed") group.completedHalfHours += halfHours;
+    const stage = grade?.standing === "noCredit" ? "toRetake" : STAGES[course.status];
+    if (stage === "toRetake") toRetake.push(course);
+    else count(loads[course.status], halfHours);
+    count(degree, halfHours);
+    progress[stage] += halfHours;
+    for (const group of itsGroups) {
+      group.listedHalfHours += halfHours;
+      group.progress[stage] += halfHours;
     }
   }
 
-  for (const group of groups.values()) {
-    degree.halfHours += Math.max(group.requiredHalfHours, group.listedHalfHours);
-  }
+  const toChooseHalfHours = Math.max(
+    [...groups.values()].reduce((sum, group) => sum + halfHoursToChoose(group), 0),
+    toHalfHours(plan.preferences.degreeHours ?? 0) - degree.halfHours,
+  );
+  degree.halfHours += toChooseHalfHours;
   for (const semester of semesters.values()) {
     addTo(gpa, semester.gpa);
     semester.cumulative = { ...gpa };
@@ -125,6 +153,8 @@ export function computeStatistics(plan: Plan): Statistics {
     inProgress: loads.in_progress,
     planned: loads.planned,
     toRetake,
+    progress,
+    toChooseHalfHours,
     distribution: [...grades.values()].map((grade) => ({ grade, count: counts.get(grade) ?? 0 })),
     groups,
     semesters,

@@ -1,5 +1,5 @@
 import type { Grade } from "../grades";
-import type { CourseDraft } from "../records";
+import type { CourseDraft, GpaDigits } from "../records";
 
 /** A GPA before its division. Whole numbers only, so that it is exact. */
 export interface Tally {
@@ -32,3 +32,12 @@ export function divideHalfUp(dividend: number, divisor: number): number {
 /** The GPA in hundredths, or null when no hours are graded. This is its only rounding. */
 export const gpaHundredths = ({ weighted, halfHours }: Tally) =>
   halfHours === 0 ? null : divideHalfUp(weighted, halfHours * 10);
+
+/** The GPA as the student's school prints it, in units of its last digit. Null with no graded hours. */
+export function printedGpa({ weighted, halfHours }: Tally, digits: GpaDigits): number | null {
+  if (halfHours === 0) return null;
+  const divisor = halfHours * 10 ** (3 - digits.gpaDecimals);
+  return digits.gpaRounding === "cut"
+    ? Math.floor(weighted / divisor)
+    : divideHalfUp(weighted, divisor);
+}

@@ -1,7 +1,8 @@
 import * as z from "zod/mini";
 import { isReservedLetter, tidyLetter } from "../grades";
 import { LIMITS } from "../limits";
-import { STATUSES, TERMS } from "../records";
+import { STATUSES, TERMS, type GroupDraft } from "../records";
+import { UNUSED } from "../storedFields";
 
 /** The rule that a value broke. The translations hold a sentence for each. */
 export type BrokenRule =
@@ -9,6 +10,9 @@ export type BrokenRule =
   | `${"id" | "name" | "label" | "code" | "title" | "notes" | "letter"}Length`
   | "creditHours"
   | "requiredHours"
+  | "menuHours"
+  | "degreeHours"
+  | "goalGpa"
   | "points"
   | "year"
   | "letterReserved"
@@ -38,16 +42,22 @@ export const orNull = <T>(schema: z.ZodMiniType<T, T>) =>
     z.transform((value): T | null => (value === undefined || value === "" ? null : value)),
   );
 
+const orElse = <T>(schema: z.ZodMiniType<T, T>, unused: NoInfer<T>) =>
+  z.pipe(
+    z.nullish(schema),
+    z.transform((value): T => value ?? unused),
+  );
+
 const optionalText = (field: "label" | "code" | "notes") =>
   orNull(z.string().check(z.trim(), ...within(`${field}Length`)));
 
-const amount = (field: "creditHours" | "requiredHours" | "points", partsOfOne: number) =>
+const amount = (field: BrokenRule & keyof typeof LIMITS, partsOfOne: number, least = 0) =>
   z
     .number(rule(field))
     .check(
       z.refine(
         (value) =>
-          value >= 0 &&
+          value >= least &&
           value <= LIMITS[field] &&
           Math.round(value * partsOfOne) / partsOfOne === value,
         rule(field),
@@ -67,7 +77,13 @@ export const id = z.string().check(z.minLength(1), ...within("idLength"));
 export const groupFields = {
   name: requiredText("name"),
   requiredHours: orNull(amount("requiredHours", 2)),
+  isMenu: orElse(z.boolean(), UNUSED.isMenu),
 };
+
+export const menuHasHours = z.refine<GroupDraft>(
+  ({ isMenu, requiredHours }) => !isMenu || !!requiredHours,
+  { ...rule("menuHours"), path: ["requiredHours"] },
+);
 
 export const semesterFields = {
   term: oneOf(TERMS),
@@ -82,15 +98,13 @@ export const courseFields = {
   code: optionalText("code"),
   creditHours: amount("creditHours", 2),
   groupId: orNull(z.string()),
+  alsoGroupIds: orElse(z.readonly(z.array(z.string())), UNUSED.alsoGroupIds),
   semesterId: orNull(z.string()),
   status: oneOf(STATUSES),
   grade: orNull(z.string().check(z.trim())),
   excludeFromGpa: z.boolean(),
   isTransfer: z.boolean(),
-  isReplaced: z.pipe(
-    z.nullish(z.boolean()),
-    z.transform((marked) => marked ?? false),
-  ),
+  isReplaced: orElse(z.boolean(), UNUSED.isReplaced),
   notes: optionalText("notes"),
 };
 
@@ -100,4 +114,11 @@ export const scaleEntryFields = {
     z.refine((letter) => !isReservedLetter(letter), rule("letterReserved")),
   ),
   points: amount("points", 1000),
+};
+
+export const preferenceFields = {
+  degreeHours: orNull(amount("degreeHours", 2, LIMITS.leastDegreeHours)),
+  gpaDecimals: orElse(z.literal([2, 3]), UNUSED.gpaDecimals),
+  gpaRounding: orElse(z.literal(["round", "cut"]), UNUSED.gpaRounding),
+  goalGpa: orNull(amount("goalGpa", 1000, LIMITS.leastGoalGpa)),
 };

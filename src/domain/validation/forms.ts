@@ -1,8 +1,15 @@
 import * as z from "zod/mini";
-import { courseFields, groupFields, scaleEntryFields, semesterFields } from "./fields";
+import {
+  courseFields,
+  groupFields,
+  menuHasHours,
+  scaleEntryFields,
+  semesterFields,
+} from "./fields";
 import { readTypedNumber } from "./typedNumber";
 
-const typed = <T>(field: z.ZodMiniType<T>) =>
+/** A number field as a form holds it: as text. */
+export const typed = <T>(field: z.ZodMiniType<T>) =>
   z.pipe(
     z.pipe(
       z.string(),
@@ -11,10 +18,12 @@ const typed = <T>(field: z.ZodMiniType<T>) =>
     field,
   );
 
-export const groupForm = z.object({
-  ...groupFields,
-  requiredHours: typed(groupFields.requiredHours),
-});
+export const groupForm = z
+  .object({
+    ...groupFields,
+    requiredHours: typed(groupFields.requiredHours),
+  })
+  .check(menuHasHours);
 
 export const semesterForm = z.object({ ...semesterFields, year: typed(semesterFields.year) });
 

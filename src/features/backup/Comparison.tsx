@@ -15,7 +15,7 @@ function figuresOf(plan: Plan) {
   const { gpa, completionPercent: percent } = computeStatistics(plan);
   return {
     courses: plan.courses.length,
-    gpa: formatGpa(gpa),
+    gpa: formatGpa(gpa, plan.preferences),
     completion: t("common.percent", { percent }),
   };
 }

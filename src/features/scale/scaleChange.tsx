@@ -1,7 +1,7 @@
 import { CauseCard } from "../../components/cards/CauseCard";
 import { ask } from "../../components/sheets/ask";
 import { confirm } from "../../components/sheets/confirm";
-import { isRefusal, PREVIEW_CONTEXT, type Edit } from "../../domain/edits/edit";
+import { isRefusal, preview, type Edit } from "../../domain/edits/edit";
 import { RefusedError } from "../../provider/errors";
 import type { PlanStore } from "../../provider/planStore";
 import { t } from "../../translations";
@@ -17,7 +17,7 @@ interface ScaleChange {
 
 /** Confirms an edit that takes letters away or, where it is blocked, lists the courses in its way. */
 export async function askToChangeScale(store: PlanStore, { edit, words, openCourse }: ScaleChange) {
-  const outcome = edit(store.getState().plan, PREVIEW_CONTEXT);
+  const outcome = preview(store.getState().plan, edit);
   if (!isRefusal(outcome)) return (await confirm(words)) && runEdit(store, edit, words.done);
 
   const courseId = await ask<string>({

@@ -1,5 +1,5 @@
 import type { SemesterSummary } from "../../components/headings/SemesterHeading";
-import type { SemesterDraft } from "../../domain/records";
+import type { GpaDigits, SemesterDraft } from "../../domain/records";
 import { formatGpa, toHours } from "../../domain/statistics/figures";
 import { emptySemesterStatistics, type GroupStatistics } from "../../domain/statistics/statistics";
 import { semesterName } from "./wording";
@@ -8,12 +8,13 @@ import { semesterName } from "./wording";
 
 export const semesterSummary = (
   semester: SemesterDraft | null,
+  digits: GpaDigits,
   figures = emptySemesterStatistics(),
 ): SemesterSummary => ({
   name: semesterName(semester),
   courses: figures.courses,
   hours: toHours(figures.halfHours),
-  gpa: formatGpa(figures.gpa),
+  gpa: formatGpa(figures.gpa, digits),
 });
 
 /** Completed hours, over the required hours or, where none are required, over the listed ones. */
@@ -21,6 +22,6 @@ export const groupHours = (
   requiredHours: number | null | undefined,
   figures?: GroupStatistics,
 ) => ({
-  completedHours: toHours(figures?.completedHalfHours ?? 0),
+  completedHours: toHours(figures?.progress.completed ?? 0),
   goalHours: requiredHours || toHours(figures?.listedHalfHours ?? 0),
 });

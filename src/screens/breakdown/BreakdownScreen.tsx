@@ -4,7 +4,7 @@ import { CardSections } from "../../components/layout/CardSections";
 import { StackedScreen } from "../../components/layout/Screen";
 import { Row } from "../../components/rows/Row";
 import { AppText } from "../../components/text/AppText";
-import { formatGpa } from "../../domain/statistics/figures";
+import { useFormatGpa } from "../../features/gpa/useFormatGpa";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
 import type { ScreenProps } from "../navigation";
@@ -12,6 +12,7 @@ import { breakdownSections } from "./breakdownRows";
 import { TrendCard } from "./TrendCard";
 
 export function BreakdownScreen({ navigation }: ScreenProps<"Breakdown">) {
+  const formatGpa = useFormatGpa();
   const { plan, statistics } = usePlan((state) => state);
 
   const top =

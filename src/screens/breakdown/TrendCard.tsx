@@ -4,7 +4,7 @@ import { LegendItem } from "../../components/charts/LegendItem";
 import { TrendChart } from "../../components/charts/TrendChart";
 import { AppText } from "../../components/text/AppText";
 import type { Semester } from "../../domain/records";
-import { formatGpa } from "../../domain/statistics/figures";
+import { useFormatGpa } from "../../features/gpa/useFormatGpa";
 import type { Statistics } from "../../domain/statistics/statistics";
 import { gpaHundredths } from "../../domain/statistics/tally";
 import { SIZES } from "../../theme/tokens";
@@ -23,6 +23,7 @@ interface Props {
 }
 
 export function TrendCard({ semesters, statistics }: Props) {
+  const formatGpa = useFormatGpa();
   const width = useColumnWidth() - 2 * SIZES.gutter;
   const dated = withGradedHours(semesters, statistics.semesters).flatMap(({ owner, ...figures }) =>
     owner ? [{ owner, ...figures }] : [],

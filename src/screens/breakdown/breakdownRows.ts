@@ -34,7 +34,7 @@ export function breakdownSections(plan: Plan, statistics: Statistics) {
         title: semesterName(owner),
         detail: dotted(
           gradedHours(gpa),
-          t("breakdown.cumulativeGpa", { gpa: formatGpa(cumulative) }),
+          t("breakdown.cumulativeGpa", { gpa: formatGpa(cumulative, plan.preferences) }),
         ),
       }),
     }),

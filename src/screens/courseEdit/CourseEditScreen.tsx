@@ -23,6 +23,7 @@ const HOURS = {
   least: 0,
   most: LIMITS.creditHours,
   step: 0.5,
+  start: NEW_COURSE.creditHours,
   down: t("course.fewerHours"),
   up: t("course.moreHours"),
 };

@@ -1,15 +1,12 @@
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
-import { Icon } from "../../components/icons/Icon";
-import { AppText } from "../../components/text/AppText";
 import { gradeTable } from "../../domain/grades";
 import type { Course } from "../../domain/records";
-import { formatGpa } from "../../domain/statistics/figures";
+import { useFormatGpa } from "../../features/gpa/useFormatGpa";
 import { gpaAfterSaving } from "../../domain/statistics/gpaAfterSaving";
 import { emptyTally, type Tally } from "../../domain/statistics/tally";
 import { courseForm } from "../../domain/validation/forms";
 import { usePlan } from "../../provider/usePlan";
-import { t } from "../../translations";
+import { GpaForecast } from "../../features/gpa/GpaForecast";
 import type { CourseForm } from "./courseValues";
 
 interface Props {
@@ -19,6 +16,7 @@ interface Props {
 }
 
 export function CourseForecast({ form: { control }, stored, overall }: Props) {
+  const formatGpa = useFormatGpa();
   const grades = usePlan((state) => gradeTable(state.plan.scale));
   const [typedHours, grade = null, excludeFromGpa] = useWatch({
     control,
@@ -31,21 +29,5 @@ export function CourseForecast({ form: { control }, stored, overall }: Props) {
       : gpaAfterSaving(overall, grades, stored, { creditHours, grade, excludeFromGpa });
   const [before, after] = [formatGpa(overall), formatGpa(forecast)];
 
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t("form.spokenGpaAfter", { before, after })}
-      className="flex-row flex-wrap items-center justify-between"
-    >
-      <AppText color="muted">{t("form.gpaAfter")}</AppText>
-      <View className="flex-row items-center gap-1">
-        <AppText variant="strong" color="muted">
-          {before}
-        </AppText>
-        <Icon name="arrow-right" size={18} />
-        <AppText variant="section">{after}</AppText>
-      </View>
-    </View>
-  );
+  return <GpaForecast before={before} after={after} />;
 }

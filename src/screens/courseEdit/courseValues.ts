@@ -7,7 +7,14 @@ type CourseValues = input<typeof courseForm>;
 export type CourseForm = Omit<UseFormReturn<CourseValues, unknown, CourseDraft>, "formState">;
 
 /** What "Save and add another" clears. It keeps the rest. */
-export const CLEARED = { title: "", code: null, grade: null, isReplaced: false, notes: null };
+export const CLEARED = {
+  title: "",
+  code: null,
+  alsoGroupIds: [],
+  grade: null,
+  isReplaced: false,
+  notes: null,
+};
 
 export const NEW_COURSE: CourseDraft = {
   ...CLEARED,

@@ -23,7 +23,11 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
   const figures = usePlan((state) => stored && state.statistics.groups.get(stored.id));
   const { form, fields, guard, submit, save, finish } = useRecordForm({
     schema: groupForm,
-    initial: { name: stored?.name ?? "", requiredHours: String(stored?.requiredHours ?? "") },
+    initial: {
+      name: stored?.name ?? "",
+      requiredHours: String(stored?.requiredHours ?? ""),
+      isMenu: stored?.isMenu ?? false,
+    },
   });
   const [name, typedHours] = useWatch({ control: form.control, name: ["name", "requiredHours"] });
   const requiredHours = groupForm.shape.requiredHours.safeParse(typedHours).data;

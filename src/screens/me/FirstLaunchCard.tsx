@@ -3,6 +3,7 @@ import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { AppText } from "../../components/text/AppText";
 import { FittedText } from "../../components/text/FittedText";
+import { restoreFromFile } from "../../features/backup/restoreFlow";
 import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { rootNavigation } from "../navigation";
@@ -13,12 +14,6 @@ const STEPS = ["group", "courses", "grades"] as const;
 export function FirstLaunchCard() {
   const store = usePlanStore();
   const [running, run] = useOneAtATime();
-
-  async function restore() {
-    // Loaded on demand, to keep the backup reader off Me's start-up path.
-    const { restoreFromFile } = await import("../beyondMe");
-    await restoreFromFile(store);
-  }
 
   return (
     <Card className="gap-2 px-gutter pt-gutter">
@@ -45,7 +40,7 @@ export function FirstLaunchCard() {
           look="quiet"
           label={t("me.firstLaunch.restore")}
           busy={!!running}
-          onPress={() => run("restore", restore)}
+          onPress={() => run("restore", () => restoreFromFile(store))}
         />
       </View>
     </Card>

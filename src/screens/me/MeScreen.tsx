@@ -3,7 +3,7 @@ import { RoundButton } from "../../components/buttons/RoundButton";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
 import { isUnstarted } from "../../domain/newPlan";
-import { formatGpa } from "../../domain/statistics/figures";
+import { useFormatGpa } from "../../features/gpa/useFormatGpa";
 import { useIsPlanOpen, usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { rootNavigation } from "../navigation";
@@ -18,6 +18,7 @@ interface Props {
 }
 
 function Standing({ figuresOnly }: Props) {
+  const formatGpa = useFormatGpa();
   const statistics = usePlan((state) => state.statistics);
   const unstarted = usePlan((state) => isUnstarted(state.plan));
   // On a short screen, the empty ring would push the first step out of view.

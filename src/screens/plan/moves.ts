@@ -1,4 +1,4 @@
-import { moveCourse } from "../../domain/edits/courses";
+import { moveCourse } from "../../domain/edits/moves";
 import type { Edit } from "../../domain/edits/edit";
 import { moveGroup } from "../../domain/edits/groups";
 import type { Plan } from "../../domain/records";

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { haptics } from "../../components/motion/haptics";
-import { isRefusal, PREVIEW_CONTEXT, type Edit } from "../../domain/edits/edit";
+import { isRefusal, preview, type Edit } from "../../domain/edits/edit";
 import type { Plan } from "../../domain/records";
 import { usePlanStore } from "../../provider/usePlan";
 import { useKeys } from "../../features/courseList/keyedList";
@@ -42,7 +42,7 @@ export function useDragging(rowsIn: PlanRows) {
     onDragEnd() {
       const { plan, statistics } = store.getState();
       if (saving.current?.before !== plan) return;
-      const expected = saving.current.edit(plan, PREVIEW_CONTEXT);
+      const expected = preview(plan, saving.current.edit);
       if (!isRefusal(expected)) setUnsavedKeys(rowsIn({ plan: expected, statistics }).keys);
     },
   };

@@ -1,7 +1,6 @@
 import type { RowActions } from "../../components/rows/RowActions";
 import { usePlanStore } from "../../provider/usePlan";
-import { reportSaved } from "../../features/editing/runEdit";
-import { runEdit } from "../../features/editing/runEdit";
+import { reportSaved, runEdit } from "../../features/editing/runEdit";
 import { coursePlaceInWords, groupPlaceInWords, stepCourse, stepGroup } from "./moves";
 
 const STEPS = {

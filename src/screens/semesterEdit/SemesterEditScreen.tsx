@@ -54,7 +54,11 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
     >
       <Preview label={t("semester.preview")}>
         <SemesterHeading
-          {...semesterSummary(semesterForm.safeParse(typed).data ?? start, figures)}
+          {...semesterSummary(
+            semesterForm.safeParse(typed).data ?? start,
+            store.getState().plan.preferences,
+            figures,
+          )}
         />
       </Preview>
       <SideBySide>
@@ -71,6 +75,7 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
             least: LIMITS.firstYear,
             most: LIMITS.lastYear,
             step: 1,
+            start: start.year,
             down: t("semester.earlier"),
             up: t("semester.later"),
           }}

@@ -8,7 +8,7 @@ export const semesterRows = keyedList((plan, statistics) =>
   listRows(plan, {
     sections: semesterSections(plan),
     headingOf: (semester) =>
-      semesterSummary(semester, statistics.semesters.get(semester?.id ?? null)),
+      semesterSummary(semester, plan.preferences, statistics.semesters.get(semester?.id ?? null)),
     placeOf: (course) => findById(plan.groups, course.groupId)?.name,
   }),
 );

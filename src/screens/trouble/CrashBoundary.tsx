@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from "react";
 import { Button } from "../../components/buttons/Button";
+import { backUp } from "../../features/backup/backUp";
 import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { useOneAtATime } from "../../components/buttons/useOneAtATime";
@@ -8,7 +9,6 @@ import { TroubleScreen } from "./TroubleScreen";
 function CrashScreen({ onBack }: { onBack: () => void }) {
   const store = usePlanStore();
   const [running, run] = useOneAtATime();
-  const backUp = async () => (await import("../beyondMe")).backUp(store);
 
   return (
     <TroubleScreen title={t("trouble.crashTitle")} body={t("trouble.crashBody")}>
@@ -17,7 +17,7 @@ function CrashScreen({ onBack }: { onBack: () => void }) {
         look="second"
         label={t("backup.backUp")}
         busy={!!running}
-        onPress={() => run("backUp", backUp)}
+        onPress={() => run("backUp", () => backUp(store))}
       />
     </TroubleScreen>
   );

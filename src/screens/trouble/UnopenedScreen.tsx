@@ -1,4 +1,5 @@
 import { Button } from "../../components/buttons/Button";
+import { restoreIntoNewDatabase } from "../../features/backup/restoreFlow";
 import { StorageError } from "../../interfaces/repository";
 import type { Launch } from "../../provider/launch";
 import { t } from "../../translations";
@@ -10,7 +11,7 @@ import { TroubleScreen } from "./TroubleScreen";
 export function UnopenedScreen({ launch, error }: { launch: Launch; error: unknown }) {
   const [running, run] = useOneAtATime();
   const fault = error instanceof StorageError ? error.fault : "unknown";
-  const restore = async () => (await import("../beyondMe")).restoreIntoNewDatabase(launch);
+  const restore = () => restoreIntoNewDatabase(launch);
 
   return (
     <TroubleScreen

@@ -75,4 +75,12 @@ export const MIGRATIONS: readonly string[] = [
   DROP INDEX coursesByGroup;
   DROP INDEX coursesBySemester;
   `,
+  `
+  ALTER TABLE "groups" ADD isMenu INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE courses ADD alsoGroupIds TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE preferences ADD degreeHours REAL;
+  ALTER TABLE preferences ADD gpaDecimals INTEGER NOT NULL DEFAULT 2;
+  ALTER TABLE preferences ADD gpaRounding TEXT NOT NULL DEFAULT 'round';
+  ALTER TABLE preferences ADD goalGpa REAL;
+  `,
 ];

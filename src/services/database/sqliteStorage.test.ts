@@ -16,6 +16,13 @@ const commitsToFirst = () => disk.log.filter(({ name, sql }) => name === FIRST &
 
 beforeEach(disk.wipe);
 
+const UNUSED_PREFERENCES = {
+  degreeHours: null,
+  gpaDecimals: 2,
+  gpaRounding: "round",
+  goalGpa: null,
+};
+
 test("first launch seeds the 12 letters and nothing else", async () => {
   const { scale, ...rest } = (await onDisk()).plan;
   expect(scale.map(({ letter, points }) => `${letter} ${points}`).join(", ")).toBe(
@@ -25,7 +32,7 @@ test("first launch seeds the 12 letters and nothing else", async () => {
     groups: [],
     semesters: [],
     courses: [],
-    preferences: { hideTaken: false, scaleVersion: 1, lastBackupAt: null },
+    preferences: { hideTaken: false, scaleVersion: 1, lastBackupAt: null, ...UNUSED_PREFERENCES },
   });
 });
 
@@ -55,11 +62,11 @@ describe("the frozen formats", () => {
   const text = readFileSync(fixturePath("released/backup-v1.json"), "utf8");
   const { groups, semesters, courses, scale, preferences } = JSON.parse(text);
   const plan = {
-    groups,
+    groups: groups.map((group: object) => ({ isMenu: false, ...group })),
     semesters,
     scale,
-    preferences,
-    courses: courses.map((course: object) => ({ isReplaced: false, ...course })),
+    preferences: { ...UNUSED_PREFERENCES, ...preferences },
+    courses: courses.map((course: object) => ({ isReplaced: false, alsoGroupIds: [], ...course })),
   };
 
   const install = (version: number) =>

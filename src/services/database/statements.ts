@@ -1,21 +1,31 @@
-import { FIELDS, TABLE_NAMES } from "../../domain/records";
+import { TABLE_NAMES } from "../../domain/records";
+import { FIELDS, type FieldKinds } from "../../domain/storedFields";
+import type { Device, KeptPlan } from "../../interfaces/repository";
 
 // Rows cross into and out of SQLite as one JSON text a statement. A call for each row, or a
 // value at a time, costs far more than the SQL does. A student's text is only ever a parameter.
 
 const COLUMNS = {
   ...FIELDS,
-  device: ["appearance", "changedSinceBackup"],
-  keptPlan: ["replacedAt", "changedSinceBackup", "backupText"],
-} as const;
+  device: { appearance: "plain", changedSinceBackup: "flag" } satisfies FieldKinds<Device>,
+  keptPlan: {
+    replacedAt: "plain",
+    changedSinceBackup: "flag",
+    backupText: "plain",
+  } satisfies FieldKinds<KeptPlan>,
+};
 
 export type SqlTable = keyof typeof COLUMNS;
 
-const BOOLEANS = ["excludeFromGpa", "isTransfer", "isReplaced", "hideTaken", "changedSinceBackup"];
+const AS_JSON = {
+  plain: (column: string) => column,
+  flag: (column: string) => `json(iif(${column}, 'true', 'false'))`,
+  list: (column: string) => `json(${column})`,
+};
 
 /** Takes a JSON list of records. */
 export function saveRows(table: SqlTable): string {
-  const columns: readonly string[] = COLUMNS[table];
+  const columns = Object.keys(COLUMNS[table]);
   const values = columns.map((column) => `value ->> '${column}'`);
   const updates = columns
     .filter((column) => column !== "id")
@@ -32,10 +42,9 @@ export const deleteRows = (table: SqlTable) =>
 export const emptyTable = (table: SqlTable) => `DELETE FROM "${table}"`;
 
 function asObject(table: SqlTable): string {
-  const pairs = COLUMNS[table].map((column) => {
-    const value = BOOLEANS.includes(column) ? `json(iif(${column}, 'true', 'false'))` : column;
-    return `'${column}', ${value}`;
-  });
+  const pairs = Object.entries<keyof typeof AS_JSON>(COLUMNS[table]).map(
+    ([column, kind]) => `'${column}', ${AS_JSON[kind](column)}`,
+  );
   return `json_object(${pairs.join()})`;
 }
 

@@ -1,8 +1,25 @@
+import { ahead } from "./ahead";
 import { backup } from "./backup";
 import { forms } from "./forms";
 import { general } from "./general";
 import { help } from "./help";
+import { importing } from "./importing";
+import { lists } from "./lists";
+import { me } from "./me";
 import { problems } from "./problems";
-import { tabs } from "./tabs";
+import { rules } from "./rules";
+import { settings } from "./settings";
 
-export const en = { ...general, ...tabs, ...forms, ...backup, ...problems, ...help };
+export const en = {
+  ...ahead,
+  ...backup,
+  ...forms,
+  ...general,
+  ...help,
+  ...importing,
+  ...lists,
+  ...me,
+  ...problems,
+  ...rules,
+  ...settings,
+};

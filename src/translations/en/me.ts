@@ -1,4 +1,4 @@
-export const tabs = {
+export const me = {
   me: {
     title: "Me",
     overallGpa: "Overall GPA",
@@ -44,48 +44,5 @@ export const tabs = {
     emptyTitle: "No graded hours yet",
     emptyBody: "Complete a course with a letter grade, and you'll see how your GPA adds up.",
     emptyAction: "Go to Plan",
-  },
-  plan: {
-    title: "Plan",
-    addGroup: "Add group",
-    hideTaken: "Hide taken courses",
-    outOf_one: " / {{count}} hour",
-    outOf_other: " / {{count}} hours",
-    spokenGroup: "{{name}}, {{completed}} of {{goal}}",
-    allHidden_one: "Its 1 course is taken and hidden",
-    allHidden_other: "All {{count}} courses are taken and hidden",
-    courseMoved: "{{title}} is now {{position}} of {{total}} in {{group}}",
-    groupMoved: "{{name}} is now group {{position}} of {{total}}",
-    emptyTitle: "Start with a group",
-    emptyBody:
-      "A group is one part of your degree, like Core or Major, with the courses it requires.",
-    emptyAction: "Add a group",
-  },
-  semesters: {
-    title: "Semesters",
-    add: "Add semester",
-    load: "{{courses}} · {{hours}}",
-    emptyTitle: "Lay out your terms",
-    emptyBody: "Add the semesters behind you and ahead of you to see each one's hours and GPA.",
-    emptyAction: "Add a semester",
-  },
-  settings: {
-    title: "Settings",
-    appearance: "Appearance",
-    system: "System",
-    light: "Light",
-    dark: "Dark",
-  },
-  scale: {
-    title: "GPA scale",
-    add: "letter",
-    spokenAdd: "Add letter",
-    entry: "{{letter}}, {{points}} points",
-    reset: "Reset to 4.0 default",
-    resetTitle: "Reset the scale?",
-    resetBody: "The 12 default letters come back, from A 4.00 to F 0.00, and every GPA follows.",
-    resetAction: "Reset scale",
-    wasReset: "Scale reset to 4.0 default",
-    notReset: "Can't reset the scale",
   },
 } as const;

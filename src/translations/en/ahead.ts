@@ -1,0 +1,4 @@
+export const ahead = {
+  degree: { title: "Your degree" },
+  whatIf: { title: "What if" },
+} as const;

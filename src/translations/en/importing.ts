@@ -1,0 +1,4 @@
+export const importing = {
+  importing: { title: "Import courses" },
+  review: { title: "Review" },
+} as const;

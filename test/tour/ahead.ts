@@ -1,0 +1,3 @@
+import type { Legs } from "./legs";
+
+export const ahead: Legs = {};
