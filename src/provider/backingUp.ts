@@ -1,7 +1,20 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { readBackup } from "../domain/backup/readBackup";
 import { backupFileName, writeBackup } from "../domain/backup/writeBackup";
-import type { PlanStore } from "./planStore";
+import type { PlanState, PlanStore } from "./planStore";
 import { ReadBackError } from "./errors";
+
+const REMIND_FROM = { courses: 10, days: 30 };
+
+/** Whether enough work is in no backup to remind the student of it. */
+export function isBackupDue({ plan, device }: PlanState, now: number): boolean {
+  if (plan.courses.length < REMIND_FROM.courses) return false;
+  const { lastBackupAt } = plan.preferences;
+  return (
+    lastBackupAt === null ||
+    (device.changedSinceBackup && differenceInCalendarDays(now, lastBackupAt) >= REMIND_FROM.days)
+  );
+}
 
 /** A file that is written and checked, but not yet known to be anywhere safe. */
 export interface PreparedBackup {

@@ -1,3 +1,4 @@
+import { readBackupText } from "../domain/backup/bytes";
 import type { Backup } from "../domain/backup/format";
 import { readBackup } from "../domain/backup/readBackup";
 import { writeBackup } from "../domain/backup/writeBackup";
@@ -9,12 +10,16 @@ import type { KeptPlan } from "../interfaces/repository";
 import { RefusedError } from "./errors";
 import type { PlanState, PlanStore } from "./planStore";
 
-/** Lets the student choose a file and validates all of it. Null on cancel. */
-export async function pickBackup(files: BackupFiles): Promise<Backup | null> {
-  const text = await files.pick();
-  if (text === null) return null;
+/** Validates all of a backup, and gives its plan as a restore would store it. */
+export function openBackup(text: string): Backup {
   const { plan, exportedAt } = readBackup(text);
   return { exportedAt, plan: withPreferences(plan, { lastBackupAt: exportedAt }) };
+}
+
+/** Lets the student choose a backup. Null on cancel. */
+export async function pickBackup(files: BackupFiles): Promise<Backup | null> {
+  const file = await files.pick();
+  return file && openBackup(await readBackupText(file.size, file.bytes));
 }
 
 function keep({ plan, device }: PlanState, replacedAt: number): KeptPlan | undefined {

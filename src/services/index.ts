@@ -1,4 +1,5 @@
 import { reloadAppAsync } from "expo";
+import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import type { Services } from "../interfaces/services";
 import { sqliteStorage } from "./database/sqliteStorage";
@@ -7,6 +8,7 @@ import { backupFiles } from "./files/backupFiles";
 export const services: Services = {
   storage: sqliteStorage,
   files: backupFiles,
+  readClipboard: () => getStringAsync(),
   newId: () => randomUUID(),
   now: () => Date.now(),
   restart: () => reloadAppAsync(),

@@ -33,8 +33,8 @@ export class File {
     this.uri = parts.map((part) => (typeof part === "string" ? part : part.uri)).join("");
   }
 
-  get name() {
-    return this.uri.split("/").at(-1)!;
+  get exists() {
+    return phone.files.has(this.uri);
   }
 
   create({ overwrite = false } = {}) {
@@ -72,12 +72,6 @@ export class Directory {
     attempt("pickFolder");
     if (phone.picksFolder) return new Directory(folderUri());
     throw coded(isAndroid() ? "ERR_PICKER_CANCELLED" : "ERR_FILE_PICKING_CANCELLED", "Cancelled");
-  }
-
-  list() {
-    return [...phone.files.keys()]
-      .filter((uri) => uri.startsWith(this.uri))
-      .map((uri) => new File(uri));
   }
 
   createFile(name: string) {

@@ -7,6 +7,7 @@ export const fakeServices = () =>
   ({
     storage: memoryStorage(),
     files: memoryFiles(),
+    readClipboard: async () => "",
     newId: counter("id"),
     now: () => Date.now(),
     restart: async () => undefined,

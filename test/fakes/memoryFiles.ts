@@ -9,7 +9,7 @@ export function memoryFiles() {
     /** Writes only the start of a file, and reports no error. */
     truncates: false,
     /** Null is Cancel. */
-    picked: null as string | null,
+    picked: null as string | Uint8Array | null,
     folder: "folder" as string | null,
   };
 
@@ -26,7 +26,12 @@ export function memoryFiles() {
     write: async (name, text) => (attempt("write"), put(`cache/${name}`, text)),
     read: async (path) => (attempt("read"), control.stored.get(path)!),
     share: async (path) => (attempt("share"), void control.shared.push(path)),
-    pick: async () => (attempt("pick"), control.picked),
+    async pick() {
+      attempt("pick");
+      const { picked } = control;
+      const bytes = typeof picked === "string" ? new TextEncoder().encode(picked) : picked;
+      return bytes && { size: bytes.length, bytes: async () => (attempt("read"), bytes) };
+    },
     saveToFolder: async (name, text) => (
       attempt("saveToFolder"),
       control.folder && put(`${control.folder}/${name}`, text)

@@ -1,7 +1,13 @@
+import { readBackupText } from "../../src/domain/backup/bytes";
 import { backupFiles } from "../../src/services/files/backupFiles";
 import { phone } from "../doubles/expoFiles";
 
 const NAME = "degree-plan-2027-01-04.json";
+
+async function pickText() {
+  const { size, bytes } = (await backupFiles.pick())!;
+  return readBackupText(size, bytes);
+}
 
 beforeEach(phone.reset);
 
@@ -40,7 +46,7 @@ test.each([
   ["write", () => backupFiles.write(NAME, "text")],
   ["share", async () => backupFiles.share(await backupFiles.write(NAME, "text"))],
   ["pick", () => backupFiles.pick()],
-  ["read", () => backupFiles.pick()],
+  ["read", pickText],
   ["pickFolder", () => backupFiles.saveToFolder!(NAME, "text")],
 ] as const)("a failed %s is an error, not a cancel", async (step, act) => {
   phone.document = { bytes: Buffer.from("{}") };
@@ -50,9 +56,9 @@ test.each([
 
 test("a picked file loses its byte-order mark, and is refused if it isn't UTF-8", async () => {
   phone.document = { bytes: Buffer.from("\ufeff{}") };
-  expect(await backupFiles.pick()).toBe("{}");
+  expect(await pickText()).toBe("{}");
   phone.document = { bytes: Buffer.from("Español", "latin1") };
-  await expect(backupFiles.pick()).rejects.toMatchObject({ flaw: { cause: "notUtf8" } });
+  await expect(pickText()).rejects.toMatchObject({ flaw: { cause: "notUtf8" } });
 });
 
 test.each([
@@ -60,6 +66,6 @@ test.each([
   ["once read where it isn't", undefined, 1],
 ])("a 30 MB file is refused %s", async (_, size, reads) => {
   phone.document = { bytes: new Uint8Array(30e6), size };
-  await expect(backupFiles.pick()).rejects.toMatchObject({ flaw: { cause: "tooLarge" } });
+  await expect(pickText()).rejects.toMatchObject({ flaw: { cause: "tooLarge" } });
   expect(phone.reads).toBe(reads);
 });

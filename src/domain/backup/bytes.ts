@@ -8,7 +8,7 @@ function checkSize(size: number): void {
 /** A file's text. One that is known to be too large is refused unread. */
 export async function readBackupText(
   size: number | null | undefined,
-  readBytes: () => Promise<Uint8Array | ArrayBuffer>,
+  readBytes: () => Promise<Uint8Array>,
 ): Promise<string> {
   checkSize(size ?? 0);
   const bytes = await readBytes();

@@ -5,15 +5,15 @@ import type { Plan } from "../../domain/records";
 import type { BackupFiles } from "../../interfaces/files";
 import type { Launch } from "../../provider/launch";
 import type { PlanStore } from "../../provider/planStore";
-import { pickBackup, prepareUndoRestore, restore } from "../../provider/restoring";
+import { openBackup, pickBackup, prepareUndoRestore, restore } from "../../provider/restoring";
 import { t } from "../../translations";
 import { reportFailure } from "../editing/runEdit";
 import { longDate } from "./dates";
 import { ReplaceSheet } from "./ReplaceSheet";
 
-async function chooseBackup(files: BackupFiles): Promise<Backup | null> {
+async function chooseBackup(files: BackupFiles, text?: string): Promise<Backup | null> {
   try {
-    return await pickBackup(files);
+    return text === undefined ? await pickBackup(files) : openBackup(text);
   } catch (error) {
     const title = t(error instanceof InvalidBackupError ? "restore.invalid" : "restore.failed");
     const another = await reportFailure(title, error, t("restore.chooseAnother"));
@@ -48,9 +48,8 @@ function offerBackup({ plan, exportedAt }: Backup, { current, replace, ...ownWor
   ));
 }
 
-export async function restoreFromFile(store: PlanStore): Promise<void> {
-  const backup = await chooseBackup(store.services.files);
-  if (!backup) return;
+async function offerToRestore(store: PlanStore, backup: Backup | null): Promise<boolean> {
+  if (!backup) return false;
   const current = store.getState().plan;
   await offerBackup(backup, {
     current,
@@ -58,7 +57,15 @@ export async function restoreFromFile(store: PlanStore): Promise<void> {
     confirm: t("restore.confirm"),
     replace: (plan) => restore(store, plan),
   });
+  return store.getState().plan !== current;
 }
+
+export const restoreFromFile = async (store: PlanStore) =>
+  offerToRestore(store, await chooseBackup(store.services.files));
+
+/** For a backup that arrived some other way. Resolves with whether the plan was replaced. */
+export const restoreFromText = async (store: PlanStore, text: string) =>
+  offerToRestore(store, await chooseBackup(store.services.files, text));
 
 export async function restoreIntoNewDatabase(launch: Launch): Promise<void> {
   const backup = await chooseBackup(launch.services.files);

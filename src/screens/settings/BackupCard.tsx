@@ -9,7 +9,7 @@ import { BackupStatus } from "../../features/backup/BackupStatus";
 import { dayInWords, longDate } from "../../features/backup/dates";
 import { restoreFromFile, undoRestore } from "../../features/backup/restoreFlow";
 import { useOneAtATime } from "../../components/buttons/useOneAtATime";
-import { useNow } from "./useNow";
+import { useNow } from "../../features/backup/useNow";
 
 function CurrentStatus() {
   const lastBackupAt = usePlan((state) => state.plan.preferences.lastBackupAt);

@@ -21,9 +21,9 @@ async function pickFolder(): Promise<Directory | null> {
 
 /** iOS refuses a name that is taken. Android's folders number it by themselves. */
 function freeName(folder: Directory, name: string): string {
-  const taken = new Set(folder.list().map((entry) => entry.name));
+  if (Platform.OS === "android") return name;
   let candidate = name;
-  for (let copy = 2; taken.has(candidate); copy += 1) {
+  for (let copy = 2; new File(folder, candidate).exists; copy += 1) {
     candidate = name.replace(/\.json$/, `-${copy}.json`);
   }
   return candidate;
@@ -49,7 +49,7 @@ export const backupFiles: BackupFiles = {
       copyToCacheDirectory: Platform.OS === "ios",
     });
     const asset = assets?.[0];
-    return asset ? readBackupText(asset.size, () => new File(asset.uri).bytes()) : null;
+    return asset ? { size: asset.size, bytes: () => new File(asset.uri).bytes() } : null;
   },
 
   async saveToFolder(name, text) {

@@ -10,7 +10,7 @@ function fileAt(path: string): File {
   return latest.file;
 }
 
-const textOf = (file: File) => readBackupText(file.size, () => file.arrayBuffer());
+const bytesOf = async (file: File) => new Uint8Array(await file.arrayBuffer());
 
 export const backupFiles: BackupFiles = {
   async write(name, text) {
@@ -20,7 +20,7 @@ export const backupFiles: BackupFiles = {
     return latest.path;
   },
 
-  read: async (path) => textOf(fileAt(path)),
+  read: (path) => readBackupText(null, () => bytesOf(fileAt(path))),
 
   async share(path) {
     const link = document.createElement("a");
@@ -33,7 +33,8 @@ export const backupFiles: BackupFiles = {
     const { assets } = await getDocumentAsync({ type: "*/*", base64: false });
     const asset = assets?.[0];
     if (!asset?.file) return null;
-    URL.revokeObjectURL(asset.uri);
-    return textOf(asset.file);
+    const { file, uri } = asset;
+    URL.revokeObjectURL(uri);
+    return { size: file.size, bytes: () => bytesOf(file) };
   },
 };
