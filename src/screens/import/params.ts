@@ -1,0 +1,5 @@
+export type ImportParams = {
+  Import: undefined;
+  ImportReview: { text: string };
+  ImportRow: { at: number };
+};
