@@ -9,12 +9,13 @@ import { FittedText } from "../text/FittedText";
 
 const MOST = 1.4;
 
-/** A GPA on a small pennant, which is pale until there is one. */
-export function GpaFlag({ gpa }: { gpa: string }) {
+/** A term's GPA on a small pennant. Until there is one, the pennant is pale and has its hours. */
+export function GpaFlag({ gpa, hours }: { gpa: string; hours: number }) {
   const { brand, tint } = usePalette();
   const scale = Math.min(Math.max(useTextScale(), 1), MOST);
-  const [width, height] = [96 * scale, 44 * scale];
-  const color = gpa === NO_GPA ? "ink" : "white";
+  const [width, height] = [(gpa.length > 5 ? 108 : 96) * scale, 44 * scale];
+  const graded = gpa !== NO_GPA;
+  const color = graded ? "white" : "ink";
   const outline = swallowtail({
     right: width + 2,
     height,
@@ -25,14 +26,14 @@ export function GpaFlag({ gpa }: { gpa: string }) {
   return (
     <View style={{ width, height }}>
       <Svg aria-hidden width={width} height={height}>
-        <Path d={outline} fill={gpa === NO_GPA ? tint : brand} />
+        <Path d={outline} fill={graded ? brand : tint} />
       </Svg>
       <View className="absolute inset-0 items-center justify-center pr-2.5">
         <FittedText variant="tag" color={color} most={MOST} className="-mb-1 mt-0.5">
-          {t("common.gpa")}
+          {graded ? t("common.gpa") : t("semesters.hours")}
         </FittedText>
         <FittedText variant="section" color={color} most={MOST}>
-          {gpa}
+          {graded ? gpa : hours}
         </FittedText>
       </View>
     </View>

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { SectionList, View } from "react-native";
 import { CardSlice } from "../rows/CardSlice";
+import { AppText } from "../text/AppText";
 import { SCROLLING_COLUMN } from "./column";
 import { SectionTitle } from "./SectionTitle";
 import { SHORT_STEPS } from "./useWindowing";
 
 interface Props<T> {
   top: ReactElement;
-  sections: { title: string; data: T[] }[];
+  sections: { title: string; note?: string; data: T[] }[];
   renderRow: (row: T) => ReactElement;
 }
 
@@ -16,7 +17,6 @@ export function CardSections<T extends { key: string }>({ top, sections, renderR
   return (
     <SectionList
       {...SHORT_STEPS}
-      windowSize={7}
       tabIndex={0}
       contentContainerStyle={SCROLLING_COLUMN}
       stickySectionHeadersEnabled={false}
@@ -25,6 +25,11 @@ export function CardSections<T extends { key: string }>({ top, sections, renderR
       renderSectionHeader={({ section }) => (
         <View className="pt-3">
           <SectionTitle title={section.title} />
+          {section.note ? (
+            <AppText variant="small" color="muted" className="mb-2">
+              {section.note}
+            </AppText>
+          ) : null}
         </View>
       )}
       renderItem={({ item, index, section }) => (
