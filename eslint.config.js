@@ -36,6 +36,19 @@ const zones = [
   { target: "./src", from: ["./test", "./dev"] },
 ];
 
+const NOT_FROM_REACT_NATIVE = [
+  { importNames: ["Animated", "LayoutAnimation"], message: "Motion is Reanimated's." },
+  {
+    importNames: [
+      "Pressable",
+      "TouchableOpacity",
+      "TouchableHighlight",
+      "TouchableWithoutFeedback",
+    ],
+    message: "Use components/buttons/Tappable, which takes a double tap as one.",
+  },
+].map((names) => ({ name: "react-native", ...names }));
+
 const TESTS = ["**/*.test.ts"];
 
 module.exports = defineConfig([
@@ -51,6 +64,7 @@ module.exports = defineConfig([
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
       "@typescript-eslint/no-non-null-assertion": "error",
+      "no-restricted-imports": ["error", { paths: NOT_FROM_REACT_NATIVE }],
       "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
       "no-restricted-syntax": [
         "error",

@@ -1,4 +1,5 @@
 import { useEffect, useSyncExternalStore } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { Overlays } from "../components/layout/Overlays";
@@ -8,21 +9,13 @@ import { PlanStoreScope } from "../provider/usePlan";
 import { CrashBoundary } from "../screens/trouble/CrashBoundary";
 import { UnopenedScreen } from "../screens/trouble/UnopenedScreen";
 import { useFontsSettled } from "../theme/fonts";
-import { MeFirst } from "./MeFirst";
+import { Routes } from "./Routes";
 import { Shell } from "./Shell";
 
 const ignoreChanges = () => () => undefined;
 
-const ROUTES = (
-  <CrashBoundary>
-    <Overlays>
-      <MeFirst />
-    </Overlays>
-  </CrashBoundary>
-);
-
-/** Me's frame is drawn behind the splash while the database opens. */
 export function Root({ launch }: { launch: Launch }) {
+  // Text must wait, since a phone keeps the font that it first drew with.
   const fontsSettled = useFontsSettled();
   const state = useStore(launch.state, (latest) => (fontsSettled ? latest : undefined));
   const store = state?.stage === "open" ? state.store : null;
@@ -39,12 +32,21 @@ export function Root({ launch }: { launch: Launch }) {
   );
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <PlanStoreScope value={store}>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Shell appearance={failed ? "system" : appearance}>
-          {failed ? <UnopenedScreen launch={launch} error={state.error} /> : ROUTES}
+          {failed && <UnopenedScreen launch={launch} error={state.error} />}
+          {store && (
+            <PlanStoreScope value={store}>
+              <CrashBoundary>
+                <Overlays>
+                  <Routes />
+                </Overlays>
+              </CrashBoundary>
+            </PlanStoreScope>
+          )}
         </Shell>
-      </PlanStoreScope>
-    </SafeAreaProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -1,8 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import type { PropsWithChildren } from "react";
 import { Layer } from "../components/layout/Layer";
 
-/** What each screen of a navigator stands in. */
-export function Scene({ children }: { children: ReactNode }) {
+function Scene({ children }: PropsWithChildren) {
   return <Layer covered={!useIsFocused()}>{children}</Layer>;
 }
+
+/** What each screen of a navigator stands in. */
+export const sceneLayout = ({ children }: PropsWithChildren) => <Scene>{children}</Scene>;

@@ -1,44 +1,51 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useNavigationState } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useEffect } from "react";
 import { TabBar } from "../components/layout/TabBar";
-import { WhileInSight } from "../provider/WhileInSight";
 import { MeScreen } from "../screens/me/MeScreen";
 import type { TabParams } from "../screens/navigation";
-import { deferred } from "./deferred";
-import { Scene } from "./Scene";
-import { TABS } from "./tabList";
-import { useWarmUp } from "./useWarmUp";
+import { PlanScreen } from "../screens/plan/PlanScreen";
+import { SemestersScreen } from "../screens/semesters/SemestersScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { MOTION } from "../theme/tokens";
+import { t } from "../translations";
+import { sceneLayout } from "./Scene";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const SCREENS = TABS.map(({ name }) => (
-  <Tab.Screen key={name} name={name} component={name === "Me" ? MeScreen : deferred(name)} />
-));
+const TABS = [
+  { name: "Me", label: t("me.title"), icon: "account" },
+  { name: "Plan", label: t("plan.title"), icon: "view-agenda" },
+  { name: "Semesters", label: t("semesters.title"), icon: "calendar-blank" },
+  { name: "Settings", label: t("settings.title"), icon: "cog" },
+] as const;
 
-function TabScene({ name, children }: { name: string; children: ReactNode }) {
-  const current = useNavigationState((state) => state.routes[state.index]?.name === name);
-  return (
-    <Scene>
-      <WhileInSight inSight={current}>{children}</WhileInSight>
-    </Scene>
-  );
+function PreloadingTabBar({ state, navigation }: BottomTabBarProps) {
+  // Once Me's charts have swept, and one at a time, so that a tap never waits for all of them.
+  useEffect(() => {
+    const timers = TABS.map(({ name }, at) =>
+      // Preloading the tab in use would wipe its params.
+      setTimeout(
+        () => at !== navigation.getState().index && navigation.preload(name),
+        at * MOTION.sweep,
+      ),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+
+  return <TabBar tabs={TABS} selected={state.index} onSelect={navigation.navigate} />;
 }
 
 export function Tabs() {
-  const ready = TABS.slice(0, 1 + useWarmUp(TABS.length - 1));
   return (
     <Tab.Navigator
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        lazy: !ready.some(({ name }) => name === route.name),
-      })}
-      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
-      tabBar={({ state, navigation }) => (
-        <TabBar tabs={TABS} selected={state.index} onSelect={navigation.navigate} />
-      )}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={sceneLayout}
+      tabBar={(bar) => <PreloadingTabBar {...bar} />}
     >
-      {SCREENS}
+      <Tab.Screen name="Me" component={MeScreen} />
+      <Tab.Screen name="Plan" getComponent={() => PlanScreen} />
+      <Tab.Screen name="Semesters" getComponent={() => SemestersScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

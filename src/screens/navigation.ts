@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
+import type { ImportParams } from "./import/params";
 
 /** `reveal` is the group or semester to scroll to. Null is Ungrouped or Unassigned. */
 type ListParams = { reveal?: string | null } | undefined;
@@ -27,11 +28,9 @@ export type StackParams = {
   LetterEdit: { id?: string };
   Degree: undefined;
   WhatIf: undefined;
-  Import: undefined;
-  ImportReview: { text: string };
   Help: undefined;
   About: undefined;
-};
+} & ImportParams;
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
 

@@ -1,21 +1,11 @@
-import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
-import { startLaunch } from "../../src/provider/launch";
-import { Root } from "../../src/routes/Root";
-import { services } from "../../src/services";
-import { loadFonts } from "../../src/theme/fonts";
 import { folderUri, phone } from "../doubles/expoFiles";
-import { disk } from "../doubles/expoSqlite";
 import { caseText } from "../support/cases";
-import { applyClasses } from "./nativeStyles";
-import { onDisk, openSqlite } from "../support/openStore";
+import { onDisk } from "../support/openStore";
 import { planOf } from "../support/plans";
-
-// The whole app with the phone's own modules and services, on real SQL.
-
-configure({ asyncUtilTimeout: 10_000 });
-jest.useFakeTimers();
+import { expectGpa, find, goTo, launch, tap, type, wait } from "./onPhone";
 
 const PLAN = planOf({
   groups: [{ name: "Core" }],
@@ -25,47 +15,9 @@ const PLAN = planOf({
   ],
 });
 
-const find = (name: string | RegExp, role = "button") => screen.findByRole(role, { name });
-async function tap(name: string | RegExp, role = "button") {
-  const control = await find(name, role);
-  await act(async () => void fireEvent.press(control));
-}
-async function type(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => void fireEvent.changeText(field, text));
-}
-async function expectGpa(gpa: string) {
-  await tap("Me", "tab");
-  await waitFor(() => expect(screen.getByTestId("stat-gpa")).toHaveTextContent(gpa));
-}
-
-async function launch(plan?: typeof PLAN) {
-  if (plan) await openSqlite(plan);
-  render(<Root launch={startLaunch(services)} />);
-  await screen.findByTestId("stat-gpa");
-  // The navigators come a frame later.
-  await act(() => jest.advanceTimersByTimeAsync(20));
-}
-
-beforeEach(() => {
-  applyClasses();
-  loadFonts();
-  disk.wipe();
-  phone.reset();
-  jest.clearAllMocks();
-});
-
-// NativeWind logs when a change of class makes it remount a view.
-const complaints = [jest.spyOn(console, "error"), jest.spyOn(console, "log")];
-
-afterEach(async () => {
-  await act(() => jest.advanceTimersByTimeAsync(5000));
-  for (const complaint of complaints) expect(complaint).not.toHaveBeenCalled();
-});
-
 test("classes become phone styles, and follow the chosen theme", async () => {
   await launch();
-  await tap("Settings", "tab");
+  await goTo("Settings");
   const heading = await screen.findByText("GPA scale");
   expect(heading).toHaveStyle({
     fontFamily: "BricolageGrotesque_800ExtraBold",
@@ -87,7 +39,7 @@ test("a first group and course give a GPA that outlasts a restart", async () => 
   await tap("Add your first group");
   await tap("Major");
   await tap("Save");
-  await tap("Plan", "tab");
+  await goTo("Plan");
   await tap("Add course to Major");
   await tap("Save");
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
@@ -110,7 +62,7 @@ test("a first group and course give a GPA that outlasts a restart", async () => 
 
 test("a chip grades a course, and Undo takes it back", async () => {
   await launch(PLAN);
-  await tap("Semesters", "tab");
+  await goTo("Semesters");
   await tap("Grade Ethics, now Planned");
   await tap("A");
   await expectGpa("3.50");
@@ -128,7 +80,7 @@ test("a screen reader's actions move and delete a course", async () => {
     );
   }
   await launch(PLAN);
-  await tap("Plan", "tab");
+  await goTo("Plan");
   await perform("moveUp");
   await screen.findByText("Ethics is now 1 of 2 in Core");
   expect(await titles()).toEqual(["Ethics", "Biology"]);
@@ -140,9 +92,9 @@ test("a screen reader's actions move and delete a course", async () => {
 
 test("hiding taken courses hides them from a screen reader too", async () => {
   await launch(PLAN);
-  await tap("Plan", "tab");
+  await goTo("Plan");
   await find(/^Biology, /);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await wait(1000);
   await tap("Hide taken courses", "switch");
   await waitFor(() => expect(screen.queryByText("Biology")).toBeNull());
   await tap(/^Ethics, /);
@@ -151,7 +103,7 @@ test("hiding taken courses hides them from a screen reader too", async () => {
 
 test("holding a course lifts it, with a haptic tap", async () => {
   await launch(PLAN);
-  await tap("Plan", "tab");
+  await goTo("Plan");
   fireEvent(await find(/^Ethics, /), "longPress");
   expect(await screen.findByTestId("lifted")).toBeOnTheScreen();
   expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
@@ -159,7 +111,7 @@ test("holding a course lifts it, with a haptic tap", async () => {
 
 test("a backup goes through a failed share, a cancelled sheet and a cancelled folder, and is stamped only once saved", async () => {
   await launch(PLAN);
-  await tap("Settings", "tab");
+  await goTo("Settings");
   phone.failing = "share";
   await tap("Back up");
   await screen.findByText("Backup not saved");

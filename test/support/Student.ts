@@ -2,8 +2,10 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 import type { Plan } from "../../src/domain/records";
 import type { Figures } from "./cases";
+import { tapDeliberately, tapsOn } from "./deliberateTaps";
 import { Finger, middleOf } from "./Finger";
 import { backupOf } from "./plans";
+import { tapTwice } from "./tapTwice";
 
 const FIGURE_IDS: Record<keyof Figures, string> = {
   gpa: "stat-gpa",
@@ -29,7 +31,9 @@ const tapOnceStill = (target: Locator) => untilStill(target).then(() => target.t
 
 /** Uses the app as a student does: by touch, and by the words on the screen. */
 export class Student {
-  constructor(readonly page: Page) {}
+  constructor(readonly page: Page) {
+    tapDeliberately(page);
+  }
 
   button = (name: string | RegExp) => this.page.getByRole("button", { name, exact: true });
   field = (name: string) => this.page.getByRole("textbox", { name });
@@ -63,6 +67,20 @@ export class Student {
     this.row(title)
       .getByRole("button", { name: /^Grade / })
       .tap();
+
+  /** Two taps on one spot, `gap` ms apart by the events' own clock however busy the machine is. */
+  async doubleTap(target: Locator, gap = 150, by: "touch" | "mouse" = "touch") {
+    await untilStill(target);
+    await target.tap({ trial: true });
+    await tapTwice(this.page, await middleOf(target), gap, by);
+  }
+
+  /** How many taps `task` takes. Typing is not counted. */
+  async countTaps(task: () => Promise<unknown>) {
+    const before = tapsOn(this.page);
+    await task();
+    return tapsOn(this.page) - before;
+  }
 
   async choose(label: string, option: string) {
     await this.picker(label).tap();

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from "react";
-import { Animated, Pressable, View, type PressableProps, type ViewStyle } from "react-native";
+import { View, type PressableProps, type ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { MOTION } from "../../theme/tokens";
-import { useEased } from "../motion/useEased";
+import { useEasedValue } from "../motion/useEasedValue";
+import { Tappable } from "./Tappable";
 
 interface Props extends Omit<PressableProps, "children" | "style"> {
   "aria-label": string;
@@ -14,17 +16,18 @@ interface Props extends Omit<PressableProps, "children" | "style"> {
 /** The base of every button: it gives under the finger. */
 export function ButtonBase({ face, children, ...rest }: Props) {
   const [pressed, setPressed] = useState(false);
-  const scale = useEased(pressed ? 0.96 : 1, MOTION.press);
+  const scale = useEasedValue(pressed ? 0.96 : 1, MOTION.press);
+  const shrinking = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       {...rest}
     >
-      <Animated.View style={{ flexGrow: 1, opacity: pressed ? 0.85 : 1, transform: [{ scale }] }}>
+      <Animated.View style={[{ flexGrow: 1, opacity: pressed ? 0.85 : 1 }, shrinking]}>
         <View className={`grow ${face}`}>{children}</View>
       </Animated.View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
-import { Pressable } from "react-native";
 import { Icon, type IconName } from "../icons/Icon";
 import { AppText } from "../text/AppText";
+import { Tappable } from "./Tappable";
 
 interface Props {
   label: string;
@@ -14,7 +14,7 @@ interface Props {
 /** A lesser action, in red words alone. */
 export function LinkButton({ label, spoken = label, icon, onPress, className = "" }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken}
       onPress={onPress}
@@ -24,6 +24,6 @@ export function LinkButton({ label, spoken = label, icon, onPress, className = "
       <AppText variant="strong" color="accent" className="shrink">
         {label}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,5 +1,6 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useHasRoom } from "../../theme/useColumn";
+import { Tappable } from "../buttons/Tappable";
 import { AppText } from "../text/AppText";
 
 interface Props<T> {
@@ -20,7 +21,7 @@ export function Segments<T extends string>({ label, options, value, onChange }: 
       {options.map((option) => {
         const on = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.value}
             role="radio"
             aria-checked={on}
@@ -30,7 +31,7 @@ export function Segments<T extends string>({ label, options, value, onChange }: 
             <AppText variant="strong" color={on ? "card" : "ink"}>
               {option.label}
             </AppText>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

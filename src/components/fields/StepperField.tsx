@@ -1,6 +1,6 @@
-import { Pressable } from "react-native";
 import { readTypedNumber } from "../../domain/validation/typedNumber";
 import { announce } from "../access/announce";
+import { Tappable } from "../buttons/Tappable";
 import { Icon } from "../icons/Icon";
 import { TextField, type TextFieldProps } from "./TextField";
 
@@ -28,14 +28,15 @@ export function StepperField({ stepping, ...field }: TextFieldProps & { stepping
   }
 
   const button = (direction: 1 | -1) => (
-    <Pressable
+    <Tappable
+      repeats
       role="button"
       aria-label={direction > 0 ? up : down}
       onPress={() => move(direction)}
       className="w-touch items-center justify-center rounded-field active:opacity-40"
     >
       <Icon name={direction > 0 ? "plus" : "minus"} />
-    </Pressable>
+    </Tappable>
   );
 
   return (

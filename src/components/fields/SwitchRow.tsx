@@ -1,7 +1,9 @@
-import { Animated, Pressable, View } from "react-native";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { MOTION } from "../../theme/tokens";
+import { Tappable } from "../buttons/Tappable";
 import { Icon, type IconName } from "../icons/Icon";
-import { useEased } from "../motion/useEased";
+import { useEasedValue } from "../motion/useEasedValue";
 import { RowText } from "../rows/RowText";
 
 interface Props {
@@ -15,10 +17,11 @@ interface Props {
 const TRAVEL = 20;
 
 export function SwitchTrack({ on }: { on: boolean }) {
-  const translateX = useEased(on ? TRAVEL : 0, MOTION.slide);
+  const travelled = useEasedValue(on ? TRAVEL : 0, MOTION.slide);
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: travelled.get() }] }));
   return (
     <View className={`h-7 w-12 items-start rounded-full p-[3px] ${on ? "bg-brand" : "bg-steel"}`}>
-      <Animated.View style={{ transform: [{ translateX }] }}>
+      <Animated.View style={sliding}>
         <View className="h-5.5 w-5.5 items-center justify-center rounded-full bg-white">
           {on && <Icon name="check-bold" color="brand" size={14} />}
         </View>
@@ -29,7 +32,7 @@ export function SwitchTrack({ on }: { on: boolean }) {
 
 export function SwitchRow({ label, detail, icon, value, onChange }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -40,6 +43,6 @@ export function SwitchRow({ label, detail, icon, value, onChange }: Props) {
       {icon && <Icon name={icon} size={20} />}
       <RowText title={label} detail={detail} />
       <SwitchTrack on={value} />
-    </Pressable>
+    </Tappable>
   );
 }

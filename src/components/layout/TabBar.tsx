@@ -1,41 +1,45 @@
 import { memo } from "react";
-import { Pressable, View } from "react-native";
+import { Platform, View } from "react-native";
+import { Tappable } from "../buttons/Tappable";
 import { Icon, type IconName } from "../icons/Icon";
 import { FittedText } from "../text/FittedText";
 import { BottomBar } from "./BottomBar";
 
+/** The icons that also come as an outline. */
+type Outlined<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
+
 interface Tab {
   name: string;
   label: string;
-  icon: IconName;
-  selectedIcon: IconName;
+  icon: Outlined<IconName>;
 }
 
 interface Props {
   tabs: readonly Tab[];
   selected: number;
-  onSelect?: (name: string) => void;
+  onSelect: (name: string) => void;
 }
 
 const TabButton = memo(function TabButton(tab: Tab & { on: boolean } & Pick<Props, "onSelect">) {
-  const { name, label, icon, selectedIcon, on, onSelect } = tab;
+  const { name, label, icon, on, onSelect } = tab;
   return (
-    <Pressable
-      role="tab"
+    <Tappable
+      // VoiceOver has no trait for a tab.
+      role={Platform.OS === "ios" ? "button" : "tab"}
       aria-label={label}
       aria-selected={on}
-      onPress={() => onSelect?.(name)}
+      onPress={() => onSelect(name)}
       className="flex-1 items-center gap-0.5 rounded-button pb-1 pt-2 active:opacity-60"
     >
       <View
         className={`h-7.5 w-14 items-center justify-center rounded-full ${on ? "bg-brand" : "bg-card"}`}
       >
-        <Icon name={on ? selectedIcon : icon} color={on ? "white" : "muted"} size={22} />
+        <Icon name={on ? icon : `${icon}-outline`} color={on ? "white" : "muted"} size={22} />
       </View>
       <FittedText variant="tag" color={on ? "ink" : "muted"} most={1.25}>
         {label}
       </FittedText>
-    </Pressable>
+    </Tappable>
   );
 });
 

@@ -1,11 +1,13 @@
 import { memo, useDeferredValue } from "react";
-import { Animated, Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { MOTION } from "../../theme/tokens";
 import { t } from "../../translations";
+import { Tappable } from "../buttons/Tappable";
 import { Icon } from "../icons/Icon";
 import { useBottomBarHeight } from "../layout/BottomBar";
 import { COLUMN } from "../layout/column";
-import { useEased } from "../motion/useEased";
+import { useEasedValue } from "../motion/useEasedValue";
 import { FittedText } from "../text/FittedText";
 import { clearNotice, useNotice, type Notice } from "./notices";
 
@@ -19,9 +21,10 @@ const touches = StyleSheet.create({
 });
 
 const NoticeBar = memo(function NoticeBar({ text, onUndo }: Notice) {
-  const translateY = useEased(0, MOTION.slide, 16);
+  const below = useEasedValue(0, MOTION.slide, 16);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: below.get() }] }));
   return (
-    <Animated.View style={{ transform: [{ translateY }] }}>
+    <Animated.View style={rising}>
       <View className="min-h-control flex-row items-center gap-2 rounded-button border-2 border-shade bg-deep pl-3 pr-1">
         <Icon name="check-circle" color="gold" size={20} />
         <FittedText color="white" most={MOST_TEXT} numberOfLines={3} className="my-2 flex-1">
@@ -29,19 +32,19 @@ const NoticeBar = memo(function NoticeBar({ text, onUndo }: Notice) {
         </FittedText>
         {onUndo && (
           <View className="flex-row">
-            <Pressable role="button" onPress={onUndo} className={`${CONTROL} px-2`}>
+            <Tappable role="button" onPress={onUndo} className={`${CONTROL} px-2`}>
               <FittedText variant="action" color="gold" most={MOST_TEXT}>
                 {t("common.undo")}
               </FittedText>
-            </Pressable>
-            <Pressable
+            </Tappable>
+            <Tappable
               role="button"
               aria-label={t("common.dismiss")}
               onPress={clearNotice}
               className={CONTROL}
             >
               <Icon name="close" color="mist" size={20} />
-            </Pressable>
+            </Tappable>
           </View>
         )}
       </View>

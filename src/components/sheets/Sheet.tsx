@@ -1,19 +1,13 @@
 import { useContext, useEffect, type ReactNode } from "react";
-import {
-  Animated,
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MOTION, SIZES } from "../../theme/tokens";
 import { outOfReach } from "../access/outOfReach";
 import { useArrivalFocus } from "../access/useArrivalFocus";
 import { useDismissKey } from "../access/useDismissKey";
-import { useEased } from "../motion/useEased";
+import { Tappable } from "../buttons/Tappable";
+import { useEasedValue } from "../motion/useEasedValue";
 import { FittedText } from "../text/FittedText";
 import { SheetPosition } from "./present";
 
@@ -34,8 +28,11 @@ export function Sheet({ title, onDismiss, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, 16) + 8;
   const { height } = useWindowDimensions();
-  const shown = useEased(position === "leaving" ? 0 : 1, MOTION.slide, 0);
-  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
+  const shown = useEasedValue(position === "leaving" ? 0 : 1, MOTION.slide, 0);
+  const fading = useAnimatedStyle(() => ({ opacity: shown.get() }));
+  const sliding = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - shown.get()) * height }],
+  }));
   const heading = useArrivalFocus(position !== "leaving");
   useDismissKey(inFront ? onDismiss : undefined);
   useEffect(() => Keyboard.dismiss(), []);
@@ -46,29 +43,22 @@ export function Sheet({ title, onDismiss, footer, children }: Props) {
       className="absolute inset-0 items-center justify-end overflow-hidden"
       style={{ paddingTop: insets.top + 24, pointerEvents: inFront ? "auto" : "none" }}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, { opacity: shown }]}>
-        <Pressable
+      <Animated.View style={[StyleSheet.absoluteFill, fading]}>
+        <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={() => onDismiss()}
           className="flex-1 bg-scrim"
         />
       </Animated.View>
-      <Animated.View
-        style={{
-          width: "100%",
-          maxWidth: SIZES.column,
-          flexShrink: 1,
-          transform: [{ translateY }],
-        }}
-      >
+      <Animated.View style={[{ width: "100%", maxWidth: SIZES.column, flexShrink: 1 }, sliding]}>
         <View
           role="dialog"
           aria-modal
           aria-label={title}
           className="shrink overflow-hidden -mx-px rounded-t-sheet border border-b-0 border-tint bg-canvas"
         >
-          <ScrollView alwaysBounceVertical={false}>
+          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
             <View
               className="gap-3 px-gutter pt-6"
               style={{ paddingBottom: footer ? 4 : paddingBottom }}

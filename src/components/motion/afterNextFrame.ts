@@ -1,3 +1,0 @@
-export function afterNextFrame(work: () => void): void {
-  requestAnimationFrame(() => setTimeout(work));
-}
