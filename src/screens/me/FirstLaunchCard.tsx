@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
@@ -6,12 +7,12 @@ import { FittedText } from "../../components/text/FittedText";
 import { restoreFromFile } from "../../features/backup/restoreFlow";
 import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { rootNavigation } from "../navigation";
 import { useOneAtATime } from "../../components/buttons/useOneAtATime";
 
 const STEPS = ["group", "courses", "grades"] as const;
 
 export function FirstLaunchCard() {
+  const navigation = useNavigation();
   const store = usePlanStore();
   const [running, run] = useOneAtATime();
 
@@ -34,7 +35,7 @@ export function FirstLaunchCard() {
         <Button
           icon="plus"
           label={t("me.firstLaunch.addGroup")}
-          onPress={() => rootNavigation.navigate("GroupEdit", {})}
+          onPress={() => navigation.navigate("GroupEdit", {})}
         />
         <Button
           look="quiet"

@@ -1,23 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
 import { useWindowDimensions } from "react-native";
 import { RoundButton } from "../../components/buttons/RoundButton";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
 import { isUnstarted } from "../../domain/newPlan";
 import { useFormatGpa } from "../../features/gpa/useFormatGpa";
-import { useIsPlanOpen, usePlan } from "../../provider/usePlan";
+import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { rootNavigation } from "../navigation";
 import { CompletionCard } from "./CompletionCard";
 import { FirstLaunchCard } from "./FirstLaunchCard";
 import { GpaPennant } from "./GpaPennant";
 import { GradesCard } from "./GradesCard";
 
-interface Props {
-  /** Leaves out the chart, for the first frame. */
-  figuresOnly?: boolean;
-}
-
-function Standing({ figuresOnly }: Props) {
+function Standing() {
+  const navigation = useNavigation();
   const formatGpa = useFormatGpa();
   const statistics = usePlan((state) => state.statistics);
   const unstarted = usePlan((state) => isUnstarted(state.plan));
@@ -29,17 +25,18 @@ function Standing({ figuresOnly }: Props) {
       <GpaPennant
         gpa={formatGpa(statistics.gpa)}
         withTransfer={formatGpa(statistics.gpaWithTransfer)}
-        onPress={() => rootNavigation.navigate("Breakdown")}
+        onPress={() => navigation.navigate("Breakdown")}
       />
       {unstarted && short && <FirstLaunchCard />}
       <CompletionCard statistics={statistics} />
       {unstarted && !short && <FirstLaunchCard />}
-      {!unstarted && !figuresOnly && <GradesCard distribution={statistics.distribution} />}
+      {!unstarted && <GradesCard distribution={statistics.distribution} />}
     </>
   );
 }
 
-export function MeScreen({ figuresOnly }: Props) {
+export function MeScreen() {
+  const navigation = useNavigation();
   return (
     <Screen
       title={t("appName")}
@@ -48,11 +45,13 @@ export function MeScreen({ figuresOnly }: Props) {
         <RoundButton
           label={t("help.title")}
           icon="help"
-          onPress={() => rootNavigation.navigate("Help")}
+          onPress={() => navigation.navigate("Help")}
         />
       }
     >
-      <ScrollingColumn>{useIsPlanOpen() && <Standing figuresOnly={figuresOnly} />}</ScrollingColumn>
+      <ScrollingColumn>
+        <Standing />
+      </ScrollingColumn>
     </Screen>
   );
 }

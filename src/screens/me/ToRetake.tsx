@@ -1,14 +1,15 @@
+import { useNavigation } from "@react-navigation/native";
 import { Pressable } from "react-native";
 import { Icon } from "../../components/icons/Icon";
 import { ask } from "../../components/sheets/ask";
 import { AppText } from "../../components/text/AppText";
 import type { Course } from "../../domain/records";
 import { t } from "../../translations";
-import { rootNavigation } from "../navigation";
 import { CoursesCard } from "../../features/editing/CoursesCard";
 
 /** Leads to the course that is still owed, or to a list of them. */
 export function ToRetake({ courses }: { courses: Course[] }) {
+  const navigation = useNavigation();
   const label = t("me.toRetake", { count: courses.length });
 
   const chooseCourse = () =>
@@ -21,7 +22,7 @@ export function ToRetake({ courses }: { courses: Course[] }) {
 
   async function open() {
     const id = courses.length === 1 ? courses[0]?.id : await chooseCourse();
-    if (id) rootNavigation.navigate("CourseEdit", { id });
+    if (id) navigation.navigate("CourseEdit", { id });
   }
 
   return (
