@@ -1,15 +1,18 @@
 import { View } from "react-native";
+import Animated, { useAnimatedProps } from "react-native-reanimated";
 import Svg, { Rect } from "react-native-svg";
 import type { Grade } from "../../domain/grades";
 import { usePalette } from "../../theme/PaletteScope";
-import { TYPE } from "../../theme/tokens";
+import { MOTION, TYPE } from "../../theme/tokens";
 import { useTextScale } from "../../theme/useTextScale";
-import { useSweep } from "../motion/useSweep";
+import { useEasedValue } from "../motion/useEasedValue";
 import { FittedText } from "../text/FittedText";
+import { labelWidth } from "./labelWidth";
 
 const FILLS = { high: "gold", middle: "ink", low: "steel", noCredit: "accent" } as const;
 const MOST_TEXT = 1.5;
-const CHARACTER_WIDTH = 9;
+/** A slot is this much wider than its label, so that neighbours never read as one word. */
+const BREATHING = 1.2;
 const [EMPTY_HEIGHT, LEAST_HEIGHT, WIDEST_BAR] = [4, 8, 44];
 
 interface GradeCount {
@@ -23,26 +26,42 @@ interface Tier {
   height: number;
 }
 
+const AnimatedRect = Animated.createAnimatedComponent(Rect);
+
+interface BarProps {
+  x: number;
+  /** The line that it grows from. */
+  floor: number;
+  width: number;
+  height: number;
+  fill: string;
+}
+
+function Bar({ floor, height, ...rest }: BarProps) {
+  const drawn = useEasedValue(height, MOTION.sweep, EMPTY_HEIGHT);
+  const animatedProps = useAnimatedProps(() => ({
+    y: floor - drawn.get(),
+    height: drawn.get(),
+    rx: Math.min(6, drawn.get() / 2),
+  }));
+  return <AnimatedRect {...rest} animatedProps={animatedProps} />;
+}
+
 function Columns({ bars, slot, height }: Tier) {
   const palette = usePalette();
-  const drawn = useSweep(bars.map((bar) => bar.height));
   const width = Math.min(slot - 4, WIDEST_BAR);
   return (
     <Svg aria-hidden width={slot * bars.length} height={height}>
-      {bars.map(({ grade, count }, at) => {
-        const tall = Math.max(drawn[at] ?? 0, EMPTY_HEIGHT);
-        return (
-          <Rect
-            key={grade.letter}
-            x={at * slot + (slot - width) / 2}
-            y={height - tall}
-            width={width}
-            height={tall}
-            rx={Math.min(6, tall / 2)}
-            fill={palette[count === 0 ? "tint" : FILLS[grade.standing]]}
-          />
-        );
-      })}
+      {bars.map((bar, at) => (
+        <Bar
+          key={bar.grade.letter}
+          x={at * slot + (slot - width) / 2}
+          floor={height}
+          width={width}
+          height={bar.height}
+          fill={palette[bar.count === 0 ? "tint" : FILLS[bar.grade.standing]]}
+        />
+      ))}
     </Svg>
   );
 }
@@ -86,12 +105,8 @@ interface Props {
 export function GradeBars({ distribution, width, summary }: Props) {
   const scale = Math.min(useTextScale(), MOST_TEXT);
   const most = Math.max(1, ...distribution.map(({ count }) => count));
-  const characters = Math.max(
-    2,
-    String(most).length,
-    ...distribution.map(({ grade }) => grade.letter.length),
-  );
-  const leastSlot = (characters === 2 ? 2 : characters + 0.5) * CHARACTER_WIDTH * scale;
+  const labels = [String(Math.max(10, most)), ...distribution.map(({ grade }) => grade.letter)];
+  const leastSlot = Math.max(...labels.map(labelWidth)) * BREATHING * scale;
   const tiers = Math.ceil(distribution.length / Math.max(1, Math.floor(width / leastSlot)));
   const across = Math.ceil(distribution.length / tiers);
   const tallest = tiers === 1 ? 146 : 84;

@@ -1,7 +1,8 @@
 import { createContext, useContext, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useColumnWidth } from "../../theme/useColumn";
 import { useTextScale } from "../../theme/useTextScale";
+import { Tappable } from "../buttons/Tappable";
 import { AppText } from "../text/AppText";
 import { GradeChip, type GradeChipProps } from "./GradeChip";
 
@@ -31,7 +32,7 @@ interface CellProps extends GradeChipProps {
 
 export function ChipCell({ caption, spoken = caption, selected, onPress, ...chip }: CellProps) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken}
       onPress={onPress}
@@ -42,6 +43,6 @@ export function ChipCell({ caption, spoken = caption, selected, onPress, ...chip
       <AppText variant="strong" className="shrink">
         {caption}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { Pressable } from "react-native";
+import { Tappable } from "../../components/buttons/Tappable";
 import { Icon } from "../../components/icons/Icon";
 import { ask } from "../../components/sheets/ask";
 import { AppText } from "../../components/text/AppText";
@@ -26,7 +26,7 @@ export function ToRetake({ courses }: { courses: Course[] }) {
   }
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={open}
@@ -37,6 +37,6 @@ export function ToRetake({ courses }: { courses: Course[] }) {
         {label}
       </AppText>
       <Icon name="chevron-right" color="white" />
-    </Pressable>
+    </Tappable>
   );
 }
