@@ -1,4 +1,5 @@
 import { letterKey } from "../../grades";
+import { MARKS } from "./vocabulary";
 
 export type MarkMeaning =
   /** A letter of the student's scale, as the scale spells it. */
@@ -7,28 +8,32 @@ export type MarkMeaning =
   | { kind: "transfer"; letter: string | null }
   | { kind: "pass" | "inProgress" | "withdrawn" | "leftOut" | "unknown" };
 
-const MARKS = {
-  pass: "P S CR CE PASS",
-  transfer: "T TR",
-  inProgress: "IP IPR RG I",
-  withdrawn: "W WD U NC NP",
-  leftOut: "AU",
-} as const;
-
-const KINDS = new Map(
-  (Object.keys(MARKS) as (keyof typeof MARKS)[]).flatMap((kind) =>
-    MARKS[kind].split(" ").map((mark) => [mark, kind] as const),
-  ),
-);
-
 /** What a printed grade means. The student's own letters come first. */
 export function meaningOfMark(mark: string, letters: readonly string[]): MarkMeaning {
   const own = (key: string) => letters.find((letter) => letterKey(letter) === key);
   const key = letterKey(mark);
   const letter = own(key);
   if (letter) return { kind: "letter", letter };
-  const kind = KINDS.get(key);
+  const kind = MARKS.get(key);
   if (kind) return kind === "transfer" ? { kind, letter: null } : { kind };
   const transferred = key.startsWith("T") && own(key.slice(1));
   return transferred ? { kind: "transfer", letter: transferred } : { kind: "unknown" };
+}
+
+const LETTER = /^T?(?:[A-F][+-]?|AB|BC|CD)$/;
+
+/** Whether some school prints this as a grade. */
+export const isMark = (key: string) => LETTER.test(key) || MARKS.has(key);
+
+export function isTransferMark(mark: string): boolean {
+  const key = letterKey(mark);
+  return MARKS.get(key) === "transfer" || (key.startsWith("T") && LETTER.test(key));
+}
+
+/** About what a letter is worth on a four-point scale: enough to tell points from hours. */
+export function roughPoints(mark: string): number | null {
+  const [, letter, rest] = /^([A-F])([B-D+-]?)$/.exec(letterKey(mark)) ?? [];
+  if (!letter) return null;
+  const step = rest === "+" ? 0.3 : rest === "-" ? -0.3 : rest ? -0.5 : 0;
+  return Math.max(0, 4 - "ABCDEF".indexOf(letter) + step);
 }

@@ -1,0 +1,84 @@
+import Papa from "papaparse";
+import { commonest, shareOf } from "../counting";
+import { lineOf, rowsOf, type Entry, type Row } from "../entries";
+import type { Tokenizer } from "../words/tokens";
+import { readCells } from "./cells";
+import { headerOf, type Block } from "./columns";
+
+export interface Table {
+  delimiter: string;
+  rows: string[][];
+  /** Its first header. */
+  blocks: Block[] | null;
+}
+
+const DELIMITERS = ["\t", ",", ";", "|"];
+const MOST_COLUMNS = 100;
+
+function parse(text: string, delimiter: string): Table {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n" });
+  // A stray quote would swallow the rows after it.
+  const split =
+    errors.length > 0
+      ? Papa.parse<string[]>(text, { delimiter, newline: "\n", fastMode: true }).data
+      : data;
+  const rows = split
+    .map((cells) =>
+      cells.slice(0, MOST_COLUMNS).map((cell) =>
+        cell
+          .replace(/\s+/g, " ")
+          .trim()
+          .replace(/^"(.*)"$/, "$1"),
+      ),
+    )
+    .filter((cells) => cells.some(Boolean));
+  const header = rows.find((cells) => cells.length > 1 && headerOf(cells));
+  return { delimiter, rows, blocks: header ? headerOf(header) : null };
+}
+
+function isRegular({ rows }: Table): boolean {
+  const width = commonest(rows.map((cells) => cells.length)) ?? 0;
+  const isRow = (cells: string[]) =>
+    cells.length > 1 && cells.some((cell) => /^\d\d?(?:[.,]\d+)?$/.test(cell));
+  // Decimal commas in running text cut it into cells too, but in the middle of its figures.
+  const isCutFigure = (cells: string[]) =>
+    cells.some(
+      (cell, at) => /\d$/.test(cells[at - 1] ?? "") && /^(?:[05]0+\b|\d+ [A-F\d])/.test(cell),
+    );
+  return width > 1 && shareOf(rows, isRow) >= 0.5 && shareOf(rows, isCutFigure) < 0.3;
+}
+
+/** The text as a table, if it has a header or else rows of one shape. */
+export function findTable(text: string): Table | null {
+  const tables = DELIMITERS.filter((one) => text.includes(one)).map((one) => parse(text, one));
+  return tables.find((table) => table.blocks) ?? tables.find(isRegular) ?? null;
+}
+
+/** Merged cells are saved with their text in the first row only. */
+function fillTermsDown(rows: readonly Row[]): void {
+  const terms = rows.flatMap((row) => (row.when ? JSON.stringify(row.when) : []));
+  if (!rows[0]?.when || new Set(terms).size < terms.length) return;
+  rows.forEach((row, at) => (row.when ??= rows[at - 1]?.when ?? null));
+}
+
+/** Reads the rows under each header by its columns. */
+export function readTable(rows: readonly string[][], first: Block[], tokenize: Tokenizer): Entry[] {
+  let blocks = first;
+  let width = 0;
+  const entries = rows.flatMap((cells) => {
+    const header = headerOf(cells);
+    if (header) [blocks, width] = [header, cells.length];
+    return blocks.map((block, side) => {
+      if (header || width === 0)
+        return lineOf(tokenize(cells.slice(block.from, block.to).join("\t")), side);
+      const entry = readCells(cells, block, side, tokenize);
+      // An unquoted delimiter has pushed its cells along.
+      if (entry.kind === "row" && cells.slice(width).some(Boolean))
+        entry.doubts.push("unsureHours");
+      return entry;
+    });
+  });
+  const [termAt = Infinity] = first[0]?.columns.term ?? [];
+  if (termAt <= 1 && first.length === 1) fillTermsDown(rowsOf(entries));
+  return entries.filter((entry) => entry.tokens.length > 0);
+}

@@ -1,0 +1,96 @@
+import type { Row } from "../entries";
+import type { Doubt } from "../listedCourses";
+import { LAST_LETTERS } from "../vocabulary";
+import { isYear } from "../words/terms";
+import { only, termIn, type Token } from "../words/tokens";
+import { startsCell, startsLine } from "../words/words";
+import { couldBeHours, isAbbreviation } from "./figureRuns";
+import { couldEndTitle, type Habits } from "./habits";
+import { pickHours } from "./hours";
+
+/** Whether the first of a row's figures is in truth the last word of its title. */
+function endsTitle([first, ...rest]: readonly Token[], habits: Habits): boolean {
+  if (!first || startsCell(first)) return false;
+  if (!couldEndTitle(first) && !/^[a-z]+$/.test(first.text.toLowerCase())) return false;
+  const amounts = only(rest, "amount");
+  if (first.kind === "amount") {
+    if (!rest.some(couldBeHours)) return false;
+    if (habits.areFiguresApart && rest.some(startsCell)) return true;
+    if (habits.gradeColumn === 0) return amounts.length >= habits.amountCount;
+    return (
+      habits.haveHoursDecimals ||
+      amounts.length >= habits.amountCount ||
+      amounts.some((amount) => amount.isHours)
+    );
+  }
+  if (first.kind !== "mark") return true;
+  if (amounts.length === 0) return first.mark === "I" || rest[0]?.kind === "mark";
+  if (habits.gradeSide !== "before" || rest[0]?.kind === "mark") return true;
+  if (habits.areFiguresApart && startsCell(rest[0]) && first.mark === "I") return true;
+  // A row in progress lacks its points as well as its grade.
+  return amounts.length < habits.amountCount && /^[IC]$/.test(first.mark);
+}
+
+/** Parts the true figures from those before them that end the title. */
+export function trimFigures(run: readonly Token[], habits: Habits): [Token[], Token[]] {
+  let from = 0;
+  while (endsTitle(run.slice(from), habits)) from++;
+  const figures = run.slice(from);
+  // Such as a page's number, or a total without a label.
+  const strayAt = figures.findIndex(
+    (token, at) =>
+      startsLine(token) &&
+      token.kind === "amount" &&
+      !isYear(token.value) &&
+      figures.slice(0, at).some(couldBeHours),
+  );
+  const hasStray = habits.areFiguresOnOneLine && strayAt > 0;
+  return [run.slice(0, from), hasStray ? figures.slice(0, strayAt) : figures];
+}
+
+function numericGrade(figures: readonly Token[], habits: Habits): Token | undefined {
+  const amounts = only(figures, "amount");
+  if (habits.gradeColumn === null || amounts.length < 2) return undefined;
+  const percent = amounts.find((amount) => !couldBeHours(amount) && amount.value <= 100);
+  return (
+    percent ?? (amounts.length >= habits.amountCount ? amounts[habits.gradeColumn] : undefined)
+  );
+}
+
+type Figures = Pick<Row, "hours" | "grade" | "points" | "when" | "flags" | "doubts">;
+
+export function readFigures(all: readonly Token[], habits: Habits): Figures {
+  const last = all.at(-1);
+  const isAfterGrade = only(all.slice(0, -1), "mark").length > 0;
+  const lastLetter =
+    isAfterGrade && !habits.hasSecondLetter ? LAST_LETTERS.get(last?.text ?? "") : undefined;
+  const figures = lastLetter ? all.slice(0, -1) : all;
+
+  const marks = only(figures, "mark");
+  const unknown = habits.gradeSide ? figures.find(isAbbreviation) : undefined;
+  const graded =
+    marks[0] ??
+    numericGrade(figures, habits) ??
+    unknown ??
+    figures.find((token) => token.text.endsWith("%"));
+  const grade = graded?.kind === "mark" ? graded.mark : (graded?.text ?? null);
+  const amounts = only(figures, "amount").filter(
+    (amount) => amount !== graded && !isYear(amount.value),
+  );
+  const { hours, points, isSure } = pickHours(amounts, grade, habits);
+
+  const doubts: Doubt[] = isSure ? [] : ["unsureHours"];
+  const couldBeTitle = grade === "I" && graded === figures[0] && !startsCell(graded);
+  const hasTwo = new Set(marks.map(({ mark }) => mark)).size > 1 && !habits.hasSecondLetter;
+  if (couldBeTitle || hasTwo) doubts.push("unsureGrade");
+
+  const flags = only(figures, "flag").map((token) => token.flag);
+  return {
+    hours,
+    grade,
+    points,
+    when: termIn(figures),
+    flags: lastLetter ? [...flags, lastLetter] : flags,
+    doubts,
+  };
+}

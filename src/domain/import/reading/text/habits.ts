@@ -1,0 +1,101 @@
+import { commonest, shareOf } from "../counting";
+import { CONTACT_HOURS } from "../vocabulary";
+import { only, type Token, type TokenOf } from "../words/tokens";
+import { startsCell, startsLine } from "../words/words";
+import { couldBeHours } from "./figureRuns";
+import type { Span } from "./spans";
+
+/** How most rows of a text are printed. That settles the rows that could be read in two ways. */
+export interface Habits {
+  /** A tab, a wide space or a line break parts the figures from the title. */
+  areFiguresApart: boolean;
+  areFiguresOnOneLine: boolean;
+  /** On which side of the hours the letters stand. Null where there are none. */
+  gradeSide: "before" | "after" | null;
+  hasSecondLetter: boolean;
+  haveHoursDecimals: boolean;
+  amountCount: number;
+  /** Where grades are numbers, which of a row's amounts is the grade. */
+  gradeColumn: number | null;
+  /** Hours in class and in the lab come before the credit hours. */
+  hasContactHours: boolean;
+}
+
+type Amounts = TokenOf<"amount">[];
+
+/** "Calculus I", "Programming in C", "Physics 2", "Europe since 1945" */
+export const couldEndTitle = (token: Token) =>
+  /^(?:[A-Z]|AB|BC|[1-9]\d{0,3}|[1-9]-\d)[,:]?$/.test(token.text) || token.kind === "filler";
+
+function gradeSideOf(figures: readonly Token[]): Habits["gradeSide"] {
+  const hoursAt = figures.findIndex(couldBeHours);
+  if (only(figures.slice(hoursAt), "mark").length > 0) return "after";
+  return only(figures, "mark").some(({ mark }) => mark !== "I") ? "before" : null;
+}
+
+function commonGradeSide(rows: readonly Token[][], lines: string): Habits["gradeSide"] {
+  const sides = rows.flatMap((figures) => gradeSideOf(figures) ?? []);
+  const side = commonest(sides) ?? null;
+  // In a degree sheet, the only letters are those that end a few titles.
+  const isSure = (figures: Token[]) =>
+    only(figures, "mark").some(
+      (mark) => startsCell(mark) || (!couldEndTitle(mark) && mark.text.length < 4),
+    );
+  const areGrades = sides.length > rows.length / 3 || rows.some(isSure) || /\bgpa\b/.test(lines);
+  if (side === "before" && !areGrades) return null;
+  return sides.filter((one) => one === "after").length * 2 >= sides.length && side ? "after" : side;
+}
+
+function gradeColumnOf(rows: readonly Amounts[], lines: string): number | null {
+  const count = commonest(rows.map((row) => row.length).filter((length) => length > 1)) ?? 0;
+  const full = rows
+    .filter((row) => row.length === count)
+    .map((row) => row.map(({ value }) => value));
+  const columns = Array.from({ length: count }, (_, at) => at);
+  const share = (at: number, test: (value: number, row: number[]) => boolean) =>
+    shareOf(full, (row) => test(row[at] ?? 0, row));
+
+  const percent = columns.find((at) => share(at, (value) => value >= 45 && value <= 100) > 0.5);
+  if (percent !== undefined) return percent;
+  if (!/\b(?:grades?|gpa)\b/.test(lines) || CONTACT_HOURS.test(lines)) return null;
+  const onScale = columns.filter(
+    (at) =>
+      share(at, (value) => value <= 4.33) === 1 &&
+      rows.some((row) => row[at]?.decimals) &&
+      share(at, (value, row) => value > 0 && row.indexOf(value) === row.lastIndexOf(value)) > 0.3,
+  );
+  return (
+    onScale.find((at) => share(at, (value) => value % 0.25 !== 0) > 0) ??
+    onScale.find((at) => at > 0) ??
+    null
+  );
+}
+
+/** `lines` is the text between the rows, in lower case. */
+export function habitsOf(spans: readonly Span[], lines: string): Habits {
+  const withHours = spans.filter((span) => span.figures.some(couldBeHours));
+  const coded = withHours.filter((span) => span.code);
+  const rows = (coded.length > 0 ? coded : withHours).map((span) => span.figures);
+  const most = (test: (figures: Token[]) => unknown) => shareOf(rows, test) > 0.5;
+  const lettered = rows.filter(gradeSideOf);
+  const unlettered = rows.filter((figures) => !gradeSideOf(figures));
+  const amountsOf = (figures: Token[]) => only(figures, "amount");
+  const counts = (lettered.length > unlettered.length / 2 ? lettered : rows).map(
+    (row) => amountsOf(row).length,
+  );
+  return {
+    areFiguresApart: most((figures) =>
+      startsCell(figures.find((token, at) => at > 0 || token.text !== "I")),
+    ),
+    areFiguresOnOneLine: most((figures) => !figures.some(startsLine)),
+    gradeSide: commonGradeSide(rows, lines),
+    hasSecondLetter: shareOf(lettered, (figures) => only(figures, "mark").length > 1) > 0.5,
+    haveHoursDecimals: most((figures) => amountsOf(figures).find(couldBeHours)?.decimals),
+    amountCount: commonest(counts.sort((a, b) => a - b)) ?? 1,
+    gradeColumn:
+      unlettered.length > lettered.length / 2
+        ? gradeColumnOf(unlettered.map(amountsOf), lines)
+        : null,
+    hasContactHours: CONTACT_HOURS.test(lines),
+  };
+}

@@ -1,0 +1,137 @@
+import { shareOf } from "../counting";
+import { lineOf, type Entry, type Line, type Row } from "../entries";
+import { isHeader } from "../tables/columns";
+import { LINKS, SECTIONS, SUMMARY, TERM_REMARK } from "../vocabulary";
+import { isYear } from "../words/terms";
+import { only, termIn, type Token } from "../words/tokens";
+import { keysOf, splitBefore, startsLine } from "../words/words";
+import { couldBeHours } from "./figureRuns";
+import { readFigures, trimFigures } from "./figures";
+import { habitsOf, type Habits } from "./habits";
+import { cutIntoSpans, type Span } from "./spans";
+import { titleOf } from "./titles";
+
+type Piece = Span | Line;
+
+/** Where line breaks were lost, puts them back around what could be a heading. */
+function restoreLines(tokens: readonly Token[]): Line[] {
+  const startsHeading = (token: Token, at: number) => {
+    const before = tokens.slice(Math.max(0, at - 2), at);
+    if (LINKS.has(before.at(-1)?.key ?? "")) return false;
+    if (token.kind === "term" || token.kind === "period") return !TERM_REMARK.test(keysOf(before));
+    const words = `${keysOf(tokens.slice(at, at + 4))} `;
+    return (
+      before.at(-1)?.kind === "term" ||
+      Object.values(SECTIONS).some((section) => section.test(words))
+    );
+  };
+  return splitBefore(tokens, startsHeading).map((line) => lineOf(line));
+}
+
+const couldBeTitle = (piece: Piece | undefined): piece is Line =>
+  piece?.kind === "line" &&
+  only(piece.tokens, "word").length > 0 &&
+  only(piece.tokens, "term").length === 0 &&
+  !SUMMARY.test(keysOf(piece.tokens)) &&
+  !isHeader(piece.tokens);
+
+/** Moves a title that stands after the figures, before the code or on a line of its own into place. */
+function gatherTitles(pieces: readonly Piece[]): void {
+  const untitled = pieces.flatMap((span, at) =>
+    span.kind === "span" && !titleOf(span.title) ? { span, at } : [],
+  );
+  const shareAt = (step: number) => shareOf(untitled, ({ at }) => couldBeTitle(pieces[at + step]));
+  const step = shareAt(1) > shareAt(-1) ? 1 : -1;
+  const areOnOwnLines = untitled.length > 1 && shareAt(step) > 0.8;
+  const areBefore =
+    shareOf(untitled, ({ span }) => only(span.lead, "word").length) >
+    shareOf(untitled, ({ span }) => span.trail.length);
+
+  for (const { span, at } of untitled) {
+    const neighbour = pieces[at + step];
+    if (areBefore)
+      span.title = span.lead.splice(span.lead.findLastIndex((token) => token.kind === "term") + 1);
+    else if (span.trail.length > 0) {
+      // "A History of Art" and "3D Design" begin like figures.
+      const graded = span.figures.findIndex((token) => token.kind === "mark");
+      const from = span.figures.findIndex(
+        (token, index) =>
+          graded >= 0 && index > graded && ["word", "mark", "period"].includes(token.kind),
+      );
+      const end = span.trail.findIndex((token) => token.kind === "term" || SUMMARY.test(token.key));
+      span.title = [
+        ...(from < 0 ? [] : span.figures.splice(from)),
+        ...span.trail.splice(0, end < 0 ? Infinity : end),
+      ];
+    } else if (areOnOwnLines && couldBeTitle(neighbour)) span.title = neighbour.tokens.splice(0);
+  }
+}
+
+/** Takes the end of a row's title, and its term's year, from a line that they wrapped onto. */
+function unwrap(row: Row, span: Span, next: Piece | undefined): Row {
+  const line = next?.kind === "line" ? next.tokens : [];
+  const lacksYear = row.when?.term && !row.when.year;
+  const year =
+    lacksYear &&
+    only([...span.figures, ...line.slice(-1)], "amount").find(({ value }) => isYear(value));
+  const isCut = LINKS.has(span.title.at(-1)?.key ?? "") && couldBeTitle(next);
+  const rest =
+    isCut || (year && line.includes(year)) ? line.splice(0).filter((token) => token !== year) : [];
+  return {
+    ...row,
+    title: [row.title, titleOf(rest)].filter(Boolean).join(" ") || null,
+    when: year ? { ...row.when, year: year.value } : row.when,
+  };
+}
+
+function rowOf(span: Span, habits: Habits): Row {
+  const [titleEnd, own] =
+    span.title.length > 0 ? trimFigures(span.figures, habits) : [[], span.figures];
+  // A checklist has its grades in front.
+  const inFront = span.lead.every((token) => token.kind !== "word") ? span.lead : [];
+  const lacking = inFront.filter(
+    (token) => token.kind === "flag" || (token.kind === "mark" && only(own, "mark").length === 0),
+  );
+  const figures = readFigures([...own, ...lacking], habits);
+  const ownTerm =
+    span.trail.length < 6 && span.side === 0 ? termIn(only(span.trail, "term")) : null;
+  return {
+    kind: "row",
+    code: span.code?.code ?? null,
+    title: titleOf([...span.title, ...titleEnd]),
+    ...figures,
+    when: figures.when ?? ownTerm,
+    groups: [],
+    tokens: [...(span.code ? [span.code] : []), ...span.title, ...span.figures],
+    side: span.side,
+    isTabular: false,
+  };
+}
+
+/** Reads text as a stream, in which a row may take several lines, or a line hold many rows. */
+export function readRunningText(tokens: readonly Token[]): Entry[] {
+  const pieces = cutIntoSpans(tokens);
+  const spans = pieces.filter((piece) => piece.kind === "span");
+  const between = pieces.map((piece) =>
+    keysOf(piece.kind === "line" ? piece.tokens : [...piece.lead, ...piece.trail]),
+  );
+  const isUnbroken =
+    !tokens.slice(1).some(startsLine) ||
+    spans.some((span) => span.side > 2 && span.figures.some(couldBeHours));
+  gatherTitles(pieces);
+  const habits = habitsOf(spans, between.join(" "));
+
+  return pieces.flatMap((piece, at): Entry[] => {
+    if (piece.kind === "line") return piece.tokens.length > 0 ? [piece] : [];
+    if (isUnbroken) {
+      const row = rowOf({ ...piece, lead: [], trail: [], side: 0 }, habits);
+      return [...restoreLines(piece.lead), row, ...restoreLines(piece.trail)];
+    }
+    const heading = only(piece.lead, "word").length > 2 ? [] : only(piece.lead, "term", "period");
+    const row = unwrap(rowOf(piece, habits), piece, pieces[at + 1]);
+    const isHeaded =
+      only(heading, "term").length > 0 ||
+      (heading.length > 0 && only(piece.lead, "word").length === 0);
+    return isHeaded ? [lineOf(heading), row] : [row];
+  });
+}

@@ -1,0 +1,114 @@
+import { lineOf, type Line } from "../entries";
+import { LINKS, MENTION, SUMMARY } from "../vocabulary";
+import { only, type Token, type TokenOf } from "../words/tokens";
+import { keysOf, startsCell, startsLine } from "../words/words";
+import { couldBeHours, findFigures, lineEnd, type Stream } from "./figureRuns";
+
+/** The tokens of one row, by their part in it. */
+export interface Span {
+  kind: "span";
+  /** What stands before the code, on its line. */
+  lead: Token[];
+  code: TokenOf<"code"> | null;
+  title: Token[];
+  figures: Token[];
+  /** What stands after the figures, up to the line's end or the next row. */
+  trail: Token[];
+  /** How many rows come before it on its line. */
+  side: number;
+}
+
+const NEAR = 30;
+
+function doTermsFollow(tokens: readonly Token[]): boolean {
+  const codes = tokens.flatMap((token, at) => (token.kind === "code" ? at : []));
+  const withHours = codes.flatMap((at, index) => {
+    const row = tokens.slice(at, Math.min(at + NEAR, codes[index + 1] ?? Infinity));
+    return row.some(couldBeHours) ? { at, hasTerm: only(row, "term", "period").length > 0 } : [];
+  });
+  const dated = withHours.filter((row) => row.hasTerm);
+  if (dated.length <= 0.6 * withHours.length) return false;
+  const first = withHours[0]?.at ?? 0;
+  const isFirstHeaded =
+    only(tokens.slice(Math.max(0, first - NEAR), first), "term", "period").length > 0;
+  return !isFirstHeaded || !!withHours.at(-1)?.hasTerm;
+}
+
+type Body = Pick<Span, "code" | "title" | "figures">;
+
+function codedRow(stream: Stream, at: number, code: TokenOf<"code">, lead: Token[]): Body | null {
+  const { tokens } = stream;
+  const run = findFigures(stream, at + 1, true);
+  const figures = run ? tokens.slice(run.from, run.to) : [];
+  const title = tokens.slice(at + 1, run?.from ?? titleEnd(tokens, at));
+  const near = lead.slice(-NEAR);
+  const isGraded = figures.some(couldBeHours) && only(figures, "mark", "term").length > 0;
+  const before = near.at(-1);
+  if (LINKS.has(before?.key ?? "") && !(isGraded && near.length > 1)) return null;
+  if (isGraded) return { code, title, figures };
+  if (MENTION.test(keysOf(near))) return null;
+  if (only(near, "word").length === 0) return { code, title, figures };
+  // After other words, only hours make it a row, and not from the far side of a bracket.
+  const isBracketed = /^[^(]*\)/.test(code.text);
+  return figures.some(couldBeHours) && !isBracketed ? { code, title, figures } : null;
+}
+
+function titleEnd(tokens: readonly Token[], at: number): number {
+  const rest = tokens.slice(at + 1, lineEnd(tokens, at));
+  const next = rest.findIndex((token) => token.kind === "code" || token.kind === "term");
+  return at + 1 + (next < 0 ? rest.length : next);
+}
+
+/** A line such as "Calculus I 4 A" or "Free elective 3". */
+function uncodedRow(stream: Stream, from: number, to: number): Body | null {
+  const { tokens } = stream;
+  const run = findFigures(
+    stream,
+    from + 1,
+    tokens[to]?.kind === "amount" || tokens[to]?.kind === "mark",
+  );
+  if (!run || run.from > to || (run.to < to && !startsCell(tokens[run.to]))) return null;
+  const [title, figures] = [tokens.slice(from, run.from), tokens.slice(run.from, run.to)];
+  const isRow =
+    only(title, "word").length > 0 && figures.some(couldBeHours) && !SUMMARY.test(keysOf(title));
+  return isRow ? { code: null, title, figures } : null;
+}
+
+/** Cuts a stream of tokens into rows and the lines between them. */
+export function cutIntoSpans(tokens: readonly Token[]): (Span | Line)[] {
+  const stream = { tokens, termsFollow: doTermsFollow(tokens) };
+  const pieces: (Span | Line)[] = [];
+  let loose: Token[] = [];
+  let lastOnLine: Span | null = null;
+
+  const add = (body: Body, lead: Token[]): Span => {
+    if (lastOnLine) lastOnLine.trail = lead;
+    const side = lastOnLine ? lastOnLine.side + 1 : 0;
+    const span: Span = { kind: "span", ...body, lead: lastOnLine ? [] : lead, trail: [], side };
+    pieces.push(span);
+    loose = [];
+    return span;
+  };
+
+  for (let at = 0; at <= tokens.length;) {
+    const token = tokens[at];
+    if (startsLine(token)) {
+      const from = at - loose.length;
+      const body: Body | null =
+        !lastOnLine && loose.length > 0 ? uncodedRow(stream, from, at) : null;
+      if (body) {
+        lastOnLine = add(body, []);
+        at = from + body.title.length + body.figures.length;
+        continue;
+      }
+      if (lastOnLine) lastOnLine.trail = loose;
+      else if (loose.length > 0) pieces.push(lineOf(loose));
+      [loose, lastOnLine] = [[], null];
+    }
+    const body = token?.kind === "code" ? codedRow(stream, at, token, loose) : null;
+    if (body) lastOnLine = add(body, loose);
+    else if (token) loose.push(token);
+    at += 1 + (body ? body.title.length + body.figures.length : 0);
+  }
+  return pieces;
+}

@@ -1,0 +1,40 @@
+import { LEVELS } from "../vocabulary";
+import type { Token } from "../words/tokens";
+import { Gap, splitBefore, startsCell, startsLine, textOf } from "../words/words";
+
+const SECTION = /^(?:0\d{1,3}|\d{3}|[A-Z]{1,3}\d{1,3}|\d{3}[A-Z])$/;
+
+/** How many tokens before the title give the section, the campus and the level. */
+function preambleLength(tokens: readonly Token[]): number {
+  const level = tokens
+    .slice(0, 5)
+    .findIndex(
+      (token, at) =>
+        LEVELS.has(token.key) &&
+        at + 1 < tokens.length &&
+        (token.text.length === 2 || (startsCell(token) && startsCell(tokens[at + 1]))),
+    );
+  if (level >= 0) return level + 1;
+  return SECTION.test(tokens[0]?.text ?? "") ? 1 : 0;
+}
+
+/** The title among the tokens between a code and its figures. */
+export function titleOf(tokens: readonly Token[]): string | null {
+  // Of a choice, the first option stands for all. Of a pair, the first code.
+  const own = splitBefore(tokens, startsLine)
+    .filter(([first]) => first?.text !== "or")
+    .flatMap((line) => (line[0]?.text === "&" && line[1]?.kind !== "word" ? line.slice(2) : line));
+  const cells = splitBefore(own.slice(preambleLength(own)), (token) => token.gap === Gap.tab).map(
+    textOf,
+  );
+  const title = cells.find((cell) => /[^\d\s]{4}/.test(cell)) ?? cells.join(" ");
+  return trimTitle(title);
+}
+
+/** Without the dashes, bullets and leaders that part it from its neighbours. */
+export function trimTitle(text: string): string | null {
+  const from = text.search(/[^\s:,;*•·_-]/);
+  let to = text.length;
+  while (to > 0 && (/[\s:,;*_(-]/.test(text.charAt(to - 1)) || text.endsWith("..", to))) to--;
+  return from < 0 ? null : text.slice(from, to) || null;
+}
