@@ -1,5 +1,6 @@
 import { LIMITS } from "./limits";
-import { TERMS, type Semester, type SemesterDraft, type Term } from "./records";
+import { TERMS, type Plan, type Semester, type SemesterDraft, type Term } from "./records";
+import { visiblePart } from "./validation/visibleText";
 
 export const semesterSortKey = ({ term, year }: SemesterDraft) => year * 10 + TERMS.indexOf(term);
 
@@ -7,9 +8,13 @@ export const semesterSortKey = ({ term, year }: SemesterDraft) => year * 10 + TE
 export const semesterIdentity = (semester: SemesterDraft) =>
   `${semesterSortKey(semester)} ${semester.label?.normalize().toLowerCase() ?? ""}`;
 
+/** The semester that a student would take for this one: its label may differ in spaces. */
 export function findSemester(semesters: readonly Semester[], draft: SemesterDraft) {
   const identity = semesterIdentity(draft);
-  return semesters.find((semester) => semesterIdentity(semester) === identity);
+  const alike = semesters.filter(
+    (one) => visiblePart(semesterIdentity(one)) === visiblePart(identity),
+  );
+  return alike.find((one) => semesterIdentity(one) === identity) ?? alike[0];
 }
 
 function termOn(day: Date): Term {
@@ -18,18 +23,40 @@ function termOn(day: Date): Term {
   return month <= 7 ? "summer" : "fall";
 }
 
-/** The Fall or Spring after the last semester, or today's term for the first one. */
+const USUALLY_NEXT: Record<Term, Term> = {
+  winter: "spring",
+  spring: "fall",
+  summer: "fall",
+  fall: "spring",
+  other: "spring",
+};
+
+/** The term that has most often followed `term` for this student. The latest wins a tie. */
+function termAfter(term: Term, semesters: readonly Semester[]): Term {
+  const followers = semesters
+    .filter((next, at) => semesters[at - 1]?.term === term && next.term !== term)
+    .map((next) => next.term);
+  const times = (follower: Term) => followers.filter((one) => one === follower).length;
+  return followers.reduce(
+    (best, next) => (times(next) >= times(best) ? next : best),
+    USUALLY_NEXT[term],
+  );
+}
+
+/** The semester after the last, by the student's own pattern, or today's term for the first one. */
 export function proposeSemester(semesters: readonly Semester[], today: Date): SemesterDraft {
   const last = semesters.at(-1);
   if (!last) return { term: termOn(today), year: today.getFullYear(), label: null };
-  switch (last.term) {
-    case "winter":
-      return { term: "spring", year: last.year, label: null };
-    case "spring":
-    case "summer":
-      return { term: "fall", year: last.year, label: null };
-    case "fall":
-    case "other":
-      return { term: "spring", year: Math.min(last.year + 1, LIMITS.lastYear), label: null };
-  }
+  const term = termAfter(last.term, semesters);
+  const turnsTheYear = TERMS.indexOf(term) < TERMS.indexOf(last.term);
+  return { term, year: Math.min(last.year + Number(turnsTheYear), LIMITS.lastYear), label: null };
+}
+
+/** The first semester after all that have begun. It may not be in the plan yet. */
+export function nextSemester({ semesters, courses }: Plan, today: Date): SemesterDraft {
+  const begun = new Set(
+    courses.filter(({ status }) => status !== "planned").map((course) => course.semesterId),
+  );
+  const last = semesters.map(({ id }) => begun.has(id)).lastIndexOf(true);
+  return semesters[last + 1] ?? proposeSemester(semesters, today);
 }

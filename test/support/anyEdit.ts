@@ -4,9 +4,13 @@ import { moveCourse } from "../../src/domain/edits/moves";
 import type { Edit } from "../../src/domain/edits/edit";
 import { deleteGroup, moveGroup, saveGroup } from "../../src/domain/edits/groups";
 import { setHideTaken } from "../../src/domain/edits/preferences";
-import { deleteLetter, resetScale, saveLetter } from "../../src/domain/edits/scale";
-import { deleteSemester, saveSemester } from "../../src/domain/edits/semesters";
+import { deleteLetter, matchSchool, resetScale, saveLetter } from "../../src/domain/edits/scale";
+import { deleteSemester, saveSemester, usingSemester } from "../../src/domain/edits/semesters";
+import { addToGroup, addToSemester, takeOutOfGroup } from "../../src/domain/picking";
+import { SCHOOL_CHOICES } from "../../src/domain/presets";
 import type { TableName } from "../../src/domain/records";
+import { planRetake } from "../../src/domain/retakes/planRetake";
+import { settled } from "../../src/domain/retakes/settled";
 import {
   anyCourseDraft,
   anyGroupDraft,
@@ -34,8 +38,8 @@ export const anyEdit = fc
         const oneOrNone = (table: TableName) => nth([...plan[table], undefined], where)?.id;
         const { status, grade } = courseFor(plan);
         const edits = [
-          saveCourse(courseFor(plan), undefined, flag),
-          saveCourse(courseFor(plan), oneOf("courses"), flag),
+          saveCourse(courseFor(plan)),
+          saveCourse(courseFor(plan), oneOf("courses")),
           setResult(oneOf("courses"), { status, grade }),
           deleteCourse(oneOf("courses")),
           moveCourse(oneOf("courses"), {
@@ -51,7 +55,15 @@ export const anyEdit = fc
           deleteLetter(oneOf("scale")),
           resetScale,
           setHideTaken(flag),
+          addToGroup(oneOrNone("groups") ?? "missing", new Set([oneOf("courses")])),
+          takeOutOfGroup(oneOf("courses"), oneOrNone("groups") ?? "missing"),
+          usingSemester(semester, (id) => addToSemester(id, new Set([oneOf("courses")]))),
+          planRetake(oneOf("courses"), courseFor(plan)),
+          matchSchool(
+            nth(SCHOOL_CHOICES, which),
+            new Map(plan.scale.map((one) => [one.letter, "B"])),
+          ),
         ];
-        return nth(edits, kind)(plan, context);
+        return settled(nth(edits, kind), () => flag)(plan, context);
       },
   );

@@ -17,6 +17,15 @@ export type Edit = (plan: Plan, context: EditContext) => Plan | Refusal;
 
 export const isRefusal = (result: Plan | Refusal): result is Refusal => "refused" in result;
 
+/** One edit made of several. The first refusal ends it. */
+export const inTurn =
+  (...edits: Edit[]): Edit =>
+  (plan, context) =>
+    edits.reduce<Plan | Refusal>(
+      (last, edit) => (isRefusal(last) ? last : edit(last, context)),
+      plan,
+    );
+
 export const GONE: Refusal = { refused: "gone" };
 
 /** Refuses a new record (no id) in a full table, and a change to one that is no longer there. */

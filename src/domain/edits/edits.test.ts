@@ -39,6 +39,50 @@ describe("deleting", () => {
 });
 
 describe("semesters", () => {
+  test.each([
+    [[null, "Session I", "Session II", "session iv", "Session V", "Session IX"]],
+    [["Block 1", "Block2", "Block 10", "Study abroad"]],
+  ])("sessions run by label, whichever was entered first: %j", (labels) => {
+    const edits = [...labels]
+      .reverse()
+      .map((label) => saveSemester({ term: "summer", year: 2026, label }));
+    expect(edited(planOf({}), ...edits).semesters.map(({ label }) => label)).toEqual(labels);
+  });
+
+  test("a label or letter that differs only in its spaces is refused, unless it is already stored", () => {
+    const plan = planOf({
+      semesters: ["Session I", "SessionI"].map((label) => ({ year: 2026, label })),
+      scale: [
+        ["A+", 4],
+        ["A +", 4],
+      ],
+    });
+    const session = (label: string, id?: string) =>
+      saveSemester({ term: "fall", year: 2026, label }, id);
+    expect(attempt(plan, session("Session  I\u200b"))).toEqual({ refused: "repeatedSemester" });
+    expect(attempt(plan, saveLetter({ letter: "A\u00a0+", points: 3 }))).toEqual({
+      refused: "repeatedLetter",
+    });
+    const next = edited(
+      plan,
+      session("SessionI", "s2"),
+      saveLetter({ letter: "A +", points: 3 }, "e2"),
+    );
+    expect(next.scale[1].points).toBe(3);
+  });
+
+  test("a student on quarters is proposed quarters", () => {
+    let plan = planOf({ semesters: [{ year: 2025 }, { term: "winter", year: 2026 }] });
+    for (let more = 0; more < 4; more++)
+      plan = edited(plan, saveSemester(proposeSemester(plan.semesters, new Date())));
+    expect(plan.semesters.slice(2).map(({ term, year }) => `${term} ${year}`)).toEqual([
+      "spring 2026",
+      "fall 2026",
+      "winter 2027",
+      "spring 2027",
+    ]);
+  });
+
   test("run Winter, Spring, Summer, Fall, Other within a year", () => {
     const saves = [...TERMS].sort().map((term) => saveSemester({ term, year: 2026, label: null }));
     expect(

@@ -30,7 +30,7 @@ export const deleteGroup =
     const released = withCourses(rest, members);
     // A course that has another group is never deleted with this one.
     const groupless = members.filter((course) => course.groupId === null);
-    return fate === "delete" ? withoutCourses(released, groupless, now) : released;
+    return fate === "delete" ? withoutCourses(released, groupless) : released;
   };
 
 export const moveGroup =

@@ -1,6 +1,7 @@
 import { gradeSpeller, letterKey } from "../grades";
-import { defaultScale } from "../newPlan";
+import { newScale } from "../newPlan";
 import { byPoints } from "../order";
+import { DEFAULT_LETTERS, hasSameLetters, presetLetters, type SchoolChoice } from "../presets";
 import {
   findById,
   type Course,
@@ -8,6 +9,7 @@ import {
   type ScaleEntry,
   type ScaleEntryDraft,
 } from "../records";
+import { visiblePart } from "../validation/visibleText";
 import { withCourses } from "./courses";
 import { checkRoom, GONE, revise, withSaved, type Edit, type Refusal } from "./edit";
 import { nextSortIndex } from "./placement";
@@ -43,10 +45,11 @@ export const saveLetter =
   (plan, { now, newId }) => {
     const refusal = checkRoom(plan, "scale", id);
     if (refusal) return refusal;
-    const twin = plan.scale.find((entry) => letterKey(entry.letter) === letterKey(draft.letter));
-    if (twin && twin.id !== id) return { refused: "repeatedLetter" };
-
     const stored = findById(plan.scale, id);
+    const looks = ({ letter }: ScaleEntryDraft) => visiblePart(letterKey(letter));
+    const hasTwin = plan.scale.some((entry) => entry !== stored && looks(entry) === looks(draft));
+    if (hasTwin && stored?.letter !== draft.letter) return { refused: "repeatedLetter" };
+
     if (stored?.letter === draft.letter && stored.points === draft.points) return plan;
     const entry = {
       ...(stored ?? { id: newId(), sortIndex: nextSortIndex(plan.scale) }),
@@ -66,4 +69,24 @@ export const deleteLetter =
     return withScale(plan, scale, now);
   };
 
-export const resetScale: Edit = (plan, { now, newId }) => withScale(plan, defaultScale(newId), now);
+/** For each letter that a new scale lacks, the grade that takes its courses. */
+export type Regrades = ReadonlyMap<string, string>;
+
+export const replaceScale =
+  (letters: readonly ScaleEntryDraft[], regrades?: Regrades): Edit =>
+  (plan, { now, newId }) => {
+    if (hasSameLetters(plan.scale, letters)) return plan;
+    const scale = newScale(letters, newId);
+    const spell = gradeSpeller(scale);
+    return withScale(plan, scale, now, (letter) => spell(regrades?.get(letter) ?? letter));
+  };
+
+export const resetScale = replaceScale(DEFAULT_LETTERS);
+
+export const matchSchool =
+  ({ preset, aPlus, gpaDecimals, gpaRounding }: SchoolChoice, regrades?: Regrades): Edit =>
+  (plan, context) =>
+    replaceScale(preset ? presetLetters(preset, aPlus) : plan.scale, regrades)(
+      withPreferences(plan, { gpaDecimals, gpaRounding }),
+      context,
+    );

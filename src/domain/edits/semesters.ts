@@ -2,7 +2,7 @@ import { byCalendar } from "../order";
 import { findById, type SemesterDraft } from "../records";
 import { findSemester, semesterSortKey } from "../semesters";
 import { withCourses } from "./courses";
-import { checkRoom, GONE, newStamp, revise, withSaved, type Edit } from "./edit";
+import { checkRoom, GONE, inTurn, newStamp, revise, withSaved, type Edit } from "./edit";
 
 export const saveSemester =
   (draft: SemesterDraft, id?: string): Edit =>
@@ -18,6 +18,17 @@ export const saveSemester =
       ? revise(stored, fields, context.now)
       : { ...fields, ...newStamp(context) };
     return { ...plan, semesters: withSaved(plan.semesters, [semester], byCalendar) };
+  };
+
+/** An edit that needs a semester, which is added first where the plan lacks it. */
+export const usingSemester =
+  (draft: SemesterDraft, editFor: (semesterId: string) => Edit): Edit =>
+  (plan, context) => {
+    const stored = findSemester(plan.semesters, draft);
+    const edit = stored
+      ? editFor(stored.id)
+      : inTurn(saveSemester(draft), usingSemester(draft, editFor));
+    return edit(plan, context);
   };
 
 export const deleteSemester =

@@ -62,3 +62,17 @@ test.each<Example<string>>([
 ])("%s refuses %j", (field, typed, rule) => {
   expect(FIELDS[field].safeParse(typed).error?.issues[0].message).toBe(rule);
 });
+
+test("a form takes text that can't be seen as empty", () => {
+  const unseen = "\u200b \u3164\u2060";
+  expect(groupForm.safeParse({ name: unseen, requiredHours: "" }).error?.issues).toMatchObject([
+    { message: "nameMissing" },
+  ]);
+  expect(semesterForm.parse({ term: "fall", year: "2026", label: unseen }).label).toBeNull();
+});
+
+test.each(["", "0"])("a menu can't require %j hours", (requiredHours) => {
+  expect(
+    groupForm.safeParse({ name: "Arts", requiredHours, isMenu: true }).error?.issues,
+  ).toMatchObject([{ message: "menuHours", path: ["requiredHours"] }]);
+});
