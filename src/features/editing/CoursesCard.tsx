@@ -5,21 +5,24 @@ import { GradeChip } from "../../components/chips/GradeChip";
 import { CardSlice } from "../../components/rows/CardSlice";
 import { Row } from "../../components/rows/Row";
 import { gradeOf, gradeTable } from "../../domain/grades";
-import type { Course } from "../../domain/records";
+import type { Course, Plan } from "../../domain/records";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
-import { courseDetail, semesterNameOf } from "../wording/wording";
+import { courseDetails } from "../wording/wording";
 
 const PAGE = 20;
 
 interface Props {
   courses: readonly Course[];
+  /** For courses that aren't stored yet: the plan that would hold them. */
+  plan?: Plan;
   onOpen?: (id: string) => void;
 }
 
 /** The courses that a sheet is about. */
-export function CoursesCard({ courses, onOpen }: Props) {
-  const { scale, semesters } = usePlan((state) => state.plan);
+export function CoursesCard({ courses, plan: given, onOpen }: Props) {
+  const plan = usePlan((state) => given ?? state.plan);
+  const detailOf = courseDetails(plan);
   const [shown, setShown] = useState(PAGE);
   return (
     <Card>
@@ -27,10 +30,10 @@ export function CoursesCard({ courses, onOpen }: Props) {
         <CardSlice key={course.id} first={at === 0}>
           <Row
             title={course.title}
-            detail={courseDetail(course, semesterNameOf(course, semesters))}
+            detail={detailOf(course)}
             onPress={onOpen && (() => onOpen(course.id))}
           >
-            <GradeChip status={course.status} grade={gradeOf(course, gradeTable(scale))} />
+            <GradeChip status={course.status} grade={gradeOf(course, gradeTable(plan.scale))} />
           </Row>
         </CardSlice>
       ))}

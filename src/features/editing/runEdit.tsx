@@ -6,6 +6,7 @@ import type { Edit } from "../../domain/edits/edit";
 import type { PlanStore, Undo } from "../../provider/planStore";
 import { t } from "../../translations";
 import { causeOf } from "./causes";
+import { editAskingAboutRetakes } from "./retakeQuestions";
 
 /** Says what failed and why. Resolves true where the student takes `retry`. */
 export const reportFailure = (title: string, error: unknown, retry?: string) =>
@@ -30,14 +31,19 @@ export function reportSaved(text: string, undo?: Undo): void {
   showNotice({ text, onUndo: undo && (() => takeBack(undo)) });
 }
 
-/** Makes an edit, and says so if it fails. With `done`, a notice says that and offers Undo. */
-export async function runEdit(store: PlanStore, edit: Edit, done?: string): Promise<boolean> {
-  try {
-    const undo = await store.edit(edit);
-    if (done) reportSaved(done, undo);
-    return true;
-  } catch (error) {
-    reportNotSaved(error);
-    return false;
-  }
+async function reportOutcome(editing: Promise<Undo | undefined>, done?: string): Promise<boolean> {
+  const undo = await editing.catch(reportNotSaved);
+  if (undo && done) reportSaved(done, undo);
+  return !!undo;
 }
+
+/**
+ * Makes an edit, asks what it leaves open about retakes, and says so if it fails.
+ * With `done`, a notice says that and offers Undo. Resolves with whether it was saved.
+ */
+export const runEdit = (store: PlanStore, edit: Edit, done?: string) =>
+  reportOutcome(editAskingAboutRetakes(store, edit), done);
+
+/** The same, for an edit that has settled its retakes itself. */
+export const saveEdit = (store: PlanStore, edit: Edit, done?: string) =>
+  reportOutcome(store.edit(edit), done);

@@ -11,8 +11,6 @@ import { t } from "../../translations";
 
 interface Props {
   title: string;
-  /** From useRecordForm. */
-  guard: ReactNode;
   onSave: () => void;
   onSaveAndAdd?: () => void;
   onDelete?: () => void;
@@ -21,15 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function FormScreen({
-  title,
-  guard,
-  onSave,
-  onSaveAndAdd,
-  onDelete,
-  forecast,
-  children,
-}: Props) {
+export function FormScreen({ title, onSave, onSaveAndAdd, onDelete, forecast, children }: Props) {
   const navigation = useNavigation();
   // With large text, a full bar would leave no room for the form. Then only Save stays in it.
   const roomy = useHasRoom(280);
@@ -62,7 +52,6 @@ export function FormScreen({
           </View>
         </View>
       </BottomBar>
-      {guard}
     </StackedScreen>
   );
 }

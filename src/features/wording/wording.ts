@@ -1,11 +1,14 @@
 import { PASS, WITHDRAWN, type Grade } from "../../domain/grades";
+import { groupsOf, optionTest } from "../../domain/membership";
 import {
   findById,
+  type Plan,
   type Course,
   type GroupDraft,
   type Semester,
   type SemesterDraft,
 } from "../../domain/records";
+import { notOwed } from "../../domain/retakes/attempts";
 import { formatGradePoints, formatPoints, toHours } from "../../domain/statistics/figures";
 import type { Tally } from "../../domain/statistics/tally";
 import { t } from "../../translations";
@@ -27,13 +30,9 @@ export function semesterName(semester?: SemesterDraft | null): string {
     : t("semesterName.plain", { term, year });
 }
 
-/** Every drawn row asks again at each edit. */
-const semesterNames = new WeakMap<Semester, string>();
-
 export function semesterNameOf(course: Course, semesters: readonly Semester[]) {
   const semester = findById(semesters, course.semesterId);
-  if (semester && !semesterNames.has(semester)) semesterNames.set(semester, semesterName(semester));
-  return semester && semesterNames.get(semester);
+  return semester && semesterName(semester);
 }
 
 export function gradeName(letter: string): string {
@@ -62,3 +61,31 @@ export const courseDetail = (course: Course, place?: string) =>
     course.isTransfer && t("courseRow.transfer"),
     course.excludeFromGpa && t("courseRow.excluded"),
   );
+
+/** The heading that a row stands under, which its second line needn't repeat. */
+export type Under = { groupId: string | null } | "semester";
+
+/** Writes the second line of any course of `plan`. */
+export function courseDetails(plan: Plan) {
+  const groups = new Map(plan.groups.map((group) => [group.id, group.name]));
+  const semesters = new Map<string | null, Semester>(plan.semesters.map((one) => [one.id, one]));
+  const [isOption, waived] = [optionTest(plan), notOwed(plan)];
+  const namesOf = (ids: readonly string[]) => ids.map((id) => groups.get(id)).join(", ");
+
+  return (course: Course, under?: Under) => {
+    const semester = semesters.get(course.semesterId);
+    const others =
+      typeof under === "object" ? groupsOf(course).filter((id) => id !== under.groupId) : [];
+    return dotted(
+      course.code,
+      t("count.hours", { count: course.creditHours }),
+      under === "semester" ? namesOf(groupsOf(course)) : semester && semesterName(semester),
+      isOption(course) && t("courseRow.option"),
+      others.length > 0 && t("courseRow.alsoIn", { groups: namesOf(others) }),
+      under !== "semester" && course.status === "in_progress" && t("status.in_progress"),
+      course.isReplaced && t(waived.has(course) ? "courseRow.notOwed" : "courseRow.retaken"),
+      course.isTransfer && t("courseRow.transfer"),
+      course.excludeFromGpa && t("courseRow.excluded"),
+    );
+  };
+}

@@ -1,23 +1,27 @@
 import { useEffect, useState } from "react";
+import { Button } from "../../components/buttons/Button";
 import { SideBySide } from "../../components/layout/SideBySide";
-import { saveCourse } from "../../domain/edits/courses";
 import { LIMITS } from "../../domain/limits";
+import { courseAfter, NEW_COURSE } from "../../domain/newCourse";
 import type { CourseDraft } from "../../domain/records";
 import { courseForm } from "../../domain/validation/forms";
-import { usePlanStore } from "../../provider/usePlan";
-import { t } from "../../translations";
-import type { ScreenProps } from "../navigation";
 import { askToDeleteCourse } from "../../features/editing/deleting";
 import { FormScreen } from "../../features/forms/FormScreen";
 import { FormText } from "../../features/forms/FormText";
+import { useChoice } from "../../features/forms/useChoice";
 import { useRecordForm } from "../../features/forms/useRecordForm";
 import { useStoredRecord } from "../../features/forms/useStoredRecord";
-import { askAboutRetake } from "./askAboutRetake";
+import { usePlanStore } from "../../provider/usePlan";
+import { t } from "../../translations";
+import type { ScreenProps } from "../navigation";
+import { askHowToSave } from "./askHowToSave";
 import { CourseForecast } from "./CourseForecast";
 import { CourseSwitches } from "./CourseSwitches";
-import { CLEARED, NEW_COURSE, toValues } from "./courseValues";
+import { toValues } from "./courseValues";
+import { OtherGroups } from "./OtherGroups";
 import { PlacePickers } from "./PlacePickers";
 import { ResultPickers } from "./ResultPickers";
+import { usePlannedRetake } from "./usePlannedRetake";
 
 const HOURS = {
   least: 0,
@@ -28,45 +32,55 @@ const HOURS = {
   up: t("course.moreHours"),
 };
 
-export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
-  const { id, groupId = null, semesterId = null } = route.params;
+export function CourseEditScreen({ route, navigation }: ScreenProps<"CourseEdit">) {
+  const { id, retakeOf, groupId = null, semesterId = null } = route.params;
   const store = usePlanStore();
   const stored = useStoredRecord("courses", id);
+  const retake = usePlannedRetake(retakeOf);
   // Not live: while a saved form slides away, its course would be counted twice.
-  const [overall, setOverall] = useState(() => store.getState().statistics.gpa);
-  const { form, fields, guard, submit, save, finish } = useRecordForm({
+  const [base, setBase] = useState(store.getState);
+  const { form, fields, submit, save, finish } = useRecordForm({
     schema: courseForm,
-    initial: toValues(stored ?? { ...NEW_COURSE, groupId, semesterId }),
+    initial: toValues(stored ?? retake?.draft ?? { ...NEW_COURSE, groupId, semesterId }),
   });
+  const isCompleted = useChoice(form, "status").value === "completed";
 
   // Semester Edit hands back the semester that it made for this course.
+  const { setValue } = form;
   useEffect(() => {
-    if (semesterId) form.setValue("semesterId", semesterId, { shouldDirty: true });
-  }, [form, semesterId]);
+    if (semesterId) setValue("semesterId", semesterId, { shouldDirty: true });
+  }, [setValue, semesterId]);
 
   async function saveDraft(draft: CourseDraft): Promise<boolean> {
-    const counted = await askAboutRetake(store.getState().plan, draft, stored?.id);
-    return !!counted && save(saveCourse(draft, stored?.id, counted === "once"), draft.title);
+    if (retake) return save(retake.editFor(draft), draft.title);
+    const saving = await askHowToSave(store.getState().plan, draft, id);
+    return !!saving && save(saving.edit, draft.title, saving.answers);
   }
 
   const onSave = submit(async (draft) => {
     if (await saveDraft(draft)) finish();
   });
 
+  // The form clears before the write, so that the next course can be typed during a slow one.
   const onSaveAndAdd = submit(async (draft) => {
-    if (!(await saveDraft(draft))) return;
-    setOverall(store.getState().statistics.gpa);
-    form.reset(toValues({ ...draft, ...CLEARED }), { keepFieldsRef: true });
+    const typed = form.getValues();
+    form.reset(toValues(courseAfter(draft)), { keepFieldsRef: true });
     fields.inputs.get("title")?.focus();
+    if (await saveDraft(draft)) setBase(store.getState());
+    else form.reset(typed, { keepFieldsRef: true, keepDefaultValues: true });
+  });
+
+  const onPlanRetake = submit(async (draft) => {
+    if (form.formState.isDirty && !(await saveDraft(draft))) return;
+    finish(() => navigation.replace("CourseEdit", { retakeOf: id }));
   });
 
   return (
     <FormScreen
-      title={t(stored ? "course.editTitle" : "course.newTitle")}
-      forecast={<CourseForecast form={form} stored={stored} overall={overall} />}
-      guard={guard}
+      title={t(stored ? "course.editTitle" : retake ? "retake.plan" : "course.newTitle")}
+      forecast={<CourseForecast form={form} stored={stored} base={base} />}
       onSave={onSave}
-      onSaveAndAdd={onSaveAndAdd}
+      onSaveAndAdd={retake ? undefined : onSaveAndAdd}
       onDelete={stored && (async () => (await askToDeleteCourse(store, stored)) && finish())}
     >
       <FormText
@@ -94,10 +108,14 @@ export function CourseEditScreen({ route }: ScreenProps<"CourseEdit">) {
           stepping={HOURS}
         />
       </SideBySide>
-      <PlacePickers form={form} />
+      <PlacePickers form={form} proposed={retake?.proposedSemester} />
+      <OtherGroups form={form} />
       <ResultPickers form={form} />
       <CourseSwitches form={form} />
       <FormText of={fields} name="notes" label={t("course.notes")} multiline />
+      {stored && isCompleted && (
+        <Button look="second" icon="restart" label={t("retake.plan")} onPress={onPlanRetake} />
+      )}
     </FormScreen>
   );
 }

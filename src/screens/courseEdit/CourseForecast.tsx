@@ -1,33 +1,33 @@
+import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { gradeTable } from "../../domain/grades";
+import { saveCourse } from "../../domain/edits/courses";
+import { gpaAfter } from "../../domain/forecast";
+import { NEW_COURSE } from "../../domain/newCourse";
 import type { Course } from "../../domain/records";
-import { useFormatGpa } from "../../features/gpa/useFormatGpa";
-import { gpaAfterSaving } from "../../domain/statistics/gpaAfterSaving";
-import { emptyTally, type Tally } from "../../domain/statistics/tally";
+import { formatGpa, NO_GPA } from "../../domain/statistics/figures";
 import { courseForm } from "../../domain/validation/forms";
-import { usePlan } from "../../provider/usePlan";
 import { GpaForecast } from "../../features/gpa/GpaForecast";
+import type { PlanState } from "../../provider/planStore";
 import type { CourseForm } from "./courseValues";
 
 interface Props {
   form: CourseForm;
   stored?: Course;
-  overall: Tally;
+  /** What the course will be saved into. */
+  base: PlanState;
 }
 
-export function CourseForecast({ form: { control }, stored, overall }: Props) {
-  const formatGpa = useFormatGpa();
-  const grades = usePlan((state) => gradeTable(state.plan.scale));
+export function CourseForecast({ form: { control }, stored, base: { plan, statistics } }: Props) {
   const [typedHours, grade = null, excludeFromGpa] = useWatch({
     control,
     name: ["creditHours", "grade", "excludeFromGpa"],
   });
   const creditHours = courseForm.shape.creditHours.safeParse(typedHours).data;
-  const forecast =
-    creditHours === undefined
-      ? emptyTally()
-      : gpaAfterSaving(overall, grades, stored, { creditHours, grade, excludeFromGpa });
-  const [before, after] = [formatGpa(overall), formatGpa(forecast)];
+  const after = useMemo(() => {
+    if (creditHours === undefined) return NO_GPA;
+    const typed = { creditHours, grade, excludeFromGpa, status: "completed" as const };
+    return gpaAfter(plan, saveCourse({ ...(stored ?? NEW_COURSE), ...typed }, stored?.id));
+  }, [plan, stored, creditHours, grade, excludeFromGpa]);
 
-  return <GpaForecast before={before} after={after} />;
+  return <GpaForecast before={formatGpa(statistics.gpa, plan.preferences)} after={after} />;
 }

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { Card } from "../../components/cards/Card";
 import { SwitchRow } from "../../components/fields/SwitchRow";
 import { CardSlice } from "../../components/rows/CardSlice";
@@ -10,10 +11,18 @@ export function CourseSwitches({ form }: { form: CourseForm }) {
   const transfer = useChoice(form, "isTransfer");
   const excluded = useChoice(form, "excludeFromGpa");
   const replaced = useChoice(form, "isReplaced");
+  // A stored transfer credit is taken to have been excluded by Transfer.
+  const excludedByTransfer = useRef(transfer.value);
 
   function turnTransfer(on: boolean) {
     transfer.onChange(on);
-    if (on) excluded.onChange(true);
+    if (on) excludedByTransfer.current = !excluded.value;
+    if (excludedByTransfer.current) excluded.onChange(on);
+  }
+
+  function turnExcluded(on: boolean) {
+    excludedByTransfer.current = false;
+    excluded.onChange(on);
   }
 
   return (
@@ -25,13 +34,18 @@ export function CourseSwitches({ form }: { form: CourseForm }) {
         onChange={turnTransfer}
       />
       <CardSlice>
-        <SwitchRow label={t("course.exclude")} detail={t("course.excludeDetail")} {...excluded} />
+        <SwitchRow
+          label={t("course.exclude")}
+          detail={t(replaced.value ? "course.gradeLeftOut" : "course.excludeDetail")}
+          value={excluded.value}
+          onChange={turnExcluded}
+        />
       </CardSlice>
       {status === "completed" && (
         <CardSlice>
           <SwitchRow
             label={t("course.replaced")}
-            detail={t("course.replacedDetail")}
+            detail={t(excluded.value ? "course.hoursLeftOut" : "course.replacedDetail")}
             value={!!replaced.value}
             onChange={replaced.onChange}
           />

@@ -1,36 +1,13 @@
-import { View } from "react-native";
-import { GradeChip } from "../../components/chips/GradeChip";
 import { SideBySide } from "../../components/layout/SideBySide";
 import { Picker } from "../../components/fields/Picker";
-import { AppText } from "../../components/text/AppText";
-import { gradeTable, type Grade } from "../../domain/grades";
+import { gradeTable } from "../../domain/grades";
 import { STATUSES } from "../../domain/records";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { mayClearGrade } from "../../features/editing/mayClearGrade";
+import { gradeOption } from "../../features/forms/gradeOption";
 import { useChoice } from "../../features/forms/useChoice";
-import { gradeCaption, gradeName } from "../../features/wording/wording";
 import type { CourseForm } from "./courseValues";
-
-const gradeOption = (grade: Grade) => ({
-  value: grade.letter,
-  label: gradeName(grade.letter),
-  face: (
-    <>
-      <View className="-ml-1.5">
-        <GradeChip grade={grade} />
-      </View>
-      <AppText
-        variant={grade.thousandths === null ? "small" : "body"}
-        color="muted"
-        numberOfLines={1}
-        className="shrink"
-      >
-        {gradeCaption(grade)}
-      </AppText>
-    </>
-  ),
-});
 
 export function ResultPickers({ form }: { form: CourseForm }) {
   const grades = usePlan((state) => gradeTable(state.plan.scale));

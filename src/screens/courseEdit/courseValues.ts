@@ -6,25 +6,8 @@ import type { courseForm } from "../../domain/validation/forms";
 type CourseValues = input<typeof courseForm>;
 export type CourseForm = Omit<UseFormReturn<CourseValues, unknown, CourseDraft>, "formState">;
 
-/** What "Save and add another" clears. It keeps the rest. */
-export const CLEARED = {
-  title: "",
-  code: null,
-  alsoGroupIds: [],
-  grade: null,
-  isReplaced: false,
-  notes: null,
-};
-
-export const NEW_COURSE: CourseDraft = {
-  ...CLEARED,
-  groupId: null,
-  semesterId: null,
-  status: "planned",
-  creditHours: 3,
-  isTransfer: false,
-  excludeFromGpa: false,
-};
+/** No id is empty or holds a NUL, so neither can be mistaken for one. */
+export const [NEW_SEMESTER, PROPOSED_SEMESTER] = ["", "\0"];
 
 export const toValues = (course: CourseDraft): CourseValues => ({
   ...course,

@@ -1,27 +1,27 @@
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Suggestion } from "../../components/buttons/Suggestion";
-import { GroupHeading } from "../../components/headings/GroupHeading";
+import { Card } from "../../components/cards/Card";
+import { SwitchRow } from "../../components/fields/SwitchRow";
 import { saveGroup } from "../../domain/edits/groups";
 import { groupForm } from "../../domain/validation/forms";
-import { usePlan, usePlanStore } from "../../provider/usePlan";
+import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import type { ScreenProps } from "../navigation";
+import { GroupPreview } from "./GroupPreview";
 import { askToDeleteGroup } from "../../features/editing/deleting";
 import { FormScreen } from "../../features/forms/FormScreen";
 import { FormText } from "../../features/forms/FormText";
-import { Preview } from "../../features/forms/Preview";
+import { useChoice } from "../../features/forms/useChoice";
 import { useRecordForm } from "../../features/forms/useRecordForm";
 import { useStoredRecord } from "../../features/forms/useStoredRecord";
-import { groupHours } from "../../features/wording/summaries";
 
 const USUAL_NAMES = ["group.core", "group.major", "group.electives"] as const;
 
-export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
+export function GroupEditScreen({ route, navigation }: ScreenProps<"GroupEdit">) {
   const store = usePlanStore();
   const stored = useStoredRecord("groups", route.params.id);
-  const figures = usePlan((state) => stored && state.statistics.groups.get(stored.id));
-  const { form, fields, guard, submit, save, finish } = useRecordForm({
+  const { form, fields, submit, save, finish } = useRecordForm({
     schema: groupForm,
     initial: {
       name: stored?.name ?? "",
@@ -30,11 +30,21 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
     },
   });
   const [name, typedHours] = useWatch({ control: form.control, name: ["name", "requiredHours"] });
+  const menu = useChoice(form, "isMenu");
   const requiredHours = groupForm.shape.requiredHours.safeParse(typedHours).data;
 
   const onSave = submit(async (draft) => {
-    if (await save(saveGroup(draft, stored?.id), draft.name)) finish();
+    if (!(await save(saveGroup(draft, stored?.id), draft.name))) return;
+    if (stored) return finish();
+    const reveal = store.getState().plan.groups.at(-1)?.id;
+    finish(() => navigation.popTo("Tabs", { screen: "Plan", params: { reveal } }));
   });
+
+  function turnMenu(on: boolean) {
+    menu.onChange(on);
+    // A menu's need for hours shows under that field.
+    if (form.formState.isSubmitted) void form.trigger("requiredHours");
+  }
 
   function takeName(usual: string) {
     form.setValue("name", usual, { shouldDirty: true, shouldValidate: true });
@@ -44,16 +54,15 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
   return (
     <FormScreen
       title={t(stored ? "group.editTitle" : "group.newTitle")}
-      guard={guard}
       onSave={onSave}
       onDelete={stored && (async () => (await askToDeleteGroup(store, stored)) && finish())}
     >
-      <Preview label={t("group.preview")}>
-        <GroupHeading
-          name={name.trim() || t("group.unnamed")}
-          {...groupHours(requiredHours, figures)}
-        />
-      </Preview>
+      <GroupPreview
+        id={stored?.id}
+        name={name}
+        requiredHours={requiredHours ?? null}
+        isMenu={!!menu.value}
+      />
       <FormText
         of={fields}
         name="name"
@@ -76,6 +85,14 @@ export function GroupEditScreen({ route }: ScreenProps<"GroupEdit">) {
         inputMode="decimal"
         onSubmitEditing={onSave}
       />
+      <Card className="mt-1">
+        <SwitchRow
+          label={t("menu.switch")}
+          detail={t("menu.switchDetail")}
+          value={!!menu.value}
+          onChange={turnMenu}
+        />
+      </Card>
     </FormScreen>
   );
 }

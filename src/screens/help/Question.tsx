@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Pressable } from "react-native";
+import { Tappable } from "../../components/buttons/Tappable";
 import { Icon } from "../../components/icons/Icon";
 import { RowText } from "../../components/rows/RowText";
 import { AppText } from "../../components/text/AppText";
@@ -8,7 +8,7 @@ export function Question({ question, answer }: { question: string; answer: strin
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={question}
         aria-expanded={open}
@@ -17,7 +17,7 @@ export function Question({ question, answer }: { question: string; answer: strin
       >
         <RowText title={question} />
         <Icon name={open ? "chevron-up" : "chevron-down"} />
-      </Pressable>
+      </Tappable>
       {open && (
         <AppText color="muted" className="px-gutter pb-gutter">
           {answer}

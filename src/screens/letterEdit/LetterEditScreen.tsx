@@ -1,8 +1,9 @@
 import { useWatch } from "react-hook-form";
+import { CauseCard } from "../../components/cards/CauseCard";
 import { SideBySide } from "../../components/layout/SideBySide";
 import { AppText } from "../../components/text/AppText";
 import { deleteLetter, saveLetter } from "../../domain/edits/scale";
-import { toThousandths } from "../../domain/grades";
+import { letterKey, toThousandths } from "../../domain/grades";
 import type { ScaleEntry } from "../../domain/records";
 import { formatPoints } from "../../domain/statistics/figures";
 import { letterForm } from "../../domain/validation/forms";
@@ -16,10 +17,12 @@ import { useStoredRecord } from "../../features/forms/useStoredRecord";
 import { askToChangeScale } from "../../features/scale/scaleChange";
 import { LetterPreview } from "./LetterPreview";
 
+const isPassMark = (letter: string) => ["S", "CR"].includes(letterKey(letter));
+
 export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit">) {
   const store = usePlanStore();
   const stored = useStoredRecord("scale", route.params.id);
-  const { form, fields, guard, submit, save, finish } = useRecordForm({
+  const { form, fields, submit, save, finish } = useRecordForm({
     schema: letterForm,
     initial: {
       letter: stored?.letter ?? "",
@@ -35,10 +38,12 @@ export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit"
 
   const askToDelete = ({ id, letter }: ScaleEntry) =>
     askToChangeScale(store, {
-      edit: deleteLetter(id),
-      words: {
+      edit: () => deleteLetter(id),
+      question: {
         title: t("letter.deleteTitle"),
         body: t("letter.deleteBody", { letter }),
+      },
+      words: {
         action: t("letter.deleteAction"),
         done: t("form.deleted", { name: letter }),
         blocked: t("letter.notDeleted", { letter }),
@@ -49,7 +54,6 @@ export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit"
   return (
     <FormScreen
       title={t(stored ? "letter.editTitle" : "letter.newTitle")}
-      guard={guard}
       onSave={onSave}
       onDelete={stored && (async () => (await askToDelete(stored)) && finish())}
     >
@@ -77,6 +81,7 @@ export function LetterEditScreen({ route, navigation }: ScreenProps<"LetterEdit"
           onSubmitEditing={onSave}
         />
       </SideBySide>
+      {isPassMark(typed.letter ?? "") && <CauseCard cause={t("letter.passHint")} />}
       <AppText variant="small" color="muted" className="px-0.5">
         {t("letter.failsHint")}
       </AppText>

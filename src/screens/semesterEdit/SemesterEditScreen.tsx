@@ -27,38 +27,46 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
   const figures = usePlan((state) => stored && state.statistics.semesters.get(stored.id));
   const semesters = () => store.getState().plan.semesters;
   const start = stored ?? proposeSemester(semesters(), new Date(store.services.now()));
-  const { form, fields, guard, submit, save, finish } = useRecordForm({
+  const { form, fields, submit, save, finish } = useRecordForm({
     schema: semesterForm,
     initial: { term: start.term, year: String(start.year), label: start.label ?? "" },
     fieldFor: { repeatedSemester: "label" },
   });
   const typed = useWatch({ control: form.control });
   const term = useChoice(form, "term");
+  // The preview shows each part that is valid, and leaves out a year that isn't.
+  const { shape } = semesterForm;
+  const year = shape.year.safeParse(typed.year).data;
+  const named = {
+    term: shape.term.parse(term.value),
+    year: year ?? start.year,
+    label: shape.label.safeParse(typed.label).data ?? null,
+  };
 
   // A clash with another semester shows under Label, but a new term or year mends it too.
   useEffect(() => form.clearErrors("label"), [form, typed.term, typed.year]);
 
   const onSave = submit(async (draft) => {
     if (!(await save(saveSemester(draft, stored?.id), semesterName(draft)))) return;
-    if (!route.params.forCourse) return finish();
+    if (stored) return finish();
     const semesterId = findSemester(semesters(), draft)?.id;
-    finish(() => navigation.popTo("CourseEdit", { semesterId }, { merge: true }));
+    finish(() =>
+      route.params.forCourse
+        ? navigation.popTo("CourseEdit", { semesterId }, { merge: true })
+        : navigation.popTo("Tabs", { screen: "Semesters", params: { reveal: semesterId } }),
+    );
   });
 
   return (
     <FormScreen
       title={t(stored ? "semester.editTitle" : "semester.newTitle")}
-      guard={guard}
       onSave={onSave}
       onDelete={stored && (async () => (await askToDeleteSemester(store, stored)) && finish())}
     >
       <Preview label={t("semester.preview")}>
         <SemesterHeading
-          {...semesterSummary(
-            semesterForm.safeParse(typed).data ?? start,
-            store.getState().plan.preferences,
-            figures,
-          )}
+          {...semesterSummary(named, store.getState().plan.preferences, figures)}
+          {...(year === undefined && { name: t(`term.${named.term}`) })}
         />
       </Preview>
       <SideBySide>

@@ -5,13 +5,15 @@ import { LinkButton } from "../../components/buttons/LinkButton";
 import { Card } from "../../components/cards/Card";
 import { ChipCell, ChipGrid } from "../../components/chips/ChipGrid";
 import { SectionTitle } from "../../components/layout/SectionTitle";
-import { resetScale } from "../../domain/edits/scale";
+import { replaceScale } from "../../domain/edits/scale";
 import { gradeTable, toThousandths, type Standing } from "../../domain/grades";
+import { DEFAULT_LETTERS } from "../../domain/presets";
 import type { ScaleEntry } from "../../domain/records";
 import { formatPoints } from "../../domain/statistics/figures";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { askToChangeScale } from "../../features/scale/scaleChange";
+import { MatchSchoolRow } from "./MatchSchoolRow";
 
 const Letter = memo(function Letter({
   entry,
@@ -37,18 +39,22 @@ export function ScaleSection() {
   const store = usePlanStore();
   const navigation = useNavigation();
   const scale = usePlan((state) => state.plan.scale);
+  const openCourse = (id: string) => navigation.navigate("CourseEdit", { id });
 
   const reset = () =>
     askToChangeScale(store, {
-      edit: resetScale,
-      words: {
+      edit: (regrades) => replaceScale(DEFAULT_LETTERS, regrades),
+      newLetters: DEFAULT_LETTERS,
+      question: {
         title: t("scale.resetTitle"),
         body: t("scale.resetBody"),
+      },
+      words: {
         action: t("scale.resetAction"),
         done: t("scale.wasReset"),
         blocked: t("scale.notReset"),
       },
-      openCourse: (id) => navigation.navigate("CourseEdit", { id }),
+      openCourse,
     });
 
   return (
@@ -77,6 +83,7 @@ export function ScaleSection() {
         </ChipGrid>
         <LinkButton label={t("scale.reset")} onPress={reset} className="px-2" />
       </Card>
+      <MatchSchoolRow openCourse={openCourse} />
     </View>
   );
 }

@@ -29,6 +29,10 @@ export const forms = {
     excludeDetail: "Its hours still count",
     replaced: "Retaken or replaced",
     replacedDetail: "Its hours don't count. Its grade still does",
+    gradeLeftOut: "Its grade doesn't count",
+    hoursLeftOut: "Its hours don't count",
+    remove: "Remove",
+    removeFrom: "Remove from {{name}}",
     notes: "Notes (optional)",
     saveAndAdd: "Save and add another",
     clearTitle: "Clear the grade?",
@@ -36,16 +40,9 @@ export const forms = {
     clearAction: "Clear grade",
     deleteTitle: "Delete this course?",
     deleteBody: "{{title}} will leave your plan, your hours and your GPA.",
+    deleteSharedBody:
+      "{{title}} will leave every group that it counts in, your hours and your GPA.",
     deleteAction: "Delete course",
-  },
-  retake: {
-    title: "Is this a retake?",
-    body_one:
-      "If it is, the attempt above is marked Retaken: its hours stop counting and its grade stays in your GPA. A course that earns hours each time, like an ensemble, counts both.",
-    body_other:
-      "If it is, the {{count}} attempts above are marked Retaken: their hours stop counting and their grades stay in your GPA. A course that earns hours each time, like an ensemble, counts them all.",
-    once: "Count the hours once",
-    both: "Count both",
   },
   group: {
     newTitle: "New group",
@@ -62,6 +59,11 @@ export const forms = {
     deleteBody_zero: "{{name}} has no courses, so nothing else goes with it.",
     deleteBody_one: "{{name}} has 1 course. Move it to Ungrouped, or delete it too.",
     deleteBody_other: "{{name}} has {{count}} courses. Move them to Ungrouped, or delete them too.",
+    sharedStay_one: "1 course of {{name}} is in another group too, and stays there.",
+    sharedStay_other: "{{count}} courses of {{name}} are in other groups too, and stay there.",
+    othersGo_zero: "Nothing else goes with it.",
+    othersGo_one: "Move its other course to Ungrouped, or delete that too.",
+    othersGo_other: "Move its other {{count}} courses to Ungrouped, or delete them too.",
     deleteAction: "Delete group",
     ungroupCourses: "Move courses to Ungrouped",
     deleteCourses: "Delete group and courses",
@@ -81,6 +83,12 @@ export const forms = {
     deleteBody_one: "{{name}} has 1 course. It keeps its grade and moves to Unassigned.",
     deleteBody_other:
       "{{name}} has {{count}} courses. They keep their grades and move to Unassigned.",
+    optionsAgain_one: "Without {{name}}, this course is an option again, and counts in no figure.",
+    optionsAgain_other:
+      "Without {{name}}, these {{count}} courses are options again, and count in no figure.",
+    othersMove_zero: "Nothing else changes.",
+    othersMove_one: "Its other course keeps its grade and moves to Unassigned.",
+    othersMove_other: "Its other {{count}} courses keep their grades and move to Unassigned.",
     deleteAction: "Delete semester",
   },
   letter: {
@@ -94,6 +102,8 @@ export const forms = {
     fails: "Earns no hours, like an F",
     failsHint:
       "A letter worth 0 points is your school's F: it counts in the GPA and earns no hours.",
+    passHint:
+      "If S or CR means a pass at your school, it needs no letter: give those courses the grade Pass. As a letter worth 0 points, it would fail them.",
     usedBy_zero: "No course has this grade",
     usedBy_one: "1 course has this grade and follows any change",
     usedBy_other: "{{count}} courses have this grade and follow any change",

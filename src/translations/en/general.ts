@@ -48,6 +48,9 @@ export const general = {
   grade: { pass: "Pass", withdrawn: "Withdrawn", none: "None" },
   courseRow: {
     retaken: "Retaken",
+    notOwed: "Not owed",
+    option: "Option",
+    alsoIn: "Also in {{groups}}",
     transfer: "Transfer",
     excluded: "Excluded",
     gradeOf: "Grade {{title}}, now {{result}}",

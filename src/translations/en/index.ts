@@ -1,5 +1,6 @@
 import { ahead } from "./ahead";
 import { backup } from "./backup";
+import { counting } from "./counting";
 import { forms } from "./forms";
 import { general } from "./general";
 import { help } from "./help";
@@ -13,6 +14,7 @@ import { settings } from "./settings";
 export const en = {
   ...ahead,
   ...backup,
+  ...counting,
   ...forms,
   ...general,
   ...help,

@@ -2,7 +2,7 @@ import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import {
-  createFormControl,
+  useForm,
   type Control,
   type DefaultValues,
   type FieldValues,
@@ -15,8 +15,9 @@ import { RefusedError } from "../../provider/errors";
 import { usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { causeOf } from "../editing/causes";
+import { editAskingAboutRetakes } from "../editing/retakeQuestions";
 import { reportNotSaved, reportSaved } from "../editing/runEdit";
-import { LeaveGuard } from "./LeaveGuard";
+import { useLeaveGuard } from "./useLeaveGuard";
 
 /** The type of a field error whose message is already in words. */
 export const REFUSED = "refused";
@@ -38,43 +39,53 @@ interface Setup<Typed extends FieldValues, Draft> {
 export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typed, Draft>) {
   const store = usePlanStore();
   const navigation = useNavigation();
-  const [form] = useState(() =>
-    createFormControl<Typed, unknown, Draft>({
-      resolver: standardSchemaResolver(setup.schema),
-      defaultValues: setup.initial,
-    }),
-  );
+  const form = useForm<Typed, unknown, Draft>({
+    resolver: standardSchemaResolver(setup.schema),
+    defaultValues: setup.initial,
+  });
   const [fields] = useState<TextFields<Typed, Draft>>({ control: form.control, inputs: new Map() });
-  const saving = useRef(false);
+  const saving = useRef<Promise<unknown>>(undefined);
   const finished = useRef(false);
+  const attemptsToLeave = useRef(0);
+
+  const { isDirty, isSubmitting } = form.formState;
+  useLeaveGuard(isDirty || isSubmitting, async (askToDiscard) => {
+    if (finished.current) return true;
+    // A write can't be called back, so nothing is offered for discarding until its end is known.
+    const attempt = ++attemptsToLeave.current;
+    await saving.current;
+    if (finished.current || attempt !== attemptsToLeave.current) return false;
+    const isChanged = (name: string) => form.getFieldState(name as Path<Typed>).isDirty;
+    return !Object.keys(form.getValues()).some(isChanged) || askToDiscard();
+  });
+
+  function reportNotAccepted(error: unknown) {
+    const field = error instanceof RefusedError && setup.fieldFor?.[error.refusal.refused];
+    if (field)
+      form.setError(field, { type: REFUSED, message: causeOf(error) }, { shouldFocus: true });
+    else reportNotSaved(error);
+  }
 
   return {
     form,
     fields,
-    guard: <LeaveGuard formControl={form.formControl} finished={finished} />,
 
-    /** A button's handler: validates, and ignores a second tap. */
+    /** A button's handler: validates, and does nothing while an earlier save is being written. */
     submit: (onValid: (draft: Draft) => Promise<void>) => async () => {
       if (saving.current || finished.current) return;
-      saving.current = true;
-      await form
+      saving.current = form
         .handleSubmit(onValid)()
-        .finally(() => (saving.current = false));
+        .finally(() => (saving.current = undefined));
+      await saving.current;
     },
 
-    /** Whether the edit was saved. If not, the student has been told, and the form is as it was. */
-    async save(edit: Edit, name: string): Promise<boolean> {
-      try {
-        await store.edit(edit);
-      } catch (error) {
-        const field = error instanceof RefusedError && setup.fieldFor?.[error.refusal.refused];
-        if (!field) reportNotSaved(error);
-        else
-          form.setError(field, { type: REFUSED, message: causeOf(error) }, { shouldFocus: true });
-        return false;
-      }
-      reportSaved(t("form.saved", { name }));
-      return true;
+    /** Whether the edit was saved. If not, the student knows why. */
+    async save(edit: Edit, name: string, retakeAnswers?: boolean[]): Promise<boolean> {
+      const saved = !!(await editAskingAboutRetakes(store, edit, retakeAnswers).catch(
+        reportNotAccepted,
+      ));
+      if (saved) reportSaved(t("form.saved", { name }));
+      return saved;
     },
 
     /** Leaves without asking, now that nothing can be lost. */
