@@ -7,12 +7,20 @@ import { saveCourse } from "../domain/edits/courses";
 import { deleteGroup, saveGroup } from "../domain/edits/groups";
 import { deleteLetter, saveLetter } from "../domain/edits/scale";
 import { deleteSemester, saveSemester } from "../domain/edits/semesters";
+import { inOrder } from "../domain/order";
 import { sqliteStorage } from "../services/database/sqliteStorage";
 import { NEW_DEVICE, type PlanRepository } from "./repository";
 
 const [JUNIOR, RETAKES] = [casePlan("junior"), casePlan("retakes")];
-const DEVICE = { appearance: "dark", changedSinceBackup: true } as const;
-const KEPT = { replacedAt: 5, backupText: '{\n  "kept": true\n}', changedSinceBackup: true };
+const DEVICE = { appearance: "dark", changedSinceBackup: true, undoRestoreId: 1 } as const;
+const ENTRY = { id: 1, replacedAt: 5, inBackup: true };
+const KEPT = { ...ENTRY, backupText: '{\n  "kept": true\n}' };
+const RESTORED = { plan: RETAKES, device: DEVICE, keep: [KEPT] };
+
+async function listed(repository: PlanRepository) {
+  const stored = await repository.list();
+  return { ...stored, plan: inOrder(stored.plan) };
+}
 
 describe.each([
   ["the fake", memoryStorage],
@@ -29,7 +37,7 @@ describe.each([
 
   test("takes the first plan at first launch only", async () => {
     const reopened = await storage.open(() => RETAKES);
-    expect(await reopened.list()).toEqual({ plan: JUNIOR, device: NEW_DEVICE, keptAt: null });
+    expect(await listed(reopened)).toEqual({ plan: JUNIOR, device: NEW_DEVICE, kept: [] });
   });
 
   test("saves and deletes in every table at once", async () => {
@@ -44,28 +52,32 @@ describe.each([
       deleteLetter("e12"),
     );
     await repository.write(changesBetween(JUNIOR, plan), DEVICE);
-    expect(await repository.list()).toEqual({ plan, device: DEVICE, keptAt: null });
+    expect(await listed(repository)).toEqual({ plan, device: DEVICE, kept: [] });
   });
 
-  test("replaces everything, and sets, leaves or clears the kept plan", async () => {
-    await repository.replaceAll(RETAKES, DEVICE, KEPT);
-    expect(await repository.list()).toEqual({ plan: RETAKES, device: DEVICE, keptAt: 5 });
-    await repository.replaceAll(JUNIOR, DEVICE);
-    expect(await repository.readKept()).toEqual(KEPT);
-    await repository.replaceAll(JUNIOR, DEVICE, null);
-    expect(await repository.readKept()).toBeNull();
+  test("replaces everything, and adds, leaves or drops a kept plan", async () => {
+    await repository.replaceAll(RESTORED);
+    expect(await listed(repository)).toEqual({ plan: RETAKES, device: DEVICE, kept: [ENTRY] });
+    await repository.replaceAll({ plan: JUNIOR, device: DEVICE });
+    expect(await repository.readKept(1)).toBe(KEPT.backupText);
+    await repository.replaceAll({ plan: JUNIOR, device: DEVICE, drop: [1] });
+    expect((await repository.list()).kept).toEqual([]);
   });
 
   test("a failed write names its fault and changes nothing", async () => {
     storage.failNextWrite();
-    await expect(repository.replaceAll(RETAKES, DEVICE, KEPT)).rejects.toMatchObject({
+    await expect(repository.replaceAll(RESTORED)).rejects.toMatchObject({
       fault: "full",
     });
-    expect(await repository.list()).toEqual({ plan: JUNIOR, device: NEW_DEVICE, keptAt: null });
+    expect(await listed(repository)).toEqual({ plan: JUNIOR, device: NEW_DEVICE, kept: [] });
   });
 
   test("starts over with a plan that later launches find", async () => {
-    await storage.startOver(RETAKES);
-    expect((await (await storage.open(() => JUNIOR)).list()).plan).toEqual(RETAKES);
+    await storage.startOver(RESTORED);
+    expect(await listed(await storage.open(() => JUNIOR))).toEqual({
+      plan: RETAKES,
+      device: DEVICE,
+      kept: [ENTRY],
+    });
   });
 });

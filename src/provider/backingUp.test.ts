@@ -1,9 +1,10 @@
 import { casePlan } from "../../test/support/cases";
 import { onDisk, openStore } from "../../test/support/openStore";
-import { NOW } from "../../test/support/plans";
+import { NOW, planOf } from "../../test/support/plans";
 import { deleteCourse } from "../domain/edits/courses";
 import { setHideTaken } from "../domain/edits/preferences";
-import { prepareBackup } from "./backingUp";
+import { NEW_DEVICE } from "../interfaces/repository";
+import { isBackupDue, prepareBackup } from "./backingUp";
 import { ReadBackError } from "./errors";
 
 const JUNIOR = casePlan("junior");
@@ -61,3 +62,23 @@ test("a cancelled folder picker saves nothing", async () => {
   files.folder = null;
   expect(await (await prepareBackup(store)).saveToFolder!()).toBe(false);
 });
+
+test.each([
+  [9, null, true, false],
+  [10, null, true, true],
+  [10, 29, true, false],
+  [10, 30, true, true],
+  [10, 400, false, false],
+  [9, 30, true, false],
+])(
+  "with %i courses, a backup %s days old and changed: %s, a reminder is due: %s",
+  (courses, days, changedSinceBackup, due) => {
+    const plan = planOf({
+      courses: Array(courses).fill({}),
+      preferences: { lastBackupAt: days && NOW - days * 86_400_000 },
+    });
+    expect(
+      isBackupDue({ plan, device: { ...NEW_DEVICE, changedSinceBackup }, kept: [] }, NOW),
+    ).toBe(due);
+  },
+);

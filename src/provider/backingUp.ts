@@ -1,13 +1,14 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { readBackup } from "../domain/backup/readBackup";
 import { backupFileName, writeBackup } from "../domain/backup/writeBackup";
-import type { PlanState, PlanStore } from "./planStore";
+import type { Stored } from "../interfaces/repository";
+import type { PlanStore } from "./planStore";
 import { ReadBackError } from "./errors";
 
 const REMIND_FROM = { courses: 10, days: 30 };
 
 /** Whether enough work is in no backup to remind the student of it. */
-export function isBackupDue({ plan, device }: PlanState, now: number): boolean {
+export function isBackupDue({ plan, device }: Stored, now: number): boolean {
   if (plan.courses.length < REMIND_FROM.courses) return false;
   const { lastBackupAt } = plan.preferences;
   return (

@@ -11,3 +11,6 @@ export class RefusedError extends Error {
 
 /** A file did not hold what had just been written to it. */
 export class ReadBackError extends Error {}
+
+/** The plan changed between a question about replacing it and the answer. */
+export class OvertakenError extends Error {}

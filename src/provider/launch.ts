@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { mendPlan } from "../domain/backup/mendPlan";
 import { newPlan } from "../domain/newPlan";
-import type { Plan } from "../domain/records";
-import type { PlanRepository } from "../interfaces/repository";
+import type { PlanRepository, Replacement, Stored } from "../interfaces/repository";
 import type { Services } from "../interfaces/services";
-import { createPlanStore, type PlanStore } from "./planStore";
+import { createPlanStore, type PlanKeeper, type PlanStore } from "./planStore";
 
 type LaunchState =
   { stage: "opening" } | { stage: "open"; store: PlanStore } | { stage: "failed"; error: unknown };
@@ -11,16 +11,47 @@ type LaunchState =
 export interface Launch {
   services: Services;
   state: StoreApi<LaunchState>;
-  /** Puts `plan` in a new database, for when the old one is damaged. */
-  startOver(plan: Plan): Promise<void>;
+  /** Puts `contents` in a new database and opens that, for when the old one is damaged. */
+  startOver(contents: Replacement): Promise<void>;
+}
+
+/** The stored plan can be read, but breaks the rules. No figure is shown until it is mended. */
+export class FlawedPlanError extends Error {
+  readonly stored: Stored;
+  /** It writes to a new database, which takes over the earlier plans. */
+  readonly keeper: PlanKeeper;
+
+  constructor(stored: Stored, keeper: PlanKeeper) {
+    super("The stored plan is flawed");
+    this.stored = stored;
+    this.keeper = keeper;
+  }
 }
 
 /** Starts opening the database at once, so that the wait overlaps React's own start. */
 export function startLaunch(services: Services): Launch {
   const state = createStore<LaunchState>(() => ({ stage: "opening" }));
+  const startOver = (contents: Replacement) => services.storage.startOver(contents).then(adopt);
 
-  async function adopt(repository: PlanRepository) {
-    state.setState({ stage: "open", store: await createPlanStore(services, repository) }, true);
+  const successorOf = ({ readKept }: PlanRepository, stored: Stored): PlanKeeper => ({
+    services,
+    settled: async () => stored,
+    readKept,
+    async replaceAll({ plan, device, keep = [], drop = [] }) {
+      const carried = [];
+      for (const entry of stored.kept.filter(({ id }) => !drop.includes(id))) {
+        carried.push({ ...entry, backupText: await readKept(entry.id) });
+      }
+      await startOver({ plan, device, keep: [...carried, ...keep] });
+    },
+  });
+
+  async function adopt(repository: PlanRepository): Promise<void> {
+    const stored = await repository.list();
+    const { plan, damage } = mendPlan(stored.plan);
+    if (damage.length > 0) throw new FlawedPlanError(stored, successorOf(repository, stored));
+    const store = createPlanStore(services, repository, { ...stored, plan });
+    state.setState({ stage: "open", store }, true);
   }
 
   services.storage
@@ -28,5 +59,5 @@ export function startLaunch(services: Services): Launch {
     .then(adopt)
     .catch((error: unknown) => state.setState({ stage: "failed", error }, true));
 
-  return { services, state, startOver: (plan) => services.storage.startOver(plan).then(adopt) };
+  return { services, state, startOver };
 }

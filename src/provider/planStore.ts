@@ -4,9 +4,9 @@ import { isRefusal, type Edit } from "../domain/edits/edit";
 import { withPreferences } from "../domain/edits/preferences";
 import type { Plan } from "../domain/records";
 import { computeStatistics, type Statistics } from "../domain/statistics/statistics";
-import type { Appearance, KeptPlan, PlanRepository, Stored } from "../interfaces/repository";
+import type { Appearance, PlanRepository, Replacement, Stored } from "../interfaces/repository";
 import type { Services } from "../interfaces/services";
-import { RefusedError } from "./errors";
+import { OvertakenError, RefusedError } from "./errors";
 import { createWriteQueue } from "./writeQueue";
 
 export interface PlanState extends Stored {
@@ -15,32 +15,33 @@ export interface PlanState extends Stored {
   revision: number;
 }
 
-interface Replacement {
-  plan: Plan;
-  changedSinceBackup: boolean;
-  kept?: KeptPlan | null;
+/** What a restore needs of the place that holds the plan. */
+export interface PlanKeeper {
+  services: Services;
+  /** What is stored, once the writes that are under way have ended. */
+  settled(): Promise<Stored>;
+  readKept(id: number): Promise<string>;
+  /** Refused unless `basis`, from which the replacement was worked out, is still what is stored. */
+  replaceAll(replacement: Replacement, basis: Stored): Promise<void>;
 }
 
 /** Takes an edit back. It is refused once the plan has changed again. */
 export type Undo = () => Promise<void>;
 
 /** Actions reject with RefusedError or StorageError, and then the state is as it was. */
-export interface PlanStore extends Pick<StoreApi<PlanState>, "getState" | "subscribe"> {
-  services: Services;
+export interface PlanStore extends Pick<StoreApi<PlanState>, "getState" | "subscribe">, PlanKeeper {
   edit(edit: Edit): Promise<Undo>;
   setAppearance(appearance: Appearance): Promise<void>;
   /** Records that `saved`, the plan as it stood at `savedAt`, is safe in a backup. */
   markBackedUp(saved: Plan, savedAt: number): Promise<void>;
-  replaceAll(replace: (current: PlanState) => Replacement): Promise<void>;
-  readKept(): Promise<KeptPlan | null>;
 }
 
-export async function createPlanStore(
+export function createPlanStore(
   services: Services,
   repository: PlanRepository,
-): Promise<PlanStore> {
+  stored: Stored,
+): PlanStore {
   const derive = (plan: Plan) => ({ plan, statistics: computeStatistics(plan) });
-  const stored = await repository.list();
   const { getState, setState, subscribe } = createStore<PlanState>(() => ({
     ...stored,
     ...derive(stored.plan),
@@ -106,16 +107,19 @@ export async function createPlanStore(
         return commit(withPreferences(plan, { lastBackupAt: savedAt }), changedMeanwhile);
       }),
 
-    replaceAll: (replace) =>
+    replaceAll: (replacement, basis) =>
       enqueue(async () => {
         const current = getState();
-        const { plan, changedSinceBackup, kept } = replace(current);
-        const device = { ...current.device, changedSinceBackup };
-        await repository.replaceAll(plan, device, kept);
-        const keptAt = kept === undefined ? current.keptAt : (kept?.replacedAt ?? null);
-        setState({ ...derive(plan), device, keptAt, revision: current.revision + 1 });
+        if (current !== basis) throw new OvertakenError();
+        await repository.replaceAll(replacement);
+        const { plan, device, keep = [], drop = [] } = replacement;
+        const kept = [...current.kept.filter(({ id }) => !drop.includes(id)), ...keep].map(
+          ({ id, replacedAt, inBackup }) => ({ id, replacedAt, inBackup }),
+        );
+        setState({ ...derive(plan), device, kept, revision: current.revision + 1 });
       }),
 
-    readKept: () => enqueue(() => repository.readKept()),
+    settled: () => enqueue(async () => getState()),
+    readKept: (id) => enqueue(() => repository.readKept(id)),
   };
 }

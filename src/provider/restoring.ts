@@ -1,14 +1,11 @@
 import { readBackupText } from "../domain/backup/bytes";
 import type { Backup } from "../domain/backup/format";
 import { readBackup } from "../domain/backup/readBackup";
-import { writeBackup } from "../domain/backup/writeBackup";
 import { withPreferences } from "../domain/edits/preferences";
-import { isEmptyPlan } from "../domain/newPlan";
 import type { Plan } from "../domain/records";
 import type { BackupFiles } from "../interfaces/files";
-import type { KeptPlan } from "../interfaces/repository";
-import { RefusedError } from "./errors";
-import type { PlanState, PlanStore } from "./planStore";
+import { KEPT_PLANS, keepCurrent } from "./earlierPlans";
+import type { PlanKeeper } from "./planStore";
 
 /** Validates all of a backup, and gives its plan as a restore would store it. */
 export function openBackup(text: string): Backup {
@@ -22,32 +19,21 @@ export async function pickBackup(files: BackupFiles): Promise<Backup | null> {
   return file && openBackup(await readBackupText(file.size, file.bytes));
 }
 
-function keep({ plan, device }: PlanState, replacedAt: number): KeptPlan | undefined {
-  if (isEmptyPlan(plan)) return undefined;
+/** Works out a restore, so that the student is told all that it does before `commit` does it. */
+export async function prepareRestore(keeper: PlanKeeper, plan: Plan) {
+  const basis = await keeper.settled();
+  const { keep, drop } = await keepCurrent(keeper, basis);
+  const needsRoom = basis.kept.length + keep.length - drop.length > KEPT_PLANS;
+  const leaving = needsRoom
+    ? (basis.kept.find((entry) => entry.inBackup) ?? basis.kept[0])
+    : undefined;
+  const device = { ...basis.device, changedSinceBackup: false, undoRestoreId: keep[0]?.id ?? null };
+
   return {
-    replacedAt,
-    backupText: writeBackup({ plan, exportedAt: replacedAt }),
-    changedSinceBackup: device.changedSinceBackup,
+    keepsCurrent: keep.length > 0,
+    /** The earlier plan that makes room. */
+    leaving,
+    commit: () =>
+      keeper.replaceAll({ plan, device, keep, drop: leaving ? [leaving.id] : drop }, basis),
   };
-}
-
-export const restore = (store: PlanStore, plan: Plan) =>
-  store.replaceAll((current) => ({
-    plan,
-    changedSinceBackup: false,
-    kept: keep(current, store.services.now()),
-  }));
-
-/** The plan that the last restore replaced, and the swap that brings it back. */
-export async function prepareUndoRestore(store: PlanStore) {
-  const kept = await store.readKept();
-  if (!kept) throw new RefusedError({ refused: "gone" });
-  const earlier = readBackup(kept.backupText);
-  const swap = () =>
-    store.replaceAll((current) => ({
-      plan: earlier.plan,
-      changedSinceBackup: kept.changedSinceBackup,
-      kept: keep(current, store.services.now()) ?? null,
-    }));
-  return { earlier, swap };
 }

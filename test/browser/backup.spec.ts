@@ -1,11 +1,12 @@
 import * as fc from "fast-check";
 import { readFileSync } from "node:fs";
 import { anyPlan } from "../support/arbitraries";
-import { caseText, EXPECTED, fixturePath } from "../support/cases";
+import { alteredCase, caseText, EXPECTED, fixturePath } from "../support/cases";
 import { exactFigures } from "../support/exactFigures";
 import { failNextBackupFile, failNextWrite } from "../support/mishaps";
 import { backupOf } from "../support/plans";
 import { seededPlan } from "../support/seededPlan";
+import { changeTheScale } from "../tour/safety";
 import { expect, test } from "./fixtures";
 
 /** A backup without the two times that making or restoring one sets. */
@@ -48,9 +49,7 @@ test("the card tells the truth through a cancel, a failure, a backup and an edit
   await student.tap("Yes, it's saved");
   await expect(student.text("Last saved today")).toBeVisible();
 
-  await student.tap("A, 4.00 points");
-  await student.field("Points").fill("5");
-  await student.tap("Save");
+  await changeTheScale(student, "5");
   await expect(student.text("Changed since the backup today")).toBeVisible();
   await student.reopen();
   await student.goTo("Settings");
@@ -70,22 +69,61 @@ test.describe("in Los Angeles", () => {
   });
 });
 
-test("“Undo restore” outlasts a restart, and swaps the plans either way", async ({ student }) => {
-  await student.restore(caseText("junior"));
-  await student.restore(caseText("retakes"));
-  for (const [now, next] of [
-    [EXPECTED.retakes, EXPECTED.junior],
-    [EXPECTED.junior, EXPECTED.retakes],
-  ]) {
+test("after two wrong restores and a restart, “Undo restore” works once, and every plan comes back", async ({
+  student,
+}) => {
+  for (const name of ["junior", "retakes", "exact-half"]) await student.restore(caseText(name));
+  async function goBack(now: string, next: string) {
+    const name = `${EXPECTED[now].gpa} now, ${EXPECTED[next].gpa} after`;
+    await expect(student.page.getByRole("group", { name })).toBeVisible();
+    await student.tap("Go back to this plan");
+    await student.expectFigures(EXPECTED[next]);
     await student.reopen();
     await student.goTo("Settings");
-    await student.tap(/^Undo restore/);
-    await expect(
-      student.page.getByRole("group", { name: `${now.gpa} now, ${next.gpa} after` }),
-    ).toBeVisible();
-    await student.tap("Swap the plans");
-    await student.expectFigures(next);
+    await expect(student.button(/^Earlier plans/)).toContainText("2 plans are kept");
+    await expect(student.button(/^Undo restore/)).toBeHidden();
   }
+
+  await student.reopen();
+  await student.goTo("Settings");
+  await student.tap(/^Undo restore/);
+  await goBack("exact-half", "retakes");
+  await student.tap(/^Earlier plans/);
+  await student.tap(/4 groups, 9 semesters, 39 courses.*3\.64/);
+  await goBack("retakes", "junior");
+  await student.tap(/^Earlier plans/);
+  await student.tap(new RegExp(EXPECTED["exact-half"].gpa));
+  await goBack("junior", "exact-half");
+});
+
+test("Me asks for a backup once the plan has changed and its last one is 30 days old", async ({
+  student,
+}) => {
+  await student.restore(
+    alteredCase("junior", (file) => (file.exportedAt = Date.now() - 30 * 86_400_000)),
+  );
+  const reminder = student.button(/^Back up your plan/);
+  await student.expectFigures(EXPECTED.junior);
+  await expect(reminder).toBeHidden();
+  await changeTheScale(student, "4.3");
+  await student.goTo("Me");
+  await expect(reminder).toContainText("The last backup was 30 days ago");
+  await student.tap(/^Back up your plan/);
+  await student.tap("Yes, it's saved");
+  await expect(student.notice()).toContainText("Backup saved");
+  await expect(reminder).toBeHidden();
+});
+
+test("a list of courses is refused by Restore, which leads to Import courses", async ({
+  student,
+}) => {
+  await student.goTo("Settings");
+  await student.pickFile("Restore", "Fall 2025\nBIO 101 General Biology 4 A-", "courses.txt");
+  await expect(student.sheet("Not a valid backup file")).toContainText(
+    /a list of courses.*degree-plan-/,
+  );
+  await student.tap("Import courses");
+  await expect(student.heading("Import courses")).toBeVisible();
 });
 
 test("a restore that fails, and is then cancelled, changes nothing", async ({ student }) => {

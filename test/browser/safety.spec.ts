@@ -1,10 +1,15 @@
 import { caseText, EXPECTED } from "../support/cases";
 import { exactFigures } from "../support/exactFigures";
 import {
+  changeStoredText,
   crashAScreen,
+  cutFirstLaunchShort,
   damageDatabase,
   databaseDigest,
+  limitStorage,
   makeDatabaseNewer,
+  reopenAfter,
+  reopenWithout,
   spoilWrite,
 } from "../support/mishaps";
 import { backupOf } from "../support/plans";
@@ -69,6 +74,94 @@ for (const page of [0, 5]) {
     await student.expectFigures(EXPECTED.retakes);
   });
 }
+
+test("a stored B that became a J is named with the other damage, and mending keeps the rest", async ({
+  student,
+}) => {
+  await changeStoredText(student.page, { "completedB\x03": "completedJ", s25spring: "s25sprung" });
+  await expect(student.page.getByTestId("damage")).toContainText([
+    "Sprung 2025",
+    "Its grade reads J",
+  ]);
+  await student.choose("Grade", "B");
+  await student.tap("Mend my plan");
+  await expect(student.errors()).toContainText([
+    "Choose one.",
+    "Sprung 2025 still needs an answer",
+  ]);
+  await student.choose("Term", "Spring");
+  await student.tap("Mend my plan");
+  await student.expectFigures(EXPECTED.junior);
+  await student.reopen();
+  const { courses, semesters } = JSON.parse((await student.backUp()).text);
+  expect(JSON.parse(caseText("junior"))).toMatchObject({ courses, semesters });
+});
+
+test("a new plan starts beside a damaged file, and still saves after the fifth time", async ({
+  student,
+}) => {
+  const digests = [];
+  for (let generation = 1; generation <= 5; generation++) {
+    digests.push(await damageDatabase(student.page, 0, generation));
+    await student.tap("Start a new plan");
+    await student.tap("Start an empty plan");
+    await student.expectFigures({ gpa: "—" });
+  }
+  await student.reopen();
+  await student.restore(caseText("retakes"));
+  expect(await databaseDigest(student.page)).toBe(digests[0]);
+  await student.reopen();
+  await student.expectFigures(EXPECTED.retakes);
+});
+
+test("damage to the header that a browser stores before the database loses nothing", async ({
+  student,
+}) => {
+  // Its padding, path, flags and digest, and then all of it.
+  const patches = [300, 5, 514, 518].map((at) => ({ at, bytes: [88] }));
+  for (const patch of [...patches, { at: 0, bytes: Array(4096).fill(0) }]) {
+    await reopenAfter(student.page, [patch]);
+    await student.expectFigures(EXPECTED.junior);
+  }
+});
+
+test("a first launch that was cut short opens and saves the next time", async ({ student }) => {
+  await cutFirstLaunchShort(student.page, 2);
+  await student.reopen();
+  await student.restore(caseText("retakes"));
+  await student.expectFigures(EXPECTED.retakes);
+});
+
+test("a first launch with 2 to 40 KB free says so, and opens once there is room", async ({
+  browser,
+  site,
+}) => {
+  for (const kilobytes of [2, 10, 40]) {
+    const student = new Student(await browser.newPage());
+    await limitStorage(student.page, site, kilobytes * 1024);
+    await student.page.goto(site);
+    await expect(student.text("storage is full")).toBeVisible();
+    await limitStorage(student.page, site);
+    await student.tap("Try again");
+    await student.expectFigures({ gpa: "—" });
+    await student.page.close();
+  }
+});
+
+test("SQLite that fails to load is named as the cause, and a second try opens the plan", async ({
+  student,
+  complaints,
+}) => {
+  for (const files of ["**/worker-*.js", "**/*.wasm"]) {
+    await reopenWithout(student.page, files);
+    await expect(student.heading("Pennant didn't finish loading")).toBeVisible();
+    await student.tap("Try again");
+    await student.expectFigures(EXPECTED.junior);
+  }
+  expect(
+    complaints.splice(0).filter((text) => !/wasm|ArrayBuffer|Failed to load/.test(text)),
+  ).toEqual([]);
+});
 
 test("a database from a newer version asks for an update, and is left untouched", async ({
   student,

@@ -1,4 +1,3 @@
-import { inOrder } from "../../src/domain/order";
 import { TABLE_NAMES, type Plan } from "../../src/domain/records";
 import {
   NEW_DEVICE,
@@ -12,7 +11,7 @@ import {
 export function memoryStorage(): PlanStorage & { failNextWrite(): void } {
   let plan: Plan;
   let device = NEW_DEVICE;
-  let kept: KeptPlan | null = null;
+  let kept: KeptPlan[] = [];
   let failing = false;
 
   function beginWrite() {
@@ -22,8 +21,8 @@ export function memoryStorage(): PlanStorage & { failNextWrite(): void } {
   }
 
   const repository: PlanRepository = {
-    list: async () => ({ plan: inOrder(plan), device, keptAt: kept?.replacedAt ?? null }),
-    readKept: async () => kept,
+    list: async () => ({ plan, device, kept: kept.map(({ backupText: _, ...entry }) => entry) }),
+    readKept: async (id) => kept.find((one) => one.id === id)?.backupText ?? "",
 
     async write(changes, newDevice = device) {
       beginWrite();
@@ -38,9 +37,10 @@ export function memoryStorage(): PlanStorage & { failNextWrite(): void } {
       device = newDevice;
     },
 
-    async replaceAll(newPlan, newDevice, newKept = kept) {
+    async replaceAll({ keep = [], drop = [], ...next }) {
       beginWrite();
-      [plan, device, kept] = [newPlan, newDevice, newKept];
+      ({ plan, device } = next);
+      kept = [...kept.filter(({ id }) => !drop.includes(id)), ...keep];
     },
   };
 
@@ -50,8 +50,8 @@ export function memoryStorage(): PlanStorage & { failNextWrite(): void } {
       plan ??= firstPlan();
       return repository;
     },
-    async startOver(newPlan) {
-      await repository.replaceAll(newPlan, NEW_DEVICE, null);
+    async startOver(contents) {
+      await repository.replaceAll({ ...contents, drop: kept.map(({ id }) => id) });
       return repository;
     },
   };

@@ -57,7 +57,7 @@ test.each([
 test("a picked file loses its byte-order mark, and is refused if it isn't UTF-8", async () => {
   phone.document = { bytes: Buffer.from("\ufeff{}") };
   expect(await pickText()).toBe("{}");
-  phone.document = { bytes: Buffer.from("Español", "latin1") };
+  phone.document = { bytes: Buffer.from('["Español"]', "latin1") };
   await expect(pickText()).rejects.toMatchObject({ flaw: { cause: "notUtf8" } });
 });
 

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 /** The browser's SQLite keeps each database behind a header of this size, which starts with its path. */
 const HEADER = 4096;
@@ -6,24 +6,34 @@ const HEADER = 4096;
 /** Goes to a page of the same origin without the app, whose worker holds the file. */
 const leaveApp = (page: Page) => page.goto(new URL("/splash.svg", page.url()).href);
 
-async function onDatabaseFile(page: Page, patch?: { at: number; bytes: number[] }) {
+interface Patch {
+  /** Counted from the start of `find` in the stored file, or else from the start of that file. */
+  at: number;
+  bytes: number[];
+  find?: string;
+}
+
+/** Gives a digest of the stored file. */
+async function onDatabaseFile(page: Page, patches: Patch[], generation = 1) {
   await leaveApp(page);
   return page.evaluate(
-    async ([header, change]) => {
+    async ([header, changes, name]) => {
       const folder = await (
         await navigator.storage.getDirectory()
       ).getDirectoryHandle("expo-sqlite");
       for await (const handle of folder.values()) {
-        const path = await (await handle.getFile()).slice(0, header).text();
-        if (!path.includes("pennant-1.db\0")) continue;
-        for (let tries = 0; change && tries < 50; tries++) {
+        const text = new TextDecoder("latin1").decode(await (await handle.getFile()).arrayBuffer());
+        if (!text.slice(0, header).includes(name)) continue;
+        for (let tries = 0; changes.length > 0 && tries < 50; tries++) {
           const writer = await handle.createWritable({ keepExistingData: true }).catch(() => null);
           if (writer) {
-            await writer.write({
-              type: "write",
-              position: header + change.at,
-              data: new Uint8Array(change.bytes),
-            });
+            for (const { at, bytes, find = "" } of changes) {
+              await writer.write({
+                type: "write",
+                position: text.indexOf(find) + at,
+                data: new Uint8Array(bytes),
+              });
+            }
             await writer.close();
             break;
           }
@@ -34,24 +44,51 @@ async function onDatabaseFile(page: Page, patch?: { at: number; bytes: number[] 
       }
       throw new Error("There is no database");
     },
-    [HEADER, patch] as const,
+    [HEADER, patches, `pennant-${generation}.db\0`] as const,
   );
 }
 
-export const databaseDigest = (page: Page) => onDatabaseFile(page);
+export const databaseDigest = (page: Page) => onDatabaseFile(page, []);
 
-async function reopenAfter(page: Page, patch: { at: number; bytes: number[] }) {
-  const digest = await onDatabaseFile(page, patch);
+export async function reopenAfter(page: Page, patches: Patch[], generation?: number) {
+  const digest = await onDatabaseFile(page, patches, generation);
   await page.goto(new URL("/", page.url()).href);
   return digest;
 }
 
-export const damageDatabase = (page: Page, at = 0) =>
-  reopenAfter(page, { at, bytes: Array(4096).fill(88) });
+export const damageDatabase = (page: Page, at = 0, generation?: number) =>
+  reopenAfter(page, [{ at: HEADER + at, bytes: Array(4096).fill(88) }], generation);
 
 /** Byte 60 of a SQLite file starts its user_version. */
 export const makeDatabaseNewer = (page: Page) =>
-  reopenAfter(page, { at: 60, bytes: [0, 0, 0, 99] });
+  reopenAfter(page, [{ at: HEADER + 60, bytes: [0, 0, 0, 99] }]);
+
+/** Overwrites the first place where the database holds each text. A row's texts run together there. */
+export const changeStoredText = (page: Page, changes: Record<string, string>) =>
+  reopenAfter(
+    page,
+    Object.entries(changes).map(([find, text]) => ({ find, at: 0, bytes: [...Buffer.from(text)] })),
+  );
+
+/** Leaves only so many empty files, as a first launch does that ends while SQLite makes them. */
+export async function cutFirstLaunchShort(page: Page, files: number) {
+  await leaveApp(page);
+  await expect(() =>
+    page.evaluate(async (count) => {
+      const root = await navigator.storage.getDirectory();
+      await root.removeEntry("expo-sqlite", { recursive: true });
+      const folder = await root.getDirectoryHandle("expo-sqlite", { create: true });
+      for (let made = 0; made < count; made++)
+        await folder.getFileHandle(`f${made}`, { create: true });
+    }, files),
+  ).toPass();
+}
+
+/** Without `bytes`, the limit is lifted. */
+export async function limitStorage(page: Page, origin: string, bytes?: number) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: bytes });
+}
 
 /** Lets `writes` writes reach the disk under SQLite. The next finds it full, or stalls for that many ms. */
 export const spoilWrite = (page: Page, writes: number, mishap: "full" | number) =>
@@ -116,4 +153,11 @@ export async function reopenWithFullDisk(page: Page) {
     { times: 1 },
   );
   await page.reload();
+}
+
+export async function reopenWithout(page: Page, files: string) {
+  await page.context().route(files, (route) => route.abort());
+  await page.reload();
+  await page.getByRole("button", { name: "Try again" }).waitFor();
+  await page.context().unroute(files);
 }

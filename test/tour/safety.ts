@@ -1,13 +1,25 @@
+import { expect } from "@playwright/test";
 import { alteredCase, caseText } from "../support/cases";
 import {
+  changeStoredText,
   crashAScreen,
   damageDatabase,
   failNextBackupFile,
   makeDatabaseNewer,
   reopenAsSecondTab,
   reopenWithFullDisk,
+  reopenWithout,
 } from "../support/mishaps";
+import type { Student } from "../support/Student";
 import type { Legs } from "./legs";
+
+/** The quickest change to a plan from Settings. */
+export async function changeTheScale(student: Student, pointsForA: string) {
+  await student.goTo("Settings");
+  await student.tap("A, 4.00 points");
+  await student.field("Points").fill(pointsForA);
+  await student.tap("Save");
+}
 
 export const safety: Legs = {
   async backup(student, stop) {
@@ -18,6 +30,9 @@ export const safety: Legs = {
     );
     await student.sheet().waitFor();
     await stop("invalid-backup-sheet");
+    await student.pickFile("Choose another file", "BIO 101 General Biology 4 A-", "courses.txt");
+    await student.button("Import courses").waitFor();
+    await stop("course-list-as-backup-sheet");
     await student.pickFile("Choose another file", caseText("junior"));
     await student.sheet("Restore this backup?").waitFor();
     await stop("restore-sheet");
@@ -32,6 +47,42 @@ export const safety: Legs = {
     await stop("backup-failed-sheet");
     await student.download("Try again");
     await stop("backup-question-sheet");
+  },
+
+  async earlierPlans(student, stop) {
+    const lastYears = alteredCase("junior", (file) => (file.exportedAt = Date.UTC(2025, 4, 4)));
+    for (let plan = 0; plan <= 10; plan++) {
+      await student.restore(lastYears, "Settings");
+      await changeTheScale(student, `4.${10 + plan * 2}`);
+      if (plan !== 3) continue;
+      await student.tap(/^Earlier plans/);
+      await student.sheet().waitFor();
+      await stop("earlier-plans-sheet");
+      await student.tap("Close");
+    }
+    await student.pickFile("Restore", caseText("retakes"));
+    const leaving = student.page.getByTestId("leaving-plan");
+    await expect(leaving).toContainText(/will be deleted.*39 courses.*3\.68/s);
+    await student.button("Cancel").scrollIntoViewIfNeeded();
+    await stop("restore-names-the-plan-that-goes");
+    await student.tap("Cancel");
+    await student.goTo("Me");
+    await student.page.getByTestId("backup-reminder").scrollIntoViewIfNeeded();
+    await stop("me-backup-reminder");
+  },
+
+  async mending(student, stop) {
+    await student.restore(caseText("junior"));
+    await changeStoredText(student.page, { "completedB\x03": "completedJ", "\x08e1A": "\x08e1P" });
+    await student.tap("Mend my plan");
+    await student.heading("Part of your plan is damaged").scrollIntoViewIfNeeded();
+    await stop("mend");
+    await student.pickFile("Restore from a backup", caseText("retakes"));
+    await student.tap("Replace all data");
+    await student.goTo("Settings");
+    await student.tap(/^Undo restore/);
+    await student.button("Cancel").scrollIntoViewIfNeeded();
+    await stop("flawed-earlier-plan-sheet");
   },
 
   async trouble(student, stop) {
@@ -49,12 +100,17 @@ export const safety: Legs = {
       .first()
       .waitFor();
     await stop("database-storage-full");
+    await reopenWithout(student.page, "**/worker-*.js");
+    await stop("database-not-loaded");
     await makeDatabaseNewer(student.page);
     await student.button("Try again").waitFor();
     await stop("database-newer");
     await damageDatabase(student.page);
     await student.button("Try again").waitFor();
     await stop("database-damaged");
+    await student.tap("Start a new plan");
+    await stop("new-plan-sheet");
+    await student.tap("Cancel");
     await student.pickFile("Restore from a backup", caseText("junior"));
     await student.sheet().waitFor();
     await stop("start-over-sheet");

@@ -1,5 +1,5 @@
 import { LIMITS } from "../limits";
-import { InvalidBackupError } from "./format";
+import { refuse } from "./format";
 
 /** How many brackets are still open at the end, or the first depth past the limit. */
 function openBrackets(text: string): number {
@@ -17,14 +17,14 @@ function openBrackets(text: string): number {
 }
 
 export function parseJson(text: string): unknown {
-  if (!/\S/.test(text)) throw new InvalidBackupError({ cause: "empty" });
-  if (!/^\s*[[{]/.test(text)) throw new InvalidBackupError({ cause: "notJson" });
+  if (!/\S/.test(text)) refuse({ cause: "empty" });
+  if (!/^\s*[[{]/.test(text)) refuse({ cause: "notJson" });
   // Checked first: a parser spends seconds, or its stack, on millions of open brackets.
   const open = openBrackets(text);
-  if (open > LIMITS.backupDepth) throw new InvalidBackupError({ cause: "tooDeep" });
+  if (open > LIMITS.backupDepth) refuse({ cause: "tooDeep" });
   try {
     return JSON.parse(text);
   } catch {
-    throw new InvalidBackupError({ cause: open > 0 ? "cutShort" : "brokenJson" });
+    refuse({ cause: open > 0 ? "cutShort" : "brokenJson" });
   }
 }

@@ -1,5 +1,5 @@
-import { TABLE_NAMES, type TableName } from "../records";
-import type { Flaw, RecordPlace } from "./format";
+import type { TableName } from "../records";
+import type { RecordPlace } from "./format";
 
 export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === "object" && value !== null && !Array.isArray(value);
@@ -22,20 +22,8 @@ export function placeOf(table: TableName, index: number, record: unknown): Recor
     .map((field) => (isObject(record) ? record[field] : undefined))
     .filter((part) => typeof part === "string" || typeof part === "number")
     .join(" ")
+    .replaceAll("\0", "")
     .trim();
-  return { table, index, name: excerpt(name) || undefined };
-}
-
-/** Names the record and the field at the path where validation failed. */
-export function flawAt(file: Record<string, unknown>, path: readonly PropertyKey[]): Flaw {
-  const [head, index, field] = path;
-  const table = TABLE_NAMES.find((name) => name === head);
-  const list = table && file[table];
-  if (!table || !Array.isArray(list) || typeof index !== "number") {
-    return { cause: "badValue", field: String(path.at(-1)) };
-  }
-  const record = placeOf(table, index, list[index]);
-  return field === undefined
-    ? { cause: "notARecord", record }
-    : { cause: "badValue", field: String(field), record };
+  const points = isObject(record) && typeof record.points === "number" ? record.points : undefined;
+  return { table, index, name: excerpt(name) || undefined, points };
 }

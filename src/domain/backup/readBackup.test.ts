@@ -11,6 +11,8 @@ import { writeBackup } from "./writeBackup";
 
 const JUNIOR = caseText("junior");
 const altered = alteredCase.bind(null, "junior");
+const withPreferences = (changed: object) =>
+  altered((file) => Object.assign(file.preferences, changed));
 const open = async (file: string | Uint8Array) =>
   readBackup(await readBackupText(null, async () => Buffer.from(file)));
 const rewritten = (change: (key: string, value: unknown) => unknown) =>
@@ -66,6 +68,31 @@ test("dangling references become null, and the course stays", () => {
   expect(plan.courses[0]).toMatchObject({ id: "c1", groupId: null, semesterId: null });
 });
 
+test.each([
+  [
+    "repeats, its own and missing ones are dropped",
+    "core",
+    ["major", "core", "x", "major"],
+    "core",
+    ["major"],
+  ],
+  ["the first becomes its own where it has none", null, ["major", "math"], "major", ["math"]],
+  ["the first that exists takes a missing own group's place", "x", ["y", "math"], "math", []],
+  ["null is none", "core", null, "core", []],
+])("of a course's other groups, %s", (_, groupId, alsoGroupIds, own, others) => {
+  const { plan } = readBackup(
+    altered((file) => Object.assign(file.courses[0], { groupId, alsoGroupIds })),
+  );
+  expect(plan.courses[0]).toMatchObject({ groupId: own, alsoGroupIds: others });
+});
+
+test.each([
+  { degreeHours: 0.5, goalGpa: 0.01, gpaDecimals: 3, gpaRounding: "cut" },
+  { degreeHours: 600, goalGpa: 10, gpaDecimals: 2, gpaRounding: "round" },
+])("the preferences %j restore", (preferences) => {
+  expect(readBackup(withPreferences(preferences)).plan.preferences).toMatchObject(preferences);
+});
+
 test("a backup is written as the examples are, with isReplaced only where it is true", () => {
   expect(writeBackup(readBackup(JUNIOR)).trim()).toBe(JUNIOR.trim());
 });
@@ -73,11 +100,15 @@ test("a backup is written as the examples are, with isReplaced only where it is 
 test.each<[string | Uint8Array, string]>(
   [
     [" \n", "The file is empty."],
-    ["Dear diary", "isn't JSON"],
+    ["Dear diary", "some other kind of file"],
+    [Buffer.from("ffd8ffe000104a464946", "hex"), "This is a photo"],
+    ["%PDF-1.7", "This is a PDF"],
+    ["PK\x03\x04", "spreadsheet"],
+    ["Fall 2025\nBIO 101 General Biology 4 A-", "a list of courses, not a backup. Import courses"],
     [JUNIOR.replace('"version": 1,', '"version": 1'), "look for a stray comma"],
     [JUNIOR.slice(0, 5000), "cut short"],
-    [Buffer.from(`\ufeff${JUNIOR}`, "utf16le"), "isn't UTF-8"],
-    [Buffer.from(JUNIOR.replace("Spanish", "Español"), "latin1"), "isn't UTF-8"],
+    [Buffer.from(`\ufeff${JUNIOR}`, "utf16le"), "as UTF-8"],
+    [Buffer.from(JUNIOR.replace("Spanish", "Español"), "latin1"), "as UTF-8"],
     ["[".repeat(1e6), "nested far too deeply"],
     [Buffer.alloc(25 * 2 ** 20 + 1), "over 25 MB"],
     ["[]", "another format"],
@@ -116,6 +147,29 @@ test.each<[string | Uint8Array, string]>(
       altered((file) => (file.courses[38].isReplaced = true)),
       "is marked as retaken but isn't completed",
     ],
+    [altered((file) => (file.courses[0].isReplaced = "yes")), "(isReplaced) must be true or false"],
+    [
+      altered((file) => (file.courses[0].alsoGroupIds = "major")),
+      "(alsoGroupIds) must be a list of ids",
+    ],
+    [altered((file) => (file.courses[3].alsoGroupIds = [7])), "Calculus I”): its other groups"],
+    [altered((file) => (file.groups[0].isMenu = 1)), "(isMenu) must be true or false"],
+    ...[null, 0].map((requiredHours) => [
+      altered((file) =>
+        Object.assign(file.groups[0], { name: "Arts", isMenu: true, requiredHours }),
+      ),
+      "Group 1 (“Arts”) has “Choose from these” (isMenu) on, which needs required hours.",
+    ]),
+    ...[0, 601, 120.25, "120"].map((degreeHours) => [
+      withPreferences({ degreeHours }),
+      "(degreeHours) must be a number from 0.5 to 600, in steps of 0.5",
+    ]),
+    ...[0, 10.001, 3.1234].map((goalGpa) => [
+      withPreferences({ goalGpa }),
+      "(goalGpa) must be a number from 0.01 to 10",
+    ]),
+    [withPreferences({ gpaDecimals: 4 }), "(gpaDecimals) must be 2 or 3"],
+    [withPreferences({ gpaRounding: "floor" }), "(gpaRounding) must be “round” or “cut”"],
   ].map(([file, cause]) => [cause, file]),
 )("a bad file is refused with “%s”", async (cause, file) => {
   const error = await open(file).catch((thrown) => thrown);

@@ -29,3 +29,9 @@ export function writeBackup({ plan, exportedAt }: Backup): string {
   };
   return `${JSON.stringify(file, null, 2)}\n`;
 }
+
+// A student's text can't begin a line, since JSON escapes its line breaks.
+const INCIDENTAL_LINES = /\n *"(exportedAt|hideTaken|lastBackupAt)": .*/g;
+
+/** A written backup less what is none of the student's work. Equal plans give equal text. */
+export const workIn = (backupText: string) => backupText.replace(INCIDENTAL_LINES, "");

@@ -11,7 +11,7 @@ import { t } from "../../translations";
 
 const FIGURES = ["courses", "gpa", "completion"] as const;
 
-function figuresOf(plan: Plan) {
+export function figuresOf(plan: Plan) {
   const { gpa, completionPercent: percent } = computeStatistics(plan);
   return {
     courses: plan.courses.length,

@@ -1,5 +1,7 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
+import { present } from "../../components/sheets/present";
 import { Sheet } from "../../components/sheets/Sheet";
 import { AppText } from "../../components/text/AppText";
 import type { Plan } from "../../domain/records";
@@ -9,25 +11,26 @@ import { useOneAtATime } from "../../components/buttons/useOneAtATime";
 import { Comparison } from "./Comparison";
 import { planContents } from "./planContents";
 
-interface Props {
+export interface Offer {
   current?: Plan;
   incoming: Plan;
   words: Record<
     "title" | "dated" | "column" | "consequence" | "confirm" | "done" | "failed",
     string
   >;
+  /** What the student must know before agreeing. */
+  warning?: ReactNode;
   replace: () => Promise<void>;
-  close: () => void;
 }
 
-/** Sets a plan beside the current one, and puts it in its place once the student agrees. */
-export function ReplaceSheet({ current, incoming, words, replace, close }: Props) {
+function ReplaceSheet({ offer, close }: { offer: Offer; close: (replaced?: true) => void }) {
+  const { current, incoming, words, warning, replace } = offer;
   const [running, run] = useOneAtATime();
 
   async function confirm() {
     try {
       await replace();
-      close();
+      close(true);
       reportSaved(words.done);
     } catch (error) {
       void reportFailure(words.failed, error);
@@ -42,6 +45,7 @@ export function ReplaceSheet({ current, incoming, words, replace, close }: Props
       </View>
       <Comparison current={current} incoming={incoming} incomingName={words.column} />
       <AppText color="muted">{words.consequence}</AppText>
+      {warning}
       <View className="mt-1 gap-2">
         <Button
           label={running ? t("restore.working") : words.confirm}
@@ -58,3 +62,7 @@ export function ReplaceSheet({ current, incoming, words, replace, close }: Props
     </Sheet>
   );
 }
+
+/** Sets a plan beside the current one. Resolves with whether the student put it in its place. */
+export const offerReplacement = async (offer: Offer) =>
+  !!(await present<true>((close) => <ReplaceSheet offer={offer} close={close} />));

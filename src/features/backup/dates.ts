@@ -6,6 +6,8 @@ const RECENT_DAYS = 30;
 
 export const longDate = (time: number) => format(time, t("common.longDate"));
 
+export const dateAndTime = (time: number) => format(time, t("earlier.dateAndTime"));
+
 /** "today", "3 days ago" or "on May 4, 2026". */
 export function dayInWords(time: number, now: number): string {
   const days = differenceInCalendarDays(now, time);

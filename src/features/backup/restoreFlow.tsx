@@ -1,106 +1,122 @@
-import { present } from "../../components/sheets/present";
+import { Card } from "../../components/cards/Card";
+import { CauseCard } from "../../components/cards/CauseCard";
+import { ask } from "../../components/sheets/ask";
 import { InvalidBackupError, type Backup } from "../../domain/backup/format";
-import { isEmptyPlan } from "../../domain/newPlan";
+import { backupFileName } from "../../domain/backup/writeBackup";
 import type { Plan } from "../../domain/records";
-import type { BackupFiles } from "../../interfaces/files";
+import { NEW_DEVICE } from "../../interfaces/repository";
+import type { Services } from "../../interfaces/services";
+import { KEPT_PLANS } from "../../provider/earlierPlans";
 import type { Launch } from "../../provider/launch";
-import type { PlanStore } from "../../provider/planStore";
-import { openBackup, pickBackup, prepareUndoRestore, restore } from "../../provider/restoring";
+import type { PlanKeeper, PlanStore } from "../../provider/planStore";
+import { openBackup, pickBackup, prepareRestore } from "../../provider/restoring";
 import { t } from "../../translations";
+import { causeOf } from "../editing/causes";
 import { reportFailure } from "../editing/runEdit";
 import { longDate } from "./dates";
-import { ReplaceSheet } from "./ReplaceSheet";
+import { EarlierPlanRow, summaryOf } from "./EarlierPlanRow";
+import { offerReplacement, type Offer } from "./ReplaceSheet";
 
-async function chooseBackup(files: BackupFiles, text?: string): Promise<Backup | null> {
+interface Source {
+  /** Stands in for the first file. */
+  text?: string;
+  /** Opens Import courses, for a file that turns out to be a list of them. */
+  onImport?: () => void;
+}
+
+/** Resolves true where the student wants another file. */
+async function refuseFile(error: InvalidBackupError, today: number, onImport?: () => void) {
+  const importable = onImport && error.flaw.cause === "courseList";
+  const another = { label: t("restore.chooseAnother"), value: "another" } as const;
+  const answer = await ask<"another" | "import">({
+    title: t("restore.invalid"),
+    subject: () => <CauseCard cause={causeOf(error)} />,
+    body: t("restore.lookFor", { name: backupFileName(today) }),
+    choices: importable
+      ? [
+          { label: t("restore.import"), value: "import" },
+          { ...another, look: "second" },
+        ]
+      : [another],
+    cancel: t("common.close"),
+  });
+  if (answer === "import") onImport?.();
+  return answer === "another";
+}
+
+async function chooseBackup(
+  services: Services,
+  { text, onImport }: Source = {},
+): Promise<Backup | null> {
   try {
-    return text === undefined ? await pickBackup(files) : openBackup(text);
+    return text === undefined ? await pickBackup(services.files) : openBackup(text);
   } catch (error) {
-    const title = t(error instanceof InvalidBackupError ? "restore.invalid" : "restore.failed");
-    const another = await reportFailure(title, error, t("restore.chooseAnother"));
-    return another ? chooseBackup(files) : null;
+    const another = await (error instanceof InvalidBackupError
+      ? refuseFile(error, services.now(), onImport)
+      : reportFailure(t("restore.failed"), error, t("restore.chooseAnother")));
+    return another ? chooseBackup(services, { onImport }) : null;
   }
 }
 
-interface Target {
-  current?: Plan;
-  consequence: string;
-  confirm: string;
-  replace: (plan: Plan) => Promise<void>;
-}
+const wordsFor = (
+  { exportedAt }: Backup,
+  consequence: string,
+  confirm: string,
+): Offer["words"] => ({
+  title: t("restore.title"),
+  dated: t("restore.savedOn", { date: longDate(exportedAt) }),
+  column: t("restore.backup"),
+  consequence,
+  confirm,
+  done: t("restore.done"),
+  failed: t("restore.failed"),
+});
 
-function offerBackup({ plan, exportedAt }: Backup, { current, replace, ...ownWords }: Target) {
-  const words = {
-    ...ownWords,
-    title: t("restore.title"),
-    dated: t("restore.savedOn", { date: longDate(exportedAt) }),
-    column: t("restore.backup"),
-    done: t("restore.done"),
-    failed: t("restore.failed"),
-  };
-  return present((close) => (
-    <ReplaceSheet
-      current={current}
-      incoming={plan}
-      words={words}
-      replace={() => replace(plan)}
-      close={close}
-    />
-  ));
-}
-
-async function offerToRestore(store: PlanStore, backup: Backup | null): Promise<boolean> {
+/** Resolves with whether the plan was replaced. A flawed plan has no figures, and so no `current`. */
+async function restore(
+  keeper: PlanKeeper,
+  source?: Source,
+  current?: () => Plan,
+): Promise<boolean> {
+  const backup = await chooseBackup(keeper.services, source);
   if (!backup) return false;
-  const current = store.getState().plan;
-  await offerBackup(backup, {
-    current,
-    consequence: t(isEmptyPlan(current) ? "restore.replacesNothing" : "restore.replaces"),
-    confirm: t("restore.confirm"),
-    replace: (plan) => restore(store, plan),
-  });
-  return store.getState().plan !== current;
+  try {
+    const { keepsCurrent, leaving, commit } = await prepareRestore(keeper, backup.plan);
+    const consequence = t(keepsCurrent ? "restore.replaces" : "restore.replacesNothing");
+    const lost = leaving && !leaving.inBackup && (await summaryOf(keeper, leaving));
+    return await offerReplacement({
+      current: current?.(),
+      incoming: backup.plan,
+      words: wordsFor(backup, consequence, t("restore.confirm")),
+      warning: lost && (
+        <Card testID="leaving-plan">
+          <CauseCard cause={t("earlier.leaves", { most: KEPT_PLANS })} />
+          <EarlierPlanRow summary={lost} />
+        </Card>
+      ),
+      replace: commit,
+    });
+  } catch (error) {
+    await reportFailure(t("restore.failed"), error);
+    return false;
+  }
 }
 
-export const restoreFromFile = async (store: PlanStore) =>
-  offerToRestore(store, await chooseBackup(store.services.files));
+export const restoreFromFile = (store: PlanStore, onImport?: () => void) =>
+  restore(store, { onImport }, () => store.getState().plan);
 
-/** For a backup that arrived some other way. Resolves with whether the plan was replaced. */
-export const restoreFromText = async (store: PlanStore, text: string) =>
-  offerToRestore(store, await chooseBackup(store.services.files, text));
+/** For a backup that arrived some other way. */
+export const restoreFromText = (store: PlanStore, text: string) =>
+  restore(store, { text }, () => store.getState().plan);
+
+export const restoreOverFlawedPlan = (keeper: PlanKeeper) => restore(keeper);
 
 export async function restoreIntoNewDatabase(launch: Launch): Promise<void> {
-  const backup = await chooseBackup(launch.services.files);
+  const backup = await chooseBackup(launch.services);
   if (!backup) return;
-  await offerBackup(backup, {
-    consequence: t("trouble.startsOver"),
-    confirm: t("trouble.startOver"),
-    replace: launch.startOver,
+  await offerReplacement({
+    incoming: backup.plan,
+    words: wordsFor(backup, t("trouble.startsOver"), t("trouble.startOver")),
+    replace: () => launch.startOver({ plan: backup.plan, device: NEW_DEVICE }),
   });
-}
-
-export async function undoRestore(store: PlanStore): Promise<void> {
-  const failed = t("undoRestore.failed");
-  try {
-    const { earlier, swap } = await prepareUndoRestore(store);
-    const words = {
-      title: t("undoRestore.title"),
-      dated: t("undoRestore.replacedOn", { date: longDate(earlier.exportedAt) }),
-      column: t("undoRestore.earlier"),
-      consequence: t("undoRestore.swaps"),
-      confirm: t("undoRestore.confirm"),
-      done: t("undoRestore.done"),
-      failed,
-    };
-    const current = store.getState().plan;
-    await present((close) => (
-      <ReplaceSheet
-        current={current}
-        incoming={earlier.plan}
-        words={words}
-        replace={swap}
-        close={close}
-      />
-    ));
-  } catch (error) {
-    await reportFailure(failed, error);
-  }
 }

@@ -1,13 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { SideBySide } from "../../components/layout/SideBySide";
+import { CardSlice } from "../../components/rows/CardSlice";
 import { Row } from "../../components/rows/Row";
+import { planBeforeRestore } from "../../provider/earlierPlans";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { backUp } from "../../features/backup/backUp";
 import { BackupStatus } from "../../features/backup/BackupStatus";
-import { dayInWords, longDate } from "../../features/backup/dates";
-import { restoreFromFile, undoRestore } from "../../features/backup/restoreFlow";
+import { dateAndTime, dayInWords } from "../../features/backup/dates";
+import { showEarlierPlans, undoRestore } from "../../features/backup/earlierPlansFlow";
+import { restoreFromFile } from "../../features/backup/restoreFlow";
 import { useOneAtATime } from "../../components/buttons/useOneAtATime";
 import { useNow } from "../../features/backup/useNow";
 
@@ -21,8 +25,10 @@ function CurrentStatus() {
 
 export function BackupCard() {
   const store = usePlanStore();
-  const keptAt = usePlan((state) => state.keptAt);
-  const [running, run] = useOneAtATime<"backUp" | "restore" | "undo">();
+  const navigation = useNavigation();
+  const keptCount = usePlan((state) => state.kept.length);
+  const replaced = usePlan(planBeforeRestore);
+  const [running, run] = useOneAtATime<"backUp" | "restore" | "earlier">();
 
   return (
     <>
@@ -39,18 +45,30 @@ export function BackupCard() {
             look="onDeep"
             label={t("restore.restore")}
             busy={running === "restore"}
-            onPress={() => run("restore", () => restoreFromFile(store))}
+            onPress={() =>
+              run("restore", () => restoreFromFile(store, () => navigation.navigate("Import")))
+            }
           />
         </SideBySide>
       </Card>
-      {keptAt !== null && (
+      {keptCount > 0 && (
         <Card>
-          <Row
-            icon="undo-variant"
-            title={t("undoRestore.action")}
-            detail={t("undoRestore.detail", { date: longDate(keptAt) })}
-            onPress={() => run("undo", () => undoRestore(store))}
-          />
+          {replaced && (
+            <Row
+              icon="undo-variant"
+              title={t("undoRestore.action")}
+              detail={t("undoRestore.detail", { date: dateAndTime(replaced.replacedAt) })}
+              onPress={() => run("earlier", () => undoRestore(store, replaced))}
+            />
+          )}
+          <CardSlice first={!replaced}>
+            <Row
+              icon="history"
+              title={t("earlier.title")}
+              detail={t("earlier.count", { count: keptCount })}
+              onPress={() => run("earlier", () => showEarlierPlans(store))}
+            />
+          </CardSlice>
         </Card>
       )}
     </>

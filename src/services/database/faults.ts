@@ -6,7 +6,13 @@ const SIGNS: [RegExp, StorageFault][] = [
   // SQLite rolls back by itself when the disk fails it. expo-sqlite's own ROLLBACK then throws
   // "cannot rollback", which hides the first error.
   [/disk is full|quota|disk I\/O|cannot rollback/i, "full"],
-  [/malformed|not a database|file format|no such (table|column|index)|already exists/i, "damaged"],
+  // With no room for a new file, as for the journal, SQLite says only that it can't open one.
+  [/unable to open database|could not open database|sqlite3_open/i, "full"],
+  [/worker did not load|wasm|WebAssembly/i, "notLoaded"],
+  [
+    /malformed|not a database|file format|no such (table|column|index)|already exists|hold BLOB/i,
+    "damaged",
+  ],
 ];
 
 export function toStorageError(error: unknown): StorageError {

@@ -82,5 +82,16 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE preferences ADD gpaDecimals INTEGER NOT NULL DEFAULT 2;
   ALTER TABLE preferences ADD gpaRounding TEXT NOT NULL DEFAULT 'round';
   ALTER TABLE preferences ADD goalGpa REAL;
+
+  CREATE TABLE keptPlans (
+    id INTEGER PRIMARY KEY,
+    replacedAt INTEGER NOT NULL,
+    inBackup INTEGER NOT NULL,
+    backupText TEXT NOT NULL
+  ) STRICT;
+  INSERT INTO keptPlans SELECT id, replacedAt, NOT changedSinceBackup, backupText FROM keptPlan;
+  DROP TABLE keptPlan;
+  ALTER TABLE device ADD undoRestoreId INTEGER;
+  UPDATE device SET undoRestoreId = (SELECT id FROM keptPlans);
   `,
 ];

@@ -1,44 +1,63 @@
 import type { SQLiteDatabase } from "expo-sqlite";
-import { inOrder } from "../../domain/order";
 import type { Plan, Preferences } from "../../domain/records";
 import {
+  APPEARANCES,
+  NEW_DEVICE,
   StorageError,
   type Device,
+  type KeptEntry,
   type KeptPlan,
   type PlanRepository,
   type Stored,
 } from "../../interfaces/repository";
 import { rethrowAsStorageError } from "./faults";
 import { query } from "./query";
-import { READ_ALL, READ_CHECK, READ_KEPT } from "./statements";
+import { READ_ALL, READ_KEPT } from "./statements";
 import { runSteps, stepsToChange, stepsToReplace, type Step } from "./writeSteps";
 
-async function read<T>(db: SQLiteDatabase, statement: string): Promise<T> {
-  const row = await query<Record<string, string | null>>(db, statement);
-  const columns = Object.entries(row ?? {});
-  return Object.fromEntries(columns.map(([name, json]) => [name, JSON.parse(json ?? "null")])) as T;
-}
-
-/** Rejects unless SQLite finds the whole file sound. `statement` starts as READ_CHECK does. */
-export async function readChecked<T>(db: SQLiteDatabase, statement = READ_CHECK): Promise<T> {
-  const row = await read<T & { check: string }>(db, statement);
-  if (row.check !== "ok") throw new StorageError("damaged", row.check);
-  return row;
-}
-
 interface Contents extends Omit<Plan, "preferences"> {
+  /** What SQLite's own check found wrong. */
+  findings: string[];
   preferences: Preferences | null;
   device: Device | null;
-  keptAt: number | null;
+  keptPlans: KeptEntry[];
 }
 
+async function readAll(db: SQLiteDatabase): Promise<Contents> {
+  const row = await query<Record<string, string | null>>(db, READ_ALL);
+  const columns = Object.entries(row ?? {});
+  return Object.fromEntries(
+    columns.map(([name, json]) => [name, JSON.parse(json ?? "null")]),
+  ) as Contents;
+}
+
+// Findings that leave every row readable. The plan's own rules then name a bad value's record.
+const BAD_VALUE = /^(CHECK constraint failed|\S+ value) in /;
+const STALE_INDEX = /^(row \d+ missing from|non-unique entry in) index /;
+
 async function list(db: SQLiteDatabase): Promise<Stored> {
-  const contents = await readChecked<Contents>(db, READ_ALL);
-  const { preferences, device, keptAt } = contents;
-  if (!preferences || !device || contents.scale.length === 0) {
+  const { findings, preferences, device, keptPlans, ...tables } = await readAll(db);
+  const ruin = findings.find((finding) => !BAD_VALUE.test(finding) && !STALE_INDEX.test(finding));
+  if (ruin) throw new StorageError("damaged", ruin);
+  if (!preferences || !device || tables.scale.length === 0) {
     throw new StorageError("damaged", "Rows that every plan has are missing");
   }
-  return { plan: inOrder({ ...contents, preferences }), device, keptAt };
+  // This fails where an id repeats. That plan is mended into a new database.
+  if (findings.some((finding) => STALE_INDEX.test(finding))) {
+    await db.execAsync("REINDEX").catch(() => undefined);
+  }
+  return {
+    plan: { ...tables, preferences },
+    // A damaged mark is taken to mean "in no backup", which loses nothing.
+    device: {
+      ...device,
+      appearance: APPEARANCES.includes(device.appearance)
+        ? device.appearance
+        : NEW_DEVICE.appearance,
+      changedSinceBackup: device.changedSinceBackup !== false,
+    },
+    kept: keptPlans.map((entry) => ({ ...entry, inBackup: entry.inBackup === true })),
+  };
 }
 
 export function sqliteRepository(db: SQLiteDatabase): PlanRepository {
@@ -51,12 +70,12 @@ export function sqliteRepository(db: SQLiteDatabase): PlanRepository {
 
   return {
     list: () => list(db).catch(rethrowAsStorageError),
-    readKept: () =>
-      read<{ keptPlan: KeptPlan | null }>(db, READ_KEPT).then(
-        (row) => row.keptPlan,
+    readKept: (id) =>
+      query<Pick<KeptPlan, "backupText">>(db, READ_KEPT, String(id)).then(
+        (row) => row?.backupText ?? "",
         rethrowAsStorageError,
       ),
     write: (changes, device) => atomically(stepsToChange(changes, device)),
-    replaceAll: (plan, device, kept) => atomically(stepsToReplace(plan, device, kept)),
+    replaceAll: (replacement) => atomically(stepsToReplace(replacement)),
   };
 }

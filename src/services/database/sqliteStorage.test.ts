@@ -1,17 +1,23 @@
 import { readFileSync } from "node:fs";
-import { disk, openDatabaseAsync } from "../../../test/doubles/expoSqlite";
+import { disk } from "../../../test/doubles/expoSqlite";
 import { casePlan, fixturePath } from "../../../test/support/cases";
-import { onDisk, openSqlite } from "../../../test/support/openStore";
+import { onDisk, openSqlite, relaunch, runSql } from "../../../test/support/openStore";
 import { planOf } from "../../../test/support/plans";
 import { readBackup } from "../../domain/backup/readBackup";
+import { writeBackup } from "../../domain/backup/writeBackup";
+import type { Plan } from "../../domain/records";
+import { UNUSED } from "../../domain/storedFields";
+import { NEW_DEVICE } from "../../interfaces/repository";
+import { openKept, planBeforeRestore } from "../../provider/earlierPlans";
+import { toStorageError } from "./faults";
 import { MIGRATIONS } from "./migrations";
 import { sqliteStorage } from "./sqliteStorage";
 
 const FIRST = "pennant-1.db";
 const JUNIOR = casePlan("junior");
-const runSql = async (sql: string) => (await openDatabaseAsync(FIRST)).execAsync(sql);
 const overwrite = (from: number, name = FIRST) =>
   disk.put(name, disk.bytes(name).fill(88, from, from + 4096));
+const startOver = (plan: Plan) => sqliteStorage.startOver({ plan, device: NEW_DEVICE });
 const commitsToFirst = () => disk.log.filter(({ name, sql }) => name === FIRST && sql === "COMMIT");
 
 beforeEach(disk.wipe);
@@ -78,13 +84,41 @@ describe("the frozen formats", () => {
 
   test.each([1, 2])("database %i opens whole, with the plan that it kept", async (version) => {
     await install(version);
-    const repository = await openSqlite();
-    expect(await repository.list()).toEqual({
+    const { store } = await relaunch();
+    expect(await onDisk()).toEqual({
       plan,
-      device: { appearance: "dark", changedSinceBackup: true },
-      keptAt: 1799064000000,
+      device: { appearance: "dark", changedSinceBackup: true, undoRestoreId: 1 },
+      kept: [{ id: 1, replacedAt: 1799064000000, inBackup: true }],
     });
-    expect(readBackup((await repository.readKept())!.backupText).plan).toEqual(casePlan("retakes"));
+    expect(store.getState().plan).toEqual(plan);
+    expect(await openKept(store, planBeforeRestore(store.getState())!)).toEqual({
+      plan: casePlan("retakes"),
+      damage: [],
+    });
+  });
+
+  test("a plan that uses no optional key is written exactly as backup 1 was", async () => {
+    await install(2);
+    const { exportedAt } = JSON.parse(text);
+    expect(writeBackup({ plan: (await onDisk()).plan, exportedAt })).toBe(text);
+  });
+
+  const everyKey = readFileSync(fixturePath("released/backup-v1-every-key.json"), "utf8");
+
+  test("the backup with every optional key opens whole, and is written the same again", () => {
+    for (const key of Object.keys(UNUSED)) expect(everyKey).toContain(`"${key}":`);
+    expect(writeBackup(readBackup(everyKey))).toBe(everyKey);
+  });
+
+  test("database 3 opens whole, with its earlier plans", async () => {
+    await install(3);
+    const { store } = await relaunch();
+    const { plan: opened, device, kept } = store.getState();
+    expect(opened).toEqual(readBackup(everyKey).plan);
+    expect(device).toEqual({ appearance: "dark", changedSinceBackup: true, undoRestoreId: 2 });
+    expect(kept.map(({ inBackup }) => inBackup)).toEqual([true, false]);
+    expect((await openKept(store, kept[0])).plan).toEqual(casePlan("retakes"));
+    expect((await openKept(store, kept[1])).plan).toEqual(casePlan("two-of-nine"));
   });
 
   test("database 1 with any one page ruined is not migrated", async () => {
@@ -145,10 +179,10 @@ describe("a database that won't open", () => {
   test("is succeeded by a new one each time, and never overwritten", async () => {
     await overwrite(0);
     disk.log = [];
-    await sqliteStorage.startOver(casePlan("retakes"));
+    await startOver(casePlan("retakes"));
     await overwrite(0, "pennant-2.db");
     await expect(onDisk()).rejects.toMatchObject({ fault: "damaged" });
-    await sqliteStorage.startOver(JUNIOR);
+    await startOver(JUNIOR);
     expect((await onDisk()).plan).toEqual(JUNIOR);
     expect(commitsToFirst()).toEqual([]);
   });
@@ -156,7 +190,16 @@ describe("a database that won't open", () => {
   test("is still reported, and not shown as empty, after a failed attempt to start over", async () => {
     await overwrite(0);
     disk.failAt(6);
-    await expect(sqliteStorage.startOver(JUNIOR)).rejects.toMatchObject({ fault: "full" });
+    await expect(startOver(JUNIOR)).rejects.toMatchObject({ fault: "full" });
     await expect(onDisk()).rejects.toMatchObject({ fault: "damaged" });
   });
+});
+
+test.each([
+  ["Error code 14: unable to open database file", "full"],
+  ["Error: sqlite3_open_v2", "full"],
+  ["Error code 13: database or disk is full", "full"],
+  ["RuntimeError: Aborted(both async and sync fetching of the wasm failed)", "notLoaded"],
+])("“%s” is known as %s", (message, fault) => {
+  expect(toStorageError(new Error(message)).fault).toBe(fault);
 });

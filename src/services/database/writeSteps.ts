@@ -1,7 +1,7 @@
 import type { SQLiteDatabase } from "expo-sqlite";
 import type { PlanChanges } from "../../domain/changes";
-import { TABLE_NAMES, type Plan } from "../../domain/records";
-import type { Device, KeptPlan } from "../../interfaces/repository";
+import { TABLE_NAMES } from "../../domain/records";
+import type { Device, Replacement } from "../../interfaces/repository";
 import { query } from "./query";
 import { deleteRows, emptyTable, saveRows, type SqlTable } from "./statements";
 
@@ -25,15 +25,16 @@ export const stepsToChange = (changes: Partial<PlanChanges>, device?: Device): S
 ];
 
 /** For empty tables. */
-export const stepsToFill = (plan: Plan, device: Device): Step[] => [
+export const stepsToFill = ({ plan, device, keep }: Replacement): Step[] => [
   ...TABLE_NAMES.flatMap((table) => forRows(saveRows(table), plan[table])),
   ...stepsToChange({ preferences: plan.preferences }, device),
+  ...forRows(saveRows("keptPlans"), keep),
 ];
 
-export const stepsToReplace = (plan: Plan, device: Device, kept?: KeptPlan | null): Step[] => [
+export const stepsToReplace = (replacement: Replacement): Step[] => [
   ...DELETING_ORDER.map(empty),
-  ...stepsToFill(plan, device),
-  ...(kept === null ? [empty("keptPlan")] : saveRow("keptPlan", kept)),
+  ...forRows(deleteRows("keptPlans"), replacement.drop),
+  ...stepsToFill(replacement),
 ];
 
 export async function runSteps(db: SQLiteDatabase, steps: Step[]): Promise<void> {

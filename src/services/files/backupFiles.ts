@@ -2,7 +2,6 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-import { readBackupText } from "../../domain/backup/bytes";
 import type { BackupFiles } from "../../interfaces/files";
 
 const MIME_TYPE = "application/json";
@@ -37,7 +36,7 @@ export const backupFiles: BackupFiles = {
     return file.uri;
   },
 
-  read: (path) => readBackupText(null, () => new File(path).bytes()),
+  read: async (path) => new TextDecoder().decode(await new File(path).bytes()),
 
   share: (path) => shareAsync(path, { mimeType: MIME_TYPE, UTI: "public.json" }),
 

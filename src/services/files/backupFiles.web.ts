@@ -1,5 +1,4 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { readBackupText } from "../../domain/backup/bytes";
 import type { BackupFiles } from "../../interfaces/files";
 
 /** Only the latest backup is held, and its path is its object URL. */
@@ -10,8 +9,6 @@ function fileAt(path: string): File {
   return latest.file;
 }
 
-const bytesOf = async (file: File) => new Uint8Array(await file.arrayBuffer());
-
 export const backupFiles: BackupFiles = {
   async write(name, text) {
     if (latest) URL.revokeObjectURL(latest.path);
@@ -20,7 +17,7 @@ export const backupFiles: BackupFiles = {
     return latest.path;
   },
 
-  read: (path) => readBackupText(null, () => bytesOf(fileAt(path))),
+  read: async (path) => fileAt(path).text(),
 
   async share(path) {
     const link = document.createElement("a");
@@ -35,6 +32,6 @@ export const backupFiles: BackupFiles = {
     if (!asset?.file) return null;
     const { file, uri } = asset;
     URL.revokeObjectURL(uri);
-    return { size: file.size, bytes: () => bytesOf(file) };
+    return { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
   },
 };
