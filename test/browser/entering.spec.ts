@@ -1,7 +1,7 @@
 import { findById } from "../../src/domain/records";
 import { AWKWARD_TEXTS } from "../support/arbitraries";
 import { casePlan, EXPECTED } from "../support/cases";
-import { failNextWrite } from "../support/mishaps";
+import { failNextWrite, spoilWrite } from "../support/mishaps";
 import { planOf } from "../support/plans";
 import { expect, test } from "./fixtures";
 
@@ -53,6 +53,7 @@ test("a real degree plan, typed in on a fresh install, gives its expected figure
           await student.choose(label, option);
       }
       await student.tap("Save and add another");
+      await expect(student.notice()).toContainText(`${course.title} saved`);
       await expect(student.field("Title")).toHaveValue("");
     }
     await student.tap("Back");
@@ -185,6 +186,92 @@ test.describe("in a new course's form", () => {
     await student.expectFigures({ coursesInPlan: 2 });
   });
 
+  test("Transfer credit takes back the exclusion that it brought, and no other", async ({
+    student,
+  }) => {
+    const [transfer, excluded] = [
+      student.toggle("Transfer credit"),
+      student.toggle("Exclude from GPA"),
+    ];
+    await student.fillCourse({ title: "Ethics", grade: "A" });
+    for (const turned of [excluded, transfer, transfer]) await turned.tap();
+    await expect(excluded).toBeChecked();
+    for (const turned of [excluded, transfer]) await turned.tap();
+    await student.tap("Save and add another");
+    await student.fillCourse({ title: "Logic", grade: "C" });
+    await transfer.tap();
+    await student.tap("Save");
+    await student.openRow("Ethics");
+    await transfer.tap();
+    await student.tap("Save");
+    await student.expectFigures({ gpa: "3.00", gpaWithTransfer: "3.00" });
+    await student.goTo("Plan");
+    await expect(student.text(/Excluded/)).toHaveCount(0);
+  });
+
+  test("with Exclude and Retaken both on, neither hint says that something still counts", async ({
+    student,
+  }) => {
+    await student.fillCourse({ title: "Ethics", grade: "F" });
+    await student.toggle("Exclude from GPA").tap();
+    await student.toggle("Retaken or replaced").tap();
+    await expect(student.page.getByRole("switch", { checked: true })).toHaveText([
+      /Its grade doesn't count\W*$/,
+      /Its hours don't count\W*$/,
+    ]);
+  });
+
+  test("a slow write erases nothing that is typed meanwhile, and is never offered for discarding", async ({
+    student,
+  }) => {
+    await student.fillCourse({ title: "Ethics" });
+    await spoilWrite(student.page, 2, 2500);
+    await student.tap("Save and add another");
+    await student.page.keyboard.type("Logic");
+    await expect(student.notice()).toContainText("Ethics saved");
+    await expect(student.field("Title")).toHaveValue("Logic");
+
+    await spoilWrite(student.page, 2, 4000);
+    await student.tap("Save");
+    await student.tap("Back");
+    await student.expectRows(["Core", "Choir", "Ethics", "Logic"]);
+    await expect(student.sheet()).toHaveCount(0);
+  });
+
+  test("“Save and add another” gives back a course that it could not save", async ({ student }) => {
+    await student.fillCourse({ title: "Ethics", grade: "A" });
+    await failNextWrite(student.page);
+    await student.tap("Save and add another");
+    await student.tap("Close");
+    await expect(student.field("Title")).toHaveValue("Ethics");
+    await student.tap("Back");
+    await student.tap("Keep editing");
+    await student.tap("Save");
+    await student.expectFigures({ gpa: "3.50" });
+  });
+
+  test("the browser asks before a reload drops what was typed", async ({ student }) => {
+    await student.fillCourse({ title: "Ethics" });
+    const asking = student.page.waitForEvent("dialog");
+    await student.page.evaluate("void setTimeout(() => location.reload())");
+    expect((await asking).type()).toBe("beforeunload");
+    await (await asking).dismiss();
+    await expect(student.field("Title")).toHaveValue("Ethics");
+  });
+
+  test("a semester's preview keeps its term without a year, and “+” then gives the proposed year", async ({
+    student,
+  }) => {
+    await student.choose("Semester", "New semester");
+    await student.choose("Term", "Summer");
+    await student.field("Year").fill("");
+    await expect(student.text("In your semesters").locator("../..")).toContainText(
+      /Summer(?! \d{4})/,
+    );
+    await student.tap("Later");
+    await expect(student.field("Year")).toHaveValue("2025");
+  });
+
   test("“Count both” lets an ensemble earn its hours each term", async ({ student }) => {
     await student.fillCourse({ title: "Choir", code: "MUS 1", grade: "Pass" });
     await student.tap("Save");
@@ -203,4 +290,22 @@ test.describe("in a new course's form", () => {
     await student.goTo("Plan");
     await student.expectRows(["Core", "Choir", ...titles]);
   });
+});
+
+test("long names show whole in the pickers, and each semester with its hours", async ({
+  student,
+}) => {
+  const name = "Common Engineering Core, Mathematics and Sciences, part II";
+  await student.restore(
+    planOf({ groups: [{ name }], semesters: [{}], courses: [{ groupId: "g1", semesterId: "s1" }] }),
+    "Plan",
+  );
+  await student.openRow("Course 1");
+  const shown = student.picker("Group").getByText(name);
+  expect(await shown.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+  expect((await student.picker("Group").boundingBox())?.width).toBe(358);
+  await student.picker("Semester").tap();
+  await expect(student.page.getByRole("radio", { checked: true })).toHaveAccessibleName(
+    "Fall 2024, 3 hours",
+  );
 });

@@ -21,5 +21,20 @@ export const scale: Legs = {
     await student.field("Points").fill("11");
     await student.tap("Save");
     await stop("letter-errors");
+    await student.field("Letter").fill("cr");
+    await student.field("Points").fill("0");
+    await student.text("give those courses the grade Pass").waitFor();
+    await stop("letter-for-a-pass");
+  },
+
+  async school(student, stop) {
+    await student.restore(caseText("wisconsin-ab-bc"), "Settings");
+    await student.tap(/^Match your school/);
+    await student.page.getByRole("radio", { name: "3", exact: true }).tap();
+    await stop("match-school-sheet");
+    await student.page.getByRole("radio", { name: /^Tenths/ }).tap();
+    await student.tap("Save");
+    await student.choose("Courses graded AB become", "A-");
+    await stop("regrade-letters-sheet");
   },
 };

@@ -3,6 +3,7 @@ import { haptics } from "../../components/motion/haptics";
 import { clearNotice, showNotice } from "../../components/notices/notices";
 import { ask } from "../../components/sheets/ask";
 import type { Edit } from "../../domain/edits/edit";
+import { StorageError } from "../../interfaces/repository";
 import type { PlanStore, Undo } from "../../provider/planStore";
 import { t } from "../../translations";
 import { causeOf } from "./causes";
@@ -20,15 +21,22 @@ export const reportFailure = (title: string, error: unknown, retry?: string) =>
 
 export const reportNotSaved = (error: unknown) => void reportFailure(t("failure.notSaved"), error);
 
-function takeBack(undo: Undo) {
+/** The offer stands after a failed write, so that it can be tried again. */
+async function takeBack(text: string, undo: Undo) {
   clearNotice();
-  undo().then(() => reportSaved(t("common.undone")), reportNotSaved);
+  try {
+    await undo();
+    reportSaved(t("common.undone"));
+  } catch (error) {
+    await reportFailure(t("failure.notSaved"), error);
+    if (error instanceof StorageError) showNotice({ text, onUndo: () => takeBack(text, undo) });
+  }
 }
 
 /** Says what was done, and offers `undo` where there is one. */
 export function reportSaved(text: string, undo?: Undo): void {
   haptics.saved();
-  showNotice({ text, onUndo: undo && (() => takeBack(undo)) });
+  showNotice({ text, onUndo: undo && (() => takeBack(text, undo)) });
 }
 
 async function reportOutcome(editing: Promise<Undo | undefined>, done?: string): Promise<boolean> {

@@ -48,8 +48,10 @@ export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typ
   const finished = useRef(false);
   const attemptsToLeave = useRef(0);
 
-  const { isDirty, isSubmitting } = form.formState;
-  useLeaveGuard(isDirty || isSubmitting, async (askToDiscard) => {
+  // The form's own isSubmitting ends when it is cleared for another record.
+  const [isSaving, setIsSaving] = useState(false);
+
+  useLeaveGuard(form.formState.isDirty || isSaving, async (askToDiscard) => {
     if (finished.current) return true;
     // A write can't be called back, so nothing is offered for discarding until its end is known.
     const attempt = ++attemptsToLeave.current;
@@ -73,9 +75,13 @@ export function useRecordForm<Typed extends FieldValues, Draft>(setup: Setup<Typ
     /** A button's handler: validates, and does nothing while an earlier save is being written. */
     submit: (onValid: (draft: Draft) => Promise<void>) => async () => {
       if (saving.current || finished.current) return;
+      setIsSaving(true);
       saving.current = form
         .handleSubmit(onValid)()
-        .finally(() => (saving.current = undefined));
+        .finally(() => {
+          saving.current = undefined;
+          if (!finished.current) setIsSaving(false);
+        });
       await saving.current;
     },
 
