@@ -9,8 +9,6 @@ export function usePlanStore(): PlanStore {
   return store;
 }
 
-export const useIsPlanOpen = () => useContext(PlanStoreScope) !== null;
-
 /** `select` must give the same value, not an equal one, for the same state. */
 export function usePlan<T>(select: (state: PlanState) => T): T {
   const store = usePlanStore();

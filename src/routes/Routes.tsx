@@ -12,7 +12,7 @@ import { ImportReviewScreen } from "../screens/import/ImportReviewScreen";
 import { ImportRowScreen } from "../screens/import/ImportRowScreen";
 import { ImportScreen } from "../screens/import/ImportScreen";
 import { LetterEditScreen } from "../screens/letterEdit/LetterEditScreen";
-import { rootNavigation, type StackParams } from "../screens/navigation";
+import type { StackParams } from "../screens/navigation";
 import { SemesterEditScreen } from "../screens/semesterEdit/SemesterEditScreen";
 import { WhatIfScreen } from "../screens/whatIf/WhatIfScreen";
 import { usePalette } from "../theme/PaletteScope";
@@ -32,7 +32,7 @@ export function Routes() {
   );
 
   return (
-    <NavigationContainer ref={rootNavigation} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, ...cardOptions(reducedMotion) }}
         screenLayout={sceneLayout}

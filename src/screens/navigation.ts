@@ -1,4 +1,4 @@
-import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
+import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
 import type { ImportParams } from "./import/params";
 
@@ -33,9 +33,6 @@ export type StackParams = {
 } & ImportParams;
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
-
-/** For Me, which is first drawn outside the navigators. */
-export const rootNavigation = createNavigationContainerRef<StackParams>();
 
 declare global {
   namespace ReactNavigation {

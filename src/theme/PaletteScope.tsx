@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
 import { createContext, useContext, useLayoutEffect, type ReactNode } from "react";
@@ -22,6 +23,7 @@ export function PaletteScope({ choice, children }: Props) {
   const system = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = choice === "system" || !choice ? system : choice;
   const palette = scheme === "dark" ? DARK : LIGHT;
+  const barIcons = scheme === "dark" || !choice ? "light" : "dark";
 
   useLayoutEffect(
     () => choice && dressSystem(choice === "system" ? null : choice, palette.canvas),
@@ -30,7 +32,8 @@ export function PaletteScope({ choice, children }: Props) {
 
   return (
     <CurrentPalette value={palette}>
-      <StatusBar style={scheme === "dark" || !choice ? "light" : "dark"} />
+      <StatusBar style={barIcons} />
+      <NavigationBar style={barIcons} />
       <View style={VARIABLES[scheme]} className="flex-1">
         <View
           className={`flex-1 overflow-hidden bg-canvas ${choice ? "opacity-100" : "opacity-0"}`}

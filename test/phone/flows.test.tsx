@@ -1,11 +1,20 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import * as Haptics from "expo-haptics";
-import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { folderUri, phone } from "../doubles/expoFiles";
 import { caseText } from "../support/cases";
 import { onDisk } from "../support/openStore";
 import { planOf } from "../support/plans";
-import { expectGpa, find, goTo, launch, tap, type, wait } from "./onPhone";
+import {
+  expectFelt,
+  expectGpa,
+  expectSpoken,
+  find,
+  goTo,
+  launch,
+  tap,
+  type,
+  wait,
+} from "./onPhone";
 
 const PLAN = planOf({
   groups: [{ name: "Core" }],
@@ -42,9 +51,7 @@ test("a first group and course give a GPA that outlasts a restart", async () => 
   await goTo("Plan");
   await tap("Add course to Major");
   await tap("Save");
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    "Give the course a title.",
-  );
+  expectSpoken("Give the course a title.");
 
   await type("Title", "Algorithms");
   await tap("Status: Planned");
@@ -53,7 +60,7 @@ test("a first group and course give a GPA that outlasts a restart", async () => 
   await tap("A-", "radio");
   await tap("Save");
   await expectGpa("3.67");
-  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(2);
+  expectFelt("saved", 2);
 
   screen.unmount();
   await launch();
@@ -66,7 +73,7 @@ test("a chip grades a course, and Undo takes it back", async () => {
   await tap("Grade Ethics, now Planned");
   await tap("A");
   await expectGpa("3.50");
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Ethics graded A");
+  expectSpoken("Ethics graded A");
   await tap("Undo");
   await expectGpa("3.00");
 });
@@ -106,7 +113,7 @@ test("holding a course lifts it, with a haptic tap", async () => {
   await goTo("Plan");
   fireEvent(await find(/^Ethics, /), "longPress");
   expect(await screen.findByTestId("lifted")).toBeOnTheScreen();
-  expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
+  expectFelt("lift", 1);
 });
 
 test("a backup goes through a failed share, a cancelled sheet and a cancelled folder, and is stamped only once saved", async () => {
@@ -145,7 +152,52 @@ test("a restore goes through a cancelled picker, a failed one and a bad file", a
   await expectGpa("3.64");
 });
 
+test("a double tap on a chip grades nothing, and a quick tap elsewhere does", async () => {
+  async function touch(name: string, pageX: number, timeStamp: number) {
+    const control = await find(name);
+    await act(
+      async () => void fireEvent.press(control, { nativeEvent: { pageX, pageY: 600 }, timeStamp }),
+    );
+  }
+  await launch(PLAN);
+  await goTo("Plan");
+  await touch("Grade Ethics, now Planned", 340, 0);
+  // A busy thread hears of the second tap late.
+  await wait(2000);
+  await touch("F", 345, 460);
+  await touch("A", 290, 480);
+  await expectGpa("3.50");
+});
+
+if (Platform.OS === "ios") {
+  test("VoiceOver's scrub closes a sheet or a screen, and a covered field can't raise the keyboard", async () => {
+    const scrub = async (on: string) => {
+      const control = await find(on);
+      await act(async () => void fireEvent(control, "accessibilityEscape"));
+    };
+    await launch();
+    await tap("Add your first group");
+    await type("Name", "Minor");
+    const name = screen.getByLabelText("Name");
+    await scrub("Save");
+    expect(name).toHaveProp("readOnly", true);
+    await scrub("Discard changes");
+    expect(name).toHaveProp("readOnly", false);
+    expect(screen.getByLabelText(/^Required hours/)).toHaveProp("enterKeyHint", "done");
+  });
+}
+
 if (Platform.OS === "android") {
+  test("a hardware keyboard can't reach what a sheet covers", async () => {
+    await launch(PLAN);
+    await goTo("Plan");
+    const tab = await find("Me", "tab");
+    await tap("Grade Ethics, now Planned");
+    expect(tab.props).toMatchObject({ accessible: false, focusable: false });
+    await tap("Cancel");
+    expect(tab.props).toMatchObject({ accessible: true, focusable: true });
+  });
+
   test("Back asks before leaving a changed form, and closes a sheet before a screen", async () => {
     const back = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
     await launch();

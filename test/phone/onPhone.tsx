@@ -1,6 +1,7 @@
 // The whole app with the phone's own modules and services, on real SQL. Importing this sets it up.
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import * as Haptics from "expo-haptics";
+import { AccessibilityInfo, Platform } from "react-native";
 import type { Plan } from "../../src/domain/records";
 import { startLaunch } from "../../src/provider/launch";
 import { Root } from "../../src/routes/Root";
@@ -34,6 +35,26 @@ export async function type(label: string, text: string) {
 export async function expectGpa(gpa: string) {
   await goTo("Me");
   await waitFor(() => expect(screen.getByTestId("stat-gpa")).toHaveTextContent(gpa));
+}
+
+export const expectSpoken = (text: string) =>
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(text, {
+    queue: true,
+  });
+
+const FEEDBACK = {
+  lift: [Haptics.impactAsync, "long-press"],
+  saved: [Haptics.notificationAsync, "confirm"],
+} as const;
+
+/** Each phone gets its own kind of feedback, and none of the other's. */
+export function expectFelt(feedback: keyof typeof FEEDBACK, times: number) {
+  const [onIos, onAndroid] = FEEDBACK[feedback];
+  const androidCalls = jest.mocked(Haptics.performAndroidHapticsAsync).mock.calls;
+  expect({
+    ios: jest.mocked(onIos).mock.calls.length,
+    android: androidCalls.filter(([kind]) => kind === onAndroid).length,
+  }).toEqual({ ios: 0, android: 0, [Platform.OS]: times });
 }
 
 export async function launch(plan?: Plan) {

@@ -7,5 +7,7 @@ jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   impactAsync: jest.fn(async () => undefined),
+  selectionAsync: jest.fn(async () => undefined),
+  performAndroidHapticsAsync: jest.fn(async () => undefined),
   notificationAsync: jest.fn(async () => undefined),
 }));

@@ -85,7 +85,11 @@ export class Student {
   async choose(label: string, option: string) {
     await this.picker(label).tap();
     await untilStill(this.page.getByRole("radiogroup", { name: label }));
-    await this.page.getByRole("radio", { name: option, exact: true }).tap();
+    // A semester is spoken with its hours.
+    const name = new RegExp(
+      `^${option.replace(/[$()*+./?[\\\]^{|}]/g, "\\$&")}(, [\\d.]+ hours?)?$`,
+    );
+    await this.page.getByRole("radio", { name }).tap();
   }
 
   async fillCourse(course: { title: string; code?: string; hours?: string; grade?: string }) {

@@ -1,4 +1,5 @@
 import { AccessibilityInfo } from "react-native";
 
-/** Speaks on a phone. A browser ignores it, and reads the status and alert roles instead. */
-export const announce = (text: string) => AccessibilityInfo.announceForAccessibility(text);
+/** Speaks through the screen reader. Unqueued, VoiceOver would cut it off as its focus moves. */
+export const announce = (text: string) =>
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });

@@ -1,9 +1,8 @@
-import { useContext } from "react";
 import { ActivityIndicator } from "react-native";
 import type { ColorName } from "../../theme/colors";
 import { usePalette } from "../../theme/PaletteScope";
 import { Icon, type IconName } from "../icons/Icon";
-import { SheetPosition } from "../sheets/present";
+import { useIsBehindSheet } from "../sheets/present";
 import { AppText } from "../text/AppText";
 import { ButtonBase } from "./ButtonBase";
 
@@ -21,7 +20,7 @@ export type ButtonLook = keyof typeof LOOKS;
 /** It rests behind a sheet, where the work is waiting for the student. */
 function Spinner({ color }: { color: ColorName }) {
   const palette = usePalette();
-  const covered = useContext(SheetPosition) === "behind";
+  const covered = useIsBehindSheet();
   return covered ? null : <ActivityIndicator aria-hidden color={palette[color]} />;
 }
 

@@ -1,6 +1,7 @@
 import type { ComponentProps } from "react";
 // eslint-disable-next-line no-restricted-imports -- the one use, which all others go through
 import { Pressable, type GestureResponderEvent } from "react-native";
+import { useKeyboardReach } from "../access/useKeyboardReach";
 import { isSecondTap, noteFirstTap } from "./doubleTap";
 
 interface Props extends ComponentProps<typeof Pressable> {
@@ -21,5 +22,5 @@ export function Tappable({ onPress, repeats, ...rest }: Props) {
     onPress?.(event);
   }
 
-  return <Pressable {...rest} onPress={press} />;
+  return <Pressable {...rest} {...useKeyboardReach()} onPress={press} />;
 }

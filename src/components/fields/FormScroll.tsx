@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useRef, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { SCROLLING_COLUMN } from "../layout/column";
+import { COLUMN } from "../layout/column";
+import { useNoticeRoom, useWithoutUndo } from "../notices/notices";
 
 const Reveal = createContext<(field: View | null) => void>(() => undefined);
 
@@ -15,6 +16,9 @@ const MARGIN = 12;
 
 /** Keeps the field in use in view, also when the keyboard takes half of the screen. */
 export function FormScroll({ children }: { children: ReactNode }) {
+  useWithoutUndo();
+  // The form ends above a notice, which so never lies over a field.
+  const marginBottom = useNoticeRoom();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const inUse = useRef<View>(null);
@@ -33,6 +37,7 @@ export function FormScroll({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       ref={scroller}
+      style={{ marginBottom }}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
@@ -42,7 +47,7 @@ export function FormScroll({ children }: { children: ReactNode }) {
         if (shrank) reveal(inUse.current);
       }}
     >
-      <View ref={content} collapsable={false} style={SCROLLING_COLUMN} className="gap-3 pt-1">
+      <View ref={content} collapsable={false} style={COLUMN} className="gap-3 pb-22 pt-1">
         <Reveal value={reveal}>{children}</Reveal>
       </View>
     </ScrollView>

@@ -2,6 +2,7 @@ import { useId, useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { usePalette } from "../../theme/PaletteScope";
 import { useHasRoom } from "../../theme/useColumn";
+import { useIsBehindSheet } from "../sheets/present";
 import { FieldFrame, type FieldWords } from "./FieldFrame";
 import { useRevealed } from "./FormScroll";
 
@@ -18,6 +19,7 @@ export function TextField({ label, hint, error, onNext, ends, ...input }: TextFi
   const noteId = useId();
   const [frame, reveal] = useRevealed();
   const [focused, setFocused] = useState(false);
+  const covered = useIsBehindSheet();
   // Sizes without a line height, which on iOS pushes a field's text off its centre.
   const figure = useHasRoom(320) ? "text-[1.375rem]" : "text-[1.0625rem]";
   const type = ends ? `px-0 font-display ${figure}` : "px-3.5 py-3 font-body text-[1rem]";
@@ -36,9 +38,12 @@ export function TextField({ label, hint, error, onNext, ends, ...input }: TextFi
           aria-invalid={!!error}
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error ?? hint}
-
           cursorColor={palette.ink}
           autoComplete="off"
+          // Under a sheet, neither a hardware keyboard nor a stopped swipe back can focus it.
+          readOnly={covered}
+          // Without a hint, iOS's number pads have no such key.
+          enterKeyHint={input.multiline ? undefined : "done"}
           {...(onNext && {
             enterKeyHint: "next",
             submitBehavior: "submit",
@@ -53,7 +58,10 @@ export function TextField({ label, hint, error, onNext, ends, ...input }: TextFi
           }}
           onBlur={() => setFocused(false)}
           className={`relative w-0 flex-1 text-ink ${type} ${input.multiline ? "min-h-21" : ""}`}
-          style={{ textAlign: ends && "center", verticalAlign: input.multiline ? "top" : "middle" }}
+          style={[
+            { textAlign: ends && "center", verticalAlign: input.multiline ? "top" : "middle" },
+            input.style,
+          ]}
         />
         {ends?.[1]}
       </View>

@@ -9,10 +9,21 @@ import { clearPlainNotice } from "../notices/notices";
 import { FittedText } from "../text/FittedText";
 import { COLUMN } from "./column";
 
-function Frame({ header, children }: { header: ReactNode; children: ReactNode }) {
+interface FrameProps {
+  header: ReactNode;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+function Frame({ header, onBack, children }: FrameProps) {
   const { top } = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-canvas" style={{ paddingTop: Math.max(top, 12) + 4 }}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={onBack}
+      className="flex-1 bg-canvas"
+      style={{ paddingTop: Math.max(top, 12) + 4 }}
+    >
       <View style={COLUMN} className="mb-2 min-h-round flex-row items-center">
         {header}
       </View>
@@ -65,5 +76,9 @@ export function StackedScreen({ title, onBack, children }: StackedProps) {
       </FittedText>
     </>
   );
-  return <Frame header={header}>{children}</Frame>;
+  return (
+    <Frame header={header} onBack={onBack}>
+      {children}
+    </Frame>
+  );
 }

@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
-import { SCROLLING_COLUMN } from "./column";
-
-const CONTENT = { ...SCROLLING_COLUMN, gap: 12 };
+import { useScrollingColumn } from "./column";
 
 export function ScrollingColumn({ children }: { children: ReactNode }) {
   // In the tab order, so that a keyboard can scroll a page with no controls.
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={CONTENT}>
+    <ScrollView tabIndex={0} contentContainerStyle={[useScrollingColumn(), { gap: 12 }]}>
       {children}
     </ScrollView>
   );

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MOTION } from "../../theme/tokens";
 import { t } from "../../translations";
 import { Tappable } from "../buttons/Tappable";
@@ -9,9 +10,10 @@ import { useBottomBarHeight } from "../layout/BottomBar";
 import { COLUMN } from "../layout/column";
 import { useEasedValue } from "../motion/useEasedValue";
 import { FittedText } from "../text/FittedText";
-import { clearNotice, useNotice, type Notice } from "./notices";
+import { clearNotice, useNoticeRoom, useShownNotice, type Notice } from "./notices";
 
 const MOST_TEXT = 1.5;
+const MARGIN = 8;
 const CONTROL =
   "min-h-touch min-w-touch items-center justify-center rounded-chip active:opacity-60";
 
@@ -54,13 +56,23 @@ const NoticeBar = memo(function NoticeBar({ text, onUndo }: Notice) {
 
 export function NoticeHost() {
   // The edit itself is drawn first.
-  const notice = useDeferredValue(useNotice());
-  const bottom = useBottomBarHeight() + 8;
+  const notice = useDeferredValue(useShownNotice());
+  const bar = useBottomBarHeight();
+  const insets = useSafeAreaInsets();
   return (
     <View
       role="status"
       className="absolute"
-      style={[COLUMN, notice?.onUndo ? touches.toChildren : touches.through, { bottom }]}
+      style={[
+        COLUMN,
+        notice?.onUndo ? touches.toChildren : touches.through,
+        { bottom: bar },
+        notice && {
+          paddingTop: MARGIN,
+          paddingBottom: MARGIN + (bar ? 0 : Math.max(insets.bottom, MARGIN)),
+        },
+      ]}
+      onLayout={({ nativeEvent }) => useNoticeRoom.setState(nativeEvent.layout.height, true)}
     >
       {notice && <NoticeBar {...notice} />}
     </View>

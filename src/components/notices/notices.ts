@@ -1,4 +1,6 @@
+import { useLayoutEffect } from "react";
 import { create } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { announce } from "../access/announce";
 
 export interface Notice {
@@ -7,25 +9,41 @@ export interface Notice {
   onUndo?: () => void;
 }
 
-const PLAIN_NOTICE_MS = 4000;
+const NEWS_MS = 4000;
 
-export const useNotice = create<Notice | null>(() => null);
+const useNotices = create(() => ({ notice: null as Notice | null, isNews: false, openForms: 0 }));
 
 let expiry: ReturnType<typeof setTimeout> | undefined;
 
-export function clearNotice(): void {
-  clearTimeout(expiry);
-  useNotice.setState(null, true);
-}
+export const clearNotice = () => useNotices.setState({ notice: null });
 
 /** For when the student moves on. An offer to undo stays. */
-export function clearPlainNotice(): void {
-  if (!useNotice.getState()?.onUndo) clearNotice();
-}
+export const clearPlainNotice = () => useNotices.setState({ isNews: false });
 
 export function showNotice(notice: Notice): void {
-  clearTimeout(expiry);
-  useNotice.setState(notice, true);
+  useNotices.setState({ notice, isNews: true });
   announce(notice.text);
-  if (!notice.onUndo) expiry = setTimeout(clearNotice, PLAIN_NOTICE_MS);
+  clearTimeout(expiry);
+  expiry = setTimeout(clearPlainNotice, NEWS_MS);
 }
+
+/** A form would not follow an Undo, and would save the undone values back. The offer returns after it. */
+export function useWithoutUndo(): void {
+  useLayoutEffect(() => {
+    const count = (step: number) =>
+      useNotices.setState(({ openForms }) => ({ openForms: openForms + step }));
+    count(1);
+    return () => count(-1);
+  }, []);
+}
+
+export const useShownNotice = (): Notice | null =>
+  useNotices(
+    useShallow(({ notice, isNews, openForms }) => {
+      if (notice?.onUndo && openForms === 0) return notice;
+      return notice && isNews ? { text: notice.text } : null;
+    }),
+  );
+
+/** How much of the screen's foot the notice takes, with its margins. */
+export const useNoticeRoom = create<number>(() => 0);

@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "rea
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MOTION, SIZES } from "../../theme/tokens";
+import { useTextScale } from "../../theme/useTextScale";
 import { outOfReach } from "../access/outOfReach";
 import { useArrivalFocus } from "../access/useArrivalFocus";
 import { useDismissKey } from "../access/useDismissKey";
@@ -14,15 +15,20 @@ import { SheetPosition } from "./present";
 /** Past this many characters, as with a course's own title, the title is set smaller. */
 const LONG_TITLE = 40;
 
+/** The height of window that a fixed header needs, at the normal text size. */
+const ROOM_FOR_HEADER = 560;
+
 interface Props {
   title: string;
   onDismiss: () => void;
+  /** Stays in view with the title, unless large text would leave the rest no room. */
+  header?: ReactNode;
   /** Stays in view below the rest, which scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, onDismiss, footer, children }: Props) {
+export function Sheet({ title, onDismiss, header, footer, children }: Props) {
   const position = useContext(SheetPosition);
   const inFront = position === "front";
   const insets = useSafeAreaInsets();
@@ -37,9 +43,25 @@ export function Sheet({ title, onDismiss, footer, children }: Props) {
   useDismissKey(inFront ? onDismiss : undefined);
   useEffect(() => Keyboard.dismiss(), []);
 
+  const isTopFixed = height >= ROOM_FOR_HEADER * useTextScale() && !!header;
+  const top = (
+    <View className="gap-3 px-gutter pb-3 pt-6">
+      <FittedText
+        ref={heading}
+        variant={title.length > LONG_TITLE ? "section" : "title"}
+        level={2}
+        most={1.3}
+      >
+        {title}
+      </FittedText>
+      {header}
+    </View>
+  );
+
   return (
     <View
       {...outOfReach(!inFront)}
+      onAccessibilityEscape={() => onDismiss()}
       className="absolute inset-0 items-center justify-end overflow-hidden"
       style={{ paddingTop: insets.top + 24, pointerEvents: inFront ? "auto" : "none" }}
     >
@@ -58,19 +80,10 @@ export function Sheet({ title, onDismiss, footer, children }: Props) {
           aria-label={title}
           className="shrink overflow-hidden -mx-px rounded-t-sheet border border-b-0 border-tint bg-canvas"
         >
+          {isTopFixed && top}
           <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-            <View
-              className="gap-3 px-gutter pt-6"
-              style={{ paddingBottom: footer ? 4 : paddingBottom }}
-            >
-              <FittedText
-                ref={heading}
-                variant={title.length > LONG_TITLE ? "section" : "title"}
-                level={2}
-                most={1.3}
-              >
-                {title}
-              </FittedText>
+            {!isTopFixed && top}
+            <View className="gap-3 px-gutter" style={{ paddingBottom: footer ? 4 : paddingBottom }}>
               {children}
             </View>
           </ScrollView>

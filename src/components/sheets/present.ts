@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 import { create } from "zustand";
 import { MOTION } from "../../theme/tokens";
 
@@ -12,6 +12,8 @@ export const useSheets = create<Presented[]>(() => []);
 const update = (change: (sheets: Presented[]) => Presented[]) => useSheets.setState(change, true);
 
 export const SheetPosition = createContext<"front" | "behind" | "leaving">("front");
+
+export const useIsBehindSheet = () => useContext(SheetPosition) === "behind";
 
 let presentedSoFar = 0;
 
