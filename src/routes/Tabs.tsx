@@ -13,10 +13,20 @@ import { sceneLayout } from "./Scene";
 const Tab = createBottomTabNavigator<TabParams>();
 
 const TABS = [
-  { name: "Me", label: t("me.title"), icon: "account" },
-  { name: "Plan", label: t("plan.title"), icon: "view-agenda" },
-  { name: "Semesters", label: t("semesters.title"), icon: "calendar-blank" },
-  { name: "Settings", label: t("settings.title"), icon: "cog" },
+  { name: "Me", label: t("me.title"), icon: "account-outline", selectedIcon: "account" },
+  {
+    name: "Plan",
+    label: t("plan.title"),
+    icon: "view-agenda-outline",
+    selectedIcon: "view-agenda",
+  },
+  {
+    name: "Semesters",
+    label: t("semesters.title"),
+    icon: "calendar-blank-outline",
+    selectedIcon: "calendar-blank",
+  },
+  { name: "Settings", label: t("settings.title"), icon: "cog-outline", selectedIcon: "cog" },
 ] as const;
 
 function PreloadingTabBar({ state, navigation }: BottomTabBarProps) {

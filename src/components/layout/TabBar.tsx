@@ -5,13 +5,11 @@ import { Icon, type IconName } from "../icons/Icon";
 import { FittedText } from "../text/FittedText";
 import { BottomBar } from "./BottomBar";
 
-/** The icons that also come as an outline. */
-type Outlined<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
-
 interface Tab {
   name: string;
   label: string;
-  icon: Outlined<IconName>;
+  icon: IconName;
+  selectedIcon: IconName;
 }
 
 interface Props {
@@ -21,7 +19,7 @@ interface Props {
 }
 
 const TabButton = memo(function TabButton(tab: Tab & { on: boolean } & Pick<Props, "onSelect">) {
-  const { name, label, icon, on, onSelect } = tab;
+  const { name, label, icon, selectedIcon, on, onSelect } = tab;
   return (
     <Tappable
       // VoiceOver has no trait for a tab.
@@ -34,7 +32,7 @@ const TabButton = memo(function TabButton(tab: Tab & { on: boolean } & Pick<Prop
       <View
         className={`h-7.5 w-14 items-center justify-center rounded-full ${on ? "bg-brand" : "bg-card"}`}
       >
-        <Icon name={on ? icon : `${icon}-outline`} color={on ? "white" : "muted"} size={22} />
+        <Icon name={on ? selectedIcon : icon} color={on ? "white" : "muted"} size={22} />
       </View>
       <FittedText variant="tag" color={on ? "ink" : "muted"} most={1.25}>
         {label}
