@@ -109,7 +109,7 @@ export function GradeBars({ distribution, width, summary }: Props) {
   const leastSlot = Math.max(...labels.map(labelWidth)) * BREATHING * scale;
   const tiers = Math.ceil(distribution.length / Math.max(1, Math.floor(width / leastSlot)));
   const across = Math.ceil(distribution.length / tiers);
-  const tallest = tiers === 1 ? 146 : 84;
+  const tallest = tiers === 1 ? 124 : 84;
   const bars = distribution.map((bar) => ({
     ...bar,
     height: bar.count ? Math.max(LEAST_HEIGHT, (bar.count / most) * tallest) : EMPTY_HEIGHT,

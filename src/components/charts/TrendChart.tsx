@@ -3,11 +3,18 @@ import Svg, { Path, Polyline } from "react-native-svg";
 import { usePalette } from "../../theme/PaletteScope";
 import { TYPE } from "../../theme/tokens";
 import { useTextScale } from "../../theme/useTextScale";
+import { t } from "../../translations";
 import { FittedText } from "../text/FittedText";
 import { trendAxis } from "./trendAxis";
 
-interface TrendPoint {
-  label: string;
+export interface TrendLabel {
+  term: string;
+  year: string;
+  /** Tells the sessions of one term apart. */
+  session?: string;
+}
+
+interface TrendPoint extends TrendLabel {
   /** GPAs in hundredths. */
   semester: number;
   cumulative: number;
@@ -16,6 +23,8 @@ type Series = "semester" | "cumulative";
 
 const MOST_TEXT = 1.4;
 const [PLOT_HEIGHT, MARGIN] = [116, 10];
+// Widths at the normal text size.
+const [AXIS, WIDE_LABEL, NARROW_LABEL] = [30, 50, 28];
 
 interface Props {
   points: TrendPoint[];
@@ -27,7 +36,15 @@ interface Props {
 export function TrendChart({ points, width, summary }: Props) {
   const { gold, shade, underway } = usePalette();
   const scale = Math.min(useTextScale(), MOST_TEXT);
-  const [axisWidth, labelWidth, lineHeight] = [30 * scale, 50 * scale, TYPE.tick.line * scale];
+  const [axisWidth, lineHeight] = [AXIS * scale, TYPE.tick.line * scale];
+  // Where the labels don't all fit in a line, the year goes under the term.
+  const stacked = points.length * WIDE_LABEL * scale > width - axisWidth;
+  const labelWidth = (stacked ? NARROW_LABEL : WIDE_LABEL) * scale;
+  const linesOf = ({ term, year, session }: TrendLabel) => [
+    ...(stacked ? [term, year] : [t("semesterName.plain", { term, year })]),
+    ...(session ? [session] : []),
+  ];
+  const labelHeight = Math.max(...points.map((point) => linesOf(point).length)) * lineHeight;
   const gridlines = trendAxis(points.flatMap((point) => [point.semester, point.cumulative]));
   const [bottom, top] = [Math.min(...gridlines), Math.max(...gridlines)];
 
@@ -46,7 +63,7 @@ export function TrendChart({ points, width, summary }: Props) {
   const height = PLOT_HEIGHT + 2 * MARGIN;
 
   return (
-    <View accessible role="img" aria-label={summary} style={{ height: height + lineHeight }}>
+    <View accessible role="img" aria-label={summary} style={{ height: height + labelHeight }}>
       <Svg aria-hidden width={width} height={height}>
         <Path
           d={gridlines.map((value) => `M${axisWidth} ${y(value)}H${width}`).join("")}
@@ -74,15 +91,16 @@ export function TrendChart({ points, width, summary }: Props) {
         </FittedText>
       ))}
       {points.map(
-        ({ label }, at) =>
+        (point, at) =>
           (last - at) % labelEvery === 0 && (
             <FittedText
               key={at}
               {...tick}
-              className="absolute bottom-0 text-center"
-              style={{ left: x(at) - labelWidth / 2, width: labelWidth }}
+              testID="trend-label"
+              className="absolute text-center"
+              style={{ top: height, left: x(at) - labelWidth / 2, width: labelWidth }}
             >
-              {label}
+              {linesOf(point).join("\n")}
             </FittedText>
           ),
       )}

@@ -47,3 +47,14 @@ export function GradeChip({ grade, status = "completed" }: GradeChipProps) {
     </View>
   );
 }
+
+/** Stands where a grade can be tried. */
+export function UntriedChip() {
+  return (
+    <View className={`${SHAPE} ${UNGRADED.planned.face}`}>
+      <FittedText variant="letter" color="muted" most={1.4}>
+        ?
+      </FittedText>
+    </View>
+  );
+}

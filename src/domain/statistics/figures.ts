@@ -17,6 +17,10 @@ export function formatGpa(tally: Tally, digits: GpaDigits): string {
 
 export const formatPoints = (thousandths: number) => decimal(thousandths, 3);
 
+/** A goal or an average to aim for: exact, and with no fewer decimals than a GPA. */
+export const formatAim = (thousandths: number, digits: GpaDigits) =>
+  decimal(thousandths, 3, digits.gpaDecimals);
+
 /** Points times hours. A weighted unit is 1/2000 of one, which is 5 ten-thousandths. */
 export const formatGradePoints = (tally: Tally) => decimal(tally.weighted * 5, 4);
 

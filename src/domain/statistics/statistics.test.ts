@@ -1,9 +1,10 @@
 import * as fc from "fast-check";
-import { anyPlan } from "../../../test/support/arbitraries";
+import { anyPlan, nth } from "../../../test/support/arbitraries";
 import { casePlan, EXPECTED } from "../../../test/support/cases";
 import { exactFigures } from "../../../test/support/exactFigures";
 import { planOf, type Sketch } from "../../../test/support/plans";
 import { gradeTable } from "../grades";
+import { groupsOf, inGroups } from "../membership";
 import type { Plan } from "../records";
 import { formatGpa, formatGradePoints, formatPoints, toHours } from "./figures";
 import { computeStatistics } from "./statistics";
@@ -67,6 +68,34 @@ test("with nothing shared, the breakdown's semesters and groups each add up to t
       for (const group of groups.values()) addTo(sum, group.gpa);
       expect(sum).toEqual(gpa);
       expect(semesters.get(null)?.cumulative).toEqual(gpa);
+    }),
+  );
+});
+
+test("sharing a course never changes a GPA of the whole plan, or what is completed", () => {
+  const whole = (plan: Plan) => {
+    const { gpa, gpaWithTransfer, completed, distribution } = computeStatistics(plan);
+    return { gpa, gpaWithTransfer, completed, distribution };
+  };
+  fc.assert(
+    fc.property(anyPlan, fc.array(fc.nat(), { minLength: 1 }), (plan, picks) => {
+      fc.pre(plan.groups.length > 1);
+      const courses = plan.courses.map((course, at) => ({
+        ...course,
+        ...inGroups([...groupsOf(course), nth(plan.groups, nth(picks, at)).id]),
+      }));
+      expect(whole({ ...plan, courses })).toEqual(whole(plan));
+    }),
+  );
+});
+
+test("the degree's hours are those of each stage, and those still to choose", () => {
+  fc.assert(
+    fc.property(anyPlan, (plan) => {
+      const { degree, progress, toChooseHalfHours } = computeStatistics(plan);
+      const parts = [...Object.values(progress), toChooseHalfHours];
+      expect(parts.reduce((sum, part) => sum + part)).toBe(degree.halfHours);
+      expect(Math.min(...parts)).toBeGreaterThanOrEqual(0);
     }),
   );
 });

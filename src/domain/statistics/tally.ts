@@ -29,14 +29,13 @@ export function divideHalfUp(dividend: number, divisor: number): number {
   return (dividend - remainder) / divisor + (2 * remainder >= divisor ? 1 : 0);
 }
 
-/** The GPA in hundredths, or null when no hours are graded. This is its only rounding. */
-export const gpaHundredths = ({ weighted, halfHours }: Tally) =>
-  halfHours === 0 ? null : divideHalfUp(weighted, halfHours * 10);
+/** What a printed GPA's last digit is worth, in thousandths. */
+export const lastDigit = ({ gpaDecimals }: GpaDigits) => 10 ** (3 - gpaDecimals);
 
 /** The GPA as the student's school prints it, in units of its last digit. Null with no graded hours. */
 export function printedGpa({ weighted, halfHours }: Tally, digits: GpaDigits): number | null {
   if (halfHours === 0) return null;
-  const divisor = halfHours * 10 ** (3 - digits.gpaDecimals);
+  const divisor = halfHours * lastDigit(digits);
   return digits.gpaRounding === "cut"
     ? Math.floor(weighted / divisor)
     : divideHalfUp(weighted, divisor);

@@ -8,12 +8,13 @@ import { useFormatGpa } from "../../features/gpa/useFormatGpa";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
 import type { ScreenProps } from "../navigation";
-import { breakdownSections } from "./breakdownRows";
+import { breakdownSections, lackOfGpa } from "./breakdownRows";
 import { TrendCard } from "./TrendCard";
 
 export function BreakdownScreen({ navigation }: ScreenProps<"Breakdown">) {
   const formatGpa = useFormatGpa();
   const { plan, statistics } = usePlan((state) => state);
+  const lack = lackOfGpa(statistics);
 
   const top =
     statistics.gpa.halfHours > 0 ? (
@@ -21,8 +22,8 @@ export function BreakdownScreen({ navigation }: ScreenProps<"Breakdown">) {
     ) : (
       <EmptyState
         scene="semesters"
-        title={t("breakdown.emptyTitle")}
-        body={t("breakdown.emptyBody")}
+        title={t(`breakdown.${lack}.title`)}
+        body={t(`breakdown.${lack}.body`)}
       >
         <Button
           label={t("breakdown.emptyAction")}
@@ -36,8 +37,8 @@ export function BreakdownScreen({ navigation }: ScreenProps<"Breakdown">) {
       <CardSections
         top={top}
         sections={breakdownSections(plan, statistics)}
-        renderRow={({ key, gpa, words }) => (
-          <Row {...words()}>
+        renderRow={({ key, gpa, ...words }) => (
+          <Row {...words}>
             <AppText testID={`gpa-${key}`} variant="section">
               {formatGpa(gpa)}
             </AppText>

@@ -4,18 +4,19 @@ import { LegendItem } from "../../components/charts/LegendItem";
 import { TrendChart } from "../../components/charts/TrendChart";
 import { AppText } from "../../components/text/AppText";
 import type { Semester } from "../../domain/records";
-import { useFormatGpa } from "../../features/gpa/useFormatGpa";
+import { toHours } from "../../domain/statistics/figures";
 import type { Statistics } from "../../domain/statistics/statistics";
-import { gpaHundredths } from "../../domain/statistics/tally";
+import { printedGpa, type Tally } from "../../domain/statistics/tally";
 import { SIZES } from "../../theme/tokens";
 import { useColumnWidth } from "../../theme/useColumn";
 import { t } from "../../translations";
 import { GpaWorking } from "../../features/gpa/GpaWorking";
+import { useFormatGpa } from "../../features/gpa/useFormatGpa";
 import { semesterName } from "../../features/wording/wording";
 import { withGradedHours } from "./breakdownRows";
+import { trendLabeller } from "./trendLabels";
 
-const shortName = ({ term, year }: Semester) =>
-  t("semesterName.plain", { term: t(`shortTerm.${term}`), year: String(year).slice(-2) });
+const hundredths = (gpa: Tally) => printedGpa(gpa, { gpaDecimals: 2, gpaRounding: "round" }) ?? 0;
 
 interface Props {
   semesters: readonly Semester[];
@@ -29,6 +30,8 @@ export function TrendCard({ semesters, statistics }: Props) {
     owner ? [{ owner, ...figures }] : [],
   );
   const [first, last] = [dated[0], dated.at(-1)];
+  const labelOf = trendLabeller(dated.map(({ owner }) => owner));
+  const undatedHours = toHours(statistics.semesters.get(null)?.gpa.halfHours ?? 0);
 
   return (
     <Card deep className="gap-1 p-gutter">
@@ -38,9 +41,9 @@ export function TrendCard({ semesters, statistics }: Props) {
           <TrendChart
             width={width}
             points={dated.map(({ owner, gpa, cumulative }) => ({
-              label: shortName(owner),
-              semester: gpaHundredths(gpa) ?? 0,
-              cumulative: gpaHundredths(cumulative) ?? 0,
+              ...labelOf(owner),
+              semester: hundredths(gpa),
+              cumulative: hundredths(cumulative),
             }))}
             summary={t("breakdown.spokenTrend", {
               count: dated.length,
@@ -54,6 +57,11 @@ export function TrendCard({ semesters, statistics }: Props) {
             <LegendItem dot="gold" label={t("breakdown.cumulative")} />
             <LegendItem dot="underway" label={t("breakdown.semester")} />
           </View>
+          {undatedHours > 0 && (
+            <AppText variant="small" color="mist">
+              {t("breakdown.undated", { count: undatedHours, gpa: formatGpa(last.cumulative) })}
+            </AppText>
+          )}
         </>
       ) : (
         <AppText color="mist">{t("breakdown.noTrend")}</AppText>

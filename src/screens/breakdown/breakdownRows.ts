@@ -8,8 +8,8 @@ import { dotted, gpaArithmetic, groupName, semesterName } from "../../features/w
 interface GpaRow {
   key: string;
   gpa: Tally;
-  /** Asked for only when the row is drawn. */
-  words: () => { title: string; detail: string };
+  title: string;
+  detail: string;
 }
 
 /** Those that hold graded hours, the ownerless bucket too, so that they add up to the total. */
@@ -30,36 +30,44 @@ export function breakdownSections(plan: Plan, statistics: Statistics) {
     ({ owner, gpa, cumulative }) => ({
       key: `semester-${owner?.id ?? ""}`,
       gpa,
-      words: () => ({
-        title: semesterName(owner),
-        detail: dotted(
-          gradedHours(gpa),
-          t("breakdown.cumulativeGpa", { gpa: formatGpa(cumulative, plan.preferences) }),
-        ),
-      }),
+      title: semesterName(owner),
+      detail: dotted(
+        gradedHours(gpa),
+        t("breakdown.cumulativeGpa", { gpa: formatGpa(cumulative, plan.preferences) }),
+      ),
     }),
   );
   const byGroup = withGradedHours(plan.groups, statistics.groups).map(({ owner, gpa }) => ({
     key: `group-${owner?.id ?? ""}`,
     gpa,
-    words: () => ({ title: groupName(owner), detail: gradedHours(gpa) }),
+    title: groupName(owner),
+    detail: gradedHours(gpa),
   }));
-  const sections: { title: string; data: GpaRow[] }[] = [
+  const { gpa, gpaWithTransfer } = statistics;
+  const overlaps = byGroup.reduce((sum, row) => sum + row.gpa.halfHours, 0) > gpa.halfHours;
+  const sections: { title: string; note?: string; data: GpaRow[] }[] = [
     { title: t("breakdown.bySemester"), data: bySemester },
-    { title: t("breakdown.byGroup"), data: byGroup },
+    {
+      title: t("breakdown.byGroup"),
+      note: overlaps ? t("breakdown.shared") : undefined,
+      data: byGroup,
+    },
   ];
 
-  const { gpa, gpaWithTransfer } = statistics;
   if (gpaWithTransfer.halfHours > gpa.halfHours) {
     const row = {
       key: "transfer",
       gpa: gpaWithTransfer,
-      words: () => ({
-        title: t("breakdown.includingTransfer"),
-        detail: gpaArithmetic(gpaWithTransfer),
-      }),
+      title: t("breakdown.includingTransfer"),
+      detail: gpaArithmetic(gpaWithTransfer),
     };
     sections.push({ title: t("breakdown.withTransfer"), data: [row] });
   }
   return sections.filter((section) => section.data.length > 0);
+}
+
+/** Why there is no overall GPA. */
+export function lackOfGpa({ gpaWithTransfer, distribution }: Statistics) {
+  if (gpaWithTransfer.halfHours > 0) return "onlyTransfer";
+  return distribution.some(({ count }) => count > 0) ? "noneCount" : "noGrades";
 }

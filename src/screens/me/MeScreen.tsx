@@ -3,40 +3,22 @@ import { useWindowDimensions } from "react-native";
 import { RoundButton } from "../../components/buttons/RoundButton";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
-import { isUnstarted } from "../../domain/newPlan";
-import { useFormatGpa } from "../../features/gpa/useFormatGpa";
+import { BackupReminder } from "../../features/backup/BackupReminder";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { CompletionCard } from "./CompletionCard";
-import { FirstLaunchCard } from "./FirstLaunchCard";
 import { GpaPennant } from "./GpaPennant";
 import { GradesCard } from "./GradesCard";
-
-function Standing() {
-  const navigation = useNavigation();
-  const formatGpa = useFormatGpa();
-  const statistics = usePlan((state) => state.statistics);
-  const unstarted = usePlan((state) => isUnstarted(state.plan));
-  // On a short screen, the empty ring would push the first step out of view.
-  const short = useWindowDimensions().height < 780;
-
-  return (
-    <>
-      <GpaPennant
-        gpa={formatGpa(statistics.gpa)}
-        withTransfer={formatGpa(statistics.gpaWithTransfer)}
-        onPress={() => navigation.navigate("Breakdown")}
-      />
-      {unstarted && short && <FirstLaunchCard />}
-      <CompletionCard statistics={statistics} />
-      {unstarted && !short && <FirstLaunchCard />}
-      {!unstarted && <GradesCard distribution={statistics.distribution} />}
-    </>
-  );
-}
+import { GuideCard } from "./GuideCard";
+import { WhatIfRow } from "./WhatIfRow";
 
 export function MeScreen() {
   const navigation = useNavigation();
+  const statistics = usePlan((state) => state.statistics);
+  const hasCourse = usePlan((state) => state.plan.courses.length > 0);
+  // On a short screen, the empty ring would push the first step out of view.
+  const short = useWindowDimensions().height < 780;
+
   return (
     <Screen
       title={t("appName")}
@@ -50,7 +32,17 @@ export function MeScreen() {
       }
     >
       <ScrollingColumn>
-        <Standing />
+        <GpaPennant statistics={statistics} />
+        {!hasCourse && short && <GuideCard />}
+        <CompletionCard statistics={statistics} />
+        {!hasCourse && !short && <GuideCard />}
+        {hasCourse && (
+          <>
+            <WhatIfRow />
+            <BackupReminder />
+            <GradesCard distribution={statistics.distribution} />
+          </>
+        )}
       </ScrollingColumn>
     </Screen>
   );

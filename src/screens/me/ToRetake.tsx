@@ -3,13 +3,16 @@ import { Tappable } from "../../components/buttons/Tappable";
 import { Icon } from "../../components/icons/Icon";
 import { ask } from "../../components/sheets/ask";
 import { AppText } from "../../components/text/AppText";
-import type { Course } from "../../domain/records";
-import { t } from "../../translations";
+import { findById, type Course } from "../../domain/records";
 import { CoursesCard } from "../../features/editing/CoursesCard";
+import { offerRetake } from "../../features/editing/offerRetake";
+import { usePlanStore } from "../../provider/usePlan";
+import { t } from "../../translations";
 
-/** Leads to the course that is still owed, or to a list of them. */
+/** Offers to plan the retake of a course that is still owed, asking which where there are several. */
 export function ToRetake({ courses }: { courses: Course[] }) {
   const navigation = useNavigation();
+  const store = usePlanStore();
   const label = t("me.toRetake", { count: courses.length });
 
   const chooseCourse = () =>
@@ -21,8 +24,8 @@ export function ToRetake({ courses }: { courses: Course[] }) {
     });
 
   async function open() {
-    const id = courses.length === 1 ? courses[0]?.id : await chooseCourse();
-    if (id) navigation.navigate("CourseEdit", { id });
+    const course = courses.length === 1 ? courses[0] : findById(courses, await chooseCourse());
+    if (course) await offerRetake(store, course, navigation);
   }
 
   return (

@@ -5,7 +5,10 @@ export const me = {
     withTransfer: "with transfer credit",
     spokenGpas: "Overall GPA {{gpa}}, {{transfer}} with transfer credit. Open the GPA breakdown",
     noneYet: "none yet",
+    showsWithFirstGrade: "Shows with your first grade",
+    showsWithCountedGrade: "Shows once a grade counts",
     spokenRing: "{{percent}}% of the degree complete",
+    spokenCount: "{{done}} of {{total}}",
     of: "of",
     hours_one: "hour",
     hours_other: "hours",
@@ -20,12 +23,16 @@ export const me = {
     noGrades: "No grades yet. In Plan, tap the chip beside a course to enter its grade.",
     firstLaunch: {
       title: "Map out your degree",
-      group: "Add a group, like Core or Major",
-      courses: "List the courses it requires",
-      grades: "Enter grades as you earn them",
-      addGroup: "Add your first group",
+      body: "Start with a group like Core or Major, or paste your transcript or degree sheet.",
+      add: "Add your first group",
       restore: "Restore from a backup",
     },
+    firstCourse: {
+      title: "Now add your courses",
+      body: "List what you've taken and what's ahead, or paste your transcript or degree sheet.",
+      add: "Add your first course",
+    },
+    importCourses: "Import courses",
   },
   breakdown: {
     title: "GPA breakdown",
@@ -37,12 +44,26 @@ export const me = {
     spokenTrend_other:
       "GPA trend over {{count}} semesters. The cumulative GPA went from {{from}} in {{first}} to {{to}} in {{last}}.",
     noTrend: "Give your graded courses a semester to see the trend.",
+    undated_one: "The line ends at {{gpa}}. It leaves out {{count}} graded hour with no semester.",
+    undated_other:
+      "The line ends at {{gpa}}. It leaves out {{count}} graded hours with no semester.",
+    shared: "A shared course counts in each of its groups, and once in your overall GPA.",
     bySemester: "By semester",
     byGroup: "By group",
     withTransfer: "With transfer credit",
     includingTransfer: "Including transfer grades",
-    emptyTitle: "No graded hours yet",
-    emptyBody: "Complete a course with a letter grade, and you'll see how your GPA adds up.",
+    noGrades: {
+      title: "No graded hours yet",
+      body: "Complete a course with a letter grade, and you'll see how your GPA adds up.",
+    },
+    onlyTransfer: {
+      title: "Only transfer grades so far",
+      body: "They are excluded from your overall GPA, which shows with your first grade that counts.",
+    },
+    noneCount: {
+      title: "No grade counts in your GPA yet",
+      body: "It leaves out Pass, Withdrawn, excluded courses and courses of 0 hours.",
+    },
     emptyAction: "Go to Plan",
   },
 } as const;
