@@ -10,7 +10,16 @@ import { AppText } from "../../components/text/AppText";
 import { t } from "../../translations";
 import { BackupStatus } from "../../features/backup/BackupStatus";
 
-export const TOPICS = ["groups", "semesters", "hiding", "exclusion", "scale", "backup"] as const;
+export const TOPICS = [
+  "importing",
+  "groups",
+  "semesters",
+  "whatIf",
+  "hiding",
+  "exclusion",
+  "scale",
+  "backup",
+] as const;
 type Topic = (typeof TOPICS)[number];
 
 const LINE = "flex-row items-center justify-between gap-3";
@@ -23,9 +32,30 @@ const LETTERS = [
 ] as const;
 
 const PARTS: Record<Topic, () => ReactNode> = {
-  groups: () => <GroupHeading name={t("help.example.group")} completedHours={28} goalHours={49} />,
+  importing: () => (
+    <View className={LINE}>
+      <Icon name="content-paste" size={20} />
+      <AppText className="flex-1">{t("help.example.pasted")}</AppText>
+    </View>
+  ),
+  groups: () => (
+    <GroupHeading
+      name={t("help.example.group")}
+      completedHours={28}
+      goalHours={49}
+      inProgress={12}
+      planned={18}
+      toChoose={12}
+    />
+  ),
   semesters: () => (
     <SemesterHeading name={t("help.example.semester")} courses={5} hours={16} gpa="3.92" />
+  ),
+  whatIf: () => (
+    <View className={LINE}>
+      <Icon name="flag-checkered" />
+      <RowText title={t("help.example.goal")} detail={t("help.example.goalDetail")} />
+    </View>
   ),
   hiding: () => (
     <View className={LINE}>
