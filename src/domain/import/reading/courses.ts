@@ -2,12 +2,11 @@ import { LIMITS } from "../../limits";
 import { STATUSES, type Status } from "../../records";
 import type { Doubt, ListedCourse } from "./listedCourses";
 import { isTransferMark, meaningOfMark, roughPoints } from "./marks";
-import { cutTo } from "./outline/groupHeadings";
 import type { PlacedRow } from "./outline/outline";
 import { termOrder } from "./outline/termHeadings";
 import { OPEN_SLOT } from "./vocabulary";
 import type { Token } from "./words/tokens";
-import { textOf } from "./words/words";
+import { cutTo, textOf } from "./words/words";
 
 const PRINTED_LENGTH = 160;
 

@@ -2,13 +2,8 @@ import type { Doubt } from "./listedCourses";
 import type { PrintedTerm } from "./words/terms";
 import type { Flag, Token } from "./words/tokens";
 
-interface Placed {
-  /** Where terms stand side by side: 0 on the left. */
-  side: number;
-}
-
 /** What a row says by itself, before the headings above it are applied. */
-export interface Row extends Placed {
+export interface Row {
   kind: "row";
   code: string | null;
   title: string | null;
@@ -21,23 +16,24 @@ export interface Row extends Placed {
   doubts: Doubt[];
   /** All of it. One with neither code nor grade may yet prove to be a heading. */
   tokens: Token[];
+  /** Where terms stand side by side in running text: 0 on the left. */
+  side: number;
   /** It fills a table's columns, so it is a course whatever its title. */
   isTabular: boolean;
 }
 
 /** Any other line: a heading, a total, a remark. */
-export interface Line extends Placed {
+export interface Line {
   kind: "line";
   tokens: Token[];
+  /** It names courses that the student could take. */
+  isMention?: boolean;
 }
 
 /** What both readers make of a text, in its order. */
 export type Entry = Row | Line;
 
-/** More than any school gives for one course, in any unit. */
-export const MOST_HOURS = 30;
-
-export const lineOf = (tokens: Token[], side = 0): Line => ({ kind: "line", tokens, side });
+export const lineOf = (tokens: Token[]): Line => ({ kind: "line", tokens });
 
 export const rowsOf = (entries: readonly Entry[]) =>
   entries.filter((entry) => entry.kind === "row");

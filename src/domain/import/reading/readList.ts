@@ -1,8 +1,7 @@
 import { BACKUP_FORMAT } from "../../backup/format";
 import { LIMITS } from "../../limits";
 import { checkKind, checkSize } from "./bytes";
-import { coursesOf, excerptOf } from "./courses";
-import { rowsOf, type Entry } from "./entries";
+import { coursesOf } from "./courses";
 import {
   UnreadableListError,
   type CourseList,
@@ -12,15 +11,12 @@ import {
 import { outlineOf, type Outline } from "./outline/outline";
 import { printedGpas } from "./outline/printedGpa";
 import { termKey, termOrder } from "./outline/termHeadings";
-import { weedRows } from "./outline/weedRows";
 import { checkPoints } from "./points";
+import { readEntries } from "./readEntries";
 import { joinReprints } from "./reprints";
-import { findTable, readTable } from "./tables/tables";
-import { couldBeHours } from "./text/figureRuns";
-import { readRunningText } from "./text/runningText";
-import { MENTION, SUMMARY } from "./vocabulary";
-import { only, tokenizer, type Tokenizer } from "./words/tokens";
-import { keysOf, tidyText } from "./words/words";
+import { unreadIn } from "./unread";
+import { tokenizer } from "./words/tokens";
+import { tidyText } from "./words/words";
 
 function refuseIf(isSo: boolean, refusal: ListRefusal): void {
   if (isSo) throw new UnreadableListError(refusal);
@@ -33,48 +29,6 @@ function checkText(text: string): void {
   checkSize(new TextEncoder().encode(text).length);
   // UTF-16 without its mark passes for UTF-8, with a NUL beside each letter.
   refuseIf(/(?:[^\0]\0){4}/.test(text), "notUtf8");
-}
-
-const countWhole = (entries: readonly Entry[]) =>
-  rowsOf(entries).filter((row) => row.hours !== null && row.doubts.length === 0).length;
-
-function readEntries(text: string, tokenize: Tokenizer): Entry[] {
-  const table = findTable(text);
-  const isSaved = table?.delimiter === "," || table?.delimiter === ";";
-  const asRunningText = () =>
-    weedRows(
-      readRunningText(
-        tokenize(isSaved ? table.rows.map((cells) => cells.join("\t")).join("\n") : text),
-      ),
-    );
-  if (!table?.blocks) return asRunningText();
-
-  const byColumns = weedRows(readTable(table.rows, table.blocks, tokenize));
-  const whole = countWhole(byColumns);
-  const rows = rowsOf(byColumns).length;
-  if (rows > 0 && (isSaved || (whole === rows && unreadIn(byColumns).length === 0)))
-    return byColumns;
-  // A table that is copied from a page may keep its header and lose its cells.
-  const running = asRunningText();
-  return countWhole(running) > whole ? running : byColumns;
-}
-
-/** Lines that start with a code, or hold hours and a grade. */
-function unreadIn(entries: readonly Entry[]): string[] {
-  return entries.flatMap(({ kind, tokens }) => {
-    if (kind === "row") return [];
-    const hasFigures = tokens.some(
-      (token, at) =>
-        token.kind === "mark" &&
-        /^[A-Z]/.test(token.text) &&
-        [tokens[at - 1], tokens[at + 1]].some((one) => one && couldBeHours(one)),
-    );
-    const hasCode = only(tokens.slice(0, 2), "code").length > 0;
-    const keys = keysOf(tokens);
-    return (hasCode || hasFigures) && !SUMMARY.test(keys) && !MENTION.test(keys)
-      ? excerptOf(tokens)
-      : [];
-  });
 }
 
 // Less than this is a term's total or a group's.

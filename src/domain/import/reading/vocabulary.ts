@@ -29,7 +29,7 @@ export const MARKS = meanings({
 export const FLAGS = meanings({
   completed: "taken, completed, complete, done, finished, graded",
   in_progress:
-    "in progress, in-progress, in_progress, enrolled, registered, current, taking, ongoing, >ip, rw",
+    "in progress, in-progress, in_progress, enrolled, registered, current, taking, ongoing, >ip, >i, rw",
   planned: "planned, plan, future, not started, not taken, to do, todo, preregistered, remaining",
   transfer: "transfer, transferred",
   excluded: "excluded, exclude, excl, ext, xtr, forgiven, replaced, >x, >d",
@@ -43,15 +43,15 @@ export const LAST_LETTERS = meanings({ excluded: "E", repeat: "I, R" });
 
 export const SEASONS = meanings({
   fall: "fall, autumn",
-  winter: "winter, wintersession, wintermester, intersession, interim, j-term, january term",
+  winter: "winter, wintersession, wintermester, intersession, interim, iap, j-term, january term",
   spring: "spring",
   summer: "summer, maymester, may term",
 });
 export const SHORT_SEASONS = meanings({
-  fall: "fal, aut, fa, fl, fs, au, fq, f",
-  winter: "wint, win, wtr, wi, wn, wq, w",
-  spring: "sprg, spr, spg, sp, sq, s",
-  summer: "summ, sum, smr, su, sm, ss",
+  fall: "autum, fal, aut, fa, fl, fs, fw, au, fq, f",
+  winter: "winte, wint, wntr, win, wtr, wi, wn, wq, w",
+  spring: "sprin, sprng, sprg, spr, spg, sp, sq, s",
+  summer: "summe, summ, sumr, sum, smr, su, sm, ss",
 });
 export const STARTING_MONTHS = meanings({
   fall: "aug, sep",
@@ -81,10 +81,13 @@ export const TERM_REMARK = anywhere(`admit\\w*, admission, matric\\w*, catalog\\
 export const NOT_SUBJECTS = set(`gpa, cgpa, qpa, page, of, to, since, from, before, after, until,
   and, or, the, in, for, at, by, on, total, totals, term, year, level, box, room, suite, id, no,
   ssn, ug, top, class, grade, credit, credits, hours, hrs, units, points, least, minimum, min,
-  maximum, max, select, choose, take, complete, any, need, needs, earned, cum, overall, date, rev,
+  maximum, max, select, choose, take, complete, any, need, needs, earned, cum, cumulative, overall, date, rev,
   about, over, only, all, area, group, part, step, section, phone, fax, tel, catalog, copyright,
   jan, feb, apr, may, jun, jul, aug, sep, sept, oct, nov, dec, january, february, march, april,
   june, july, august, september, october, november, december, fall, spring, summer, winter, ay`);
+
+/** In the place of a course's number. */
+export const UNNUMBERED = either("XXXX?, ELEC?, ELECT, TRA, TRAN, TRNS, LDIV, UDIV");
 
 /** A title doesn't end on one, and a code or term after one is only mentioned. */
 export const LINKS = set("and, or, &, of, to, in, for, the, with, from, by, on, except, since");
@@ -92,7 +95,7 @@ export const LINKS = set("and, or, &, of, to, in, for, the, with, from, by, on, 
 export const LEVELS = set("ug, gr, ugrd, grad, undergraduate, graduate, lec, lecture");
 
 /** Begins a line, or the rest of one, whose codes are not rows. */
-export const MENTION = anywhere(`still needed, needs?, select from, choose from, not from,
+export const MENTION = anywhere(`still needed, needs?, ^from$, select from, choose from, not from,
   satisfied by, pre-?req\\w*, co-?req\\w*, equivalent, same as, cross-?listed, formerly,
   class(?:es)? in, credits? in, course list`);
 
@@ -119,6 +122,11 @@ export const SECTIONS = {
 
 export const SUMMARY = anywhere(`(?:sub)?totals?, [a-z]?gpa, qpa, g.p.a, cum, cumulative, overall,
   average, attempt(?:ed)?, earned, ehrs, standing, page, dean's, applied:`);
+export const TERM_SUMMARY = beginning("(?:term|semester) (?:gpa|totals?)");
+/** Found in sentences, and not in headings. */
+export const PROSE = anywhere(
+  "is, are, was, were, be, been, has, have, must, will, can, you, your, this, these",
+);
 export const CUMULATIVE = anywhere(
   "cum, cumul, cumulative, overall, cgpa, career, institution(?:al)?",
 );
@@ -131,6 +139,9 @@ export const REPEAT_REMARK = beginning("repeat(?:ed)?, excluded?, grade (?:repla
 export const EXCLUSION = anywhere(
   "exclu\\w*, excl, forgiven, replaced, not (?:included|counted|in)",
 );
+export const OUTSIDE_GPA = anywhere(
+  "(?:not (?:included |counted )?in|excluded from) (?:the )?(?:c?gpa|average)",
+);
 export const TRANSFER_REMARK = beginning("satisfied by");
 /** The row below is another school's name for a transfer credit. */
 export const INCOMING = whole("incoming courses?");
@@ -138,6 +149,7 @@ export const INCOMING = whole("incoming courses?");
 export const GROUP = anywhere(`requirements?, required, core, major, minor, electives?, courses,
   specialization, concentration, emphasis, track, option, foundations?, general education, gen ed,
   distribution, breadth, prerequisites, capstone, coursework, cognates?`);
+export const NOT_GROUP = anywhere("courses used, legend, transcript, student, advisor");
 export const DEGREE = anywhere(`degree, bachelor\\w*, master\\w*, associate\\w*, graduat(?:e|ion),
   program, b\\.?[sa]`);
 export const OPEN_SLOT = anywhere(`electives?, choose, select, choice, any, general education,

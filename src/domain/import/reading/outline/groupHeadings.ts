@@ -7,13 +7,15 @@ import {
   GROUP,
   HOUR_UNITS,
   MENTION,
+  NOT_GROUP,
+  PROSE,
   REQUIRED,
   SUMMARY,
   VERDICT_AFTER,
   VERDICT_BEFORE,
 } from "../vocabulary";
 import { only, type Token } from "../words/tokens";
-import { keysOf, textOf } from "../words/words";
+import { cutTo, keysOf, textOf } from "../words/words";
 
 export interface GroupHeading {
   name: string;
@@ -23,9 +25,6 @@ export interface GroupHeading {
 }
 
 const MOST_WORDS = 12;
-
-export const cutTo = (text: string, length: number) =>
-  [...text.slice(0, 2 * length)].slice(0, length).join("").trim();
 
 const namesHours = (tokens: readonly Token[]) =>
   tokens.some((token) => HOUR_UNITS.has(token.key) || (token.kind === "amount" && token.isHours));
@@ -88,10 +87,9 @@ export function groupHeadedBy(
   );
   const keys = keysOf(named);
   if (!name || named.length > MOST_WORDS || only(named, "word").length === 0) return null;
-  if (only(named, "code", "term").length > 0 || /\d{5}|\.$/.test(name)) return null;
+  if (only(named, "code", "term").length > 0 || /\d{5}|\d\/\d|\.$/.test(name)) return null;
   if (
-    SUMMARY.test(keys) ||
-    MENTION.test(keys) ||
+    [SUMMARY, MENTION, PROSE, NOT_GROUP].some((words) => words.test(keys)) ||
     isHeader(named) ||
     (named.length < 4 && requiredHoursIn(tokens))
   )

@@ -2,17 +2,15 @@ import { TERMS, type Term } from "../../../records";
 import type { Entry, Line } from "../entries";
 import type { ListedTerm } from "../listedCourses";
 import { isColumnName } from "../tables/columns";
-import { LINKS, TERM_LEADS, TERM_REMARK } from "../vocabulary";
+import { LINKS, PROSE, TERM_LEADS, TERM_REMARK } from "../vocabulary";
 import type { PrintedTerm } from "../words/terms";
-import { only, termIn, type Token } from "../words/tokens";
+import { isTerm, only, termIn } from "../words/tokens";
 import { keysOf, splitBefore } from "../words/words";
-
-const isTerm = (token: Token) => token.kind === "term" || token.kind === "period";
 
 /** The terms that a line is the heading of: several where they stand side by side. */
 export function termsHeadedBy({ tokens }: Line, above: Entry | undefined): PrintedTerm[] {
   const at = tokens.findIndex(isTerm);
-  if (at < 0) return [];
+  if (at < 0 || PROSE.test(keysOf(only(tokens, "word")))) return [];
   if (
     !only(tokens.slice(0, at), "word", "code").every(
       ({ key }) => TERM_LEADS.has(key) || isColumnName(key),

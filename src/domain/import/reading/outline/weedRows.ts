@@ -1,61 +1,93 @@
 import { LIMITS } from "../../../limits";
 import { shareOf } from "../counting";
 import { lineOf, rowsOf, type Entry, type Row } from "../entries";
+import { isMark } from "../marks";
 import { isHeader } from "../tables/columns";
-import { GROUP, INCOMING, MENTION, OPEN_SLOT } from "../vocabulary";
+import { GROUP, INCOMING, LINKS, MENTION, OPEN_SLOT, PROSE } from "../vocabulary";
 import { only } from "../words/tokens";
 import { keysOf } from "../words/words";
 import { requiredHoursIn } from "./groupHeadings";
 import { termsHeadedBy } from "./termHeadings";
 
-const isSentence = ({ tokens, title }: Row) =>
-  /^[a-z]/.test(title ?? "") && (tokens.length > 9 || /[.?!]$/.test(tokens.at(-1)?.text ?? ""));
+/** What stands around a row, and what kind of list it is in. */
+interface Setting {
+  above: Entry | undefined;
+  below: Entry | undefined;
+  isUnderTerm: boolean;
+  isInMention: boolean;
+  hasCodes: boolean;
+  hasHours: boolean;
+  isTranscript: boolean;
+  isMostlyRows: boolean;
+}
+
+function isSentence({ tokens, title }: Row): boolean {
+  const isLong = tokens.length > 9 || /[a-z]{4}[.?!]$/.test(tokens.at(-1)?.text ?? "");
+  return isLong && (/^[a-z]/.test(title ?? "") || PROSE.test(keysOf(tokens)));
+}
+
+function isCodedCourse(row: Row, { hasHours, isInMention }: Setting): boolean {
+  if (row.isTabular || (row.grade && row.hours !== null)) return true;
+  if (isSentence(row)) return false;
+  if (row.hours !== null || only(row.tokens, "amount").some(({ value }) => Number.isNaN(value)))
+    return true;
+  // A student's number and name look like a code and its title.
+  if (/^[\d ]+$/.test(row.code ?? "") || isInMention) return false;
+  if (!hasHours || row.grade) return true;
+  const rest = row.tokens.slice(1).filter(({ key }) => key && !LINKS.has(key));
+  return shareOf(rest, ({ key }) => !/\d\d/.test(key)) > 0.7;
+}
+
+function isUncodedCourse(row: Row, setting: Setting): boolean {
+  const { above, below, isTranscript } = setting;
+  if (row.isTabular && (row.grade || row.when || row.groups.length > 0)) return true;
+  const keys = keysOf(row.tokens);
+  if (isHeader(only(row.tokens, "word")) || MENTION.test(keys) || isSentence(row)) return false;
+  // A transcript's key to its grades has such lines too, but stands apart.
+  const isAmongCourses = above?.kind === "row" || (below?.kind === "row" && !!below.code);
+  if (row.grade) return !isTranscript || (isAmongCourses && isMark(row.grade.toUpperCase()));
+  if ((isTranscript && !row.isTabular) || requiredHoursIn(row.tokens)) return false;
+
+  const isSlot = OPEN_SLOT.test(keys);
+  const isLarge = (row.hours ?? 0) > LIMITS.creditHours;
+  if (setting.isUnderTerm) return isSlot || !isLarge;
+  const hoursBelow = below?.kind === "row" && below.code ? below.hours : null;
+  const isHeading = hoursBelow !== null && (row.hours ?? Infinity) > hoursBelow + 1;
+  if (isHeading || isLarge) return false;
+  if (isSlot || row.isTabular) return true;
+  return setting.hasCodes ? !GROUP.test(keys) && above?.kind === "row" : setting.isMostlyRows;
+}
 
 /** Turns back into lines the rows that, beside the others, are headings, totals or remarks. */
 export function weedRows(entries: readonly Entry[]): Entry[] {
   const rows = rowsOf(entries);
   const coded = rows.filter((row) => row.code);
-  const hasHours = coded.some((row) => row.hours !== null);
-  const isTranscript = shareOf(coded, (row) => row.grade) > 0.3;
-  let isUnderTerm = false;
-
-  function isCourse(row: Row, above: Entry | undefined, below: Entry | undefined): boolean {
-    if (above?.kind === "line" && INCOMING.test(keysOf(above.tokens))) return false;
-    if (row.code) {
-      if (row.isTabular || row.grade) return true;
-      return (
-        !isSentence(row) &&
-        (row.hours !== null ||
-          !hasHours ||
-          /[a-z]{3}/i.test(row.title?.replace(/\band\b/gi, "") ?? ""))
-      );
+  const list = {
+    hasCodes: coded.length > 0,
+    hasHours: coded.some((row) => row.hours !== null),
+    isTranscript: shareOf(coded, (row) => row.grade) > 0.3,
+    isMostlyRows: rows.length > entries.length / 2,
+    isUnderTerm: false,
+    isInMention: false,
+  };
+  function weed(entry: Entry, above: Entry | undefined, below: Entry | undefined): Entry {
+    if (entry.kind === "row" && !(above?.kind === "line" && INCOMING.test(keysOf(above.tokens)))) {
+      const isCourse = entry.code ? isCodedCourse : isUncodedCourse;
+      if (isCourse(entry, { ...list, above, below })) {
+        list.isInMention = false;
+        return entry;
+      }
     }
-    if (row.isTabular && (row.grade || row.when || row.groups.length > 0)) return true;
-    const words = only(row.tokens, "word");
-    const keys = keysOf(row.tokens);
-    if (isHeader(words) || MENTION.test(keys) || requiredHoursIn(row.tokens)) return false;
-    if (row.grade)
-      return !isTranscript || (!/:/.test(row.title ?? "") && only(row.tokens, "mark").length > 0);
-    if (isTranscript && !row.isTabular) return false;
-    const isSlot = OPEN_SLOT.test(keys);
-    if (isUnderTerm) return isSlot || !((row.hours ?? 0) > LIMITS.creditHours);
-    const headsRows = below?.kind === "row" && !!below.code && below.hours !== null;
-    if (headsRows && (row.hours ?? Infinity) > (below.hours ?? 0) + 1) return false;
-    if ((row.hours ?? 0) > LIMITS.creditHours) return false;
-    return (
-      isSlot ||
-      row.isTabular ||
-      (coded.length === 0
-        ? rows.length > entries.length / 2 && !/[.?!]$/.test(row.tokens.at(-1)?.text ?? "")
-        : !GROUP.test(keys) && above?.kind === "row")
-    );
+    const line = lineOf(entry.tokens);
+    list.isUnderTerm ||= termsHeadedBy(line, above).length > 0;
+    // An audit's list of courses to choose from runs on over many lines.
+    list.isInMention = MENTION.test(keysOf(line.tokens))
+      ? list.isTranscript
+      : list.isInMention && /\d{3}/.test(keysOf(only(line.tokens, "code", "word")));
+    return list.isInMention ? { ...line, isMention: true } : line;
   }
 
-  return entries.map((entry, at) => {
-    const [above, below] = [entries[at - 1], entries[at + 1]];
-    if (entry.kind === "row" && isCourse(entry, above, below)) return entry;
-    const line = lineOf(entry.tokens, entry.side);
-    isUnderTerm ||= termsHeadedBy(line, above).length > 0;
-    return line;
-  });
+  const weeded: Entry[] = [];
+  entries.forEach((entry, at) => weeded.push(weed(entry, weeded.at(-1), entries[at + 1])));
+  return weeded;
 }

@@ -5,7 +5,7 @@ import { EXCLUSION, LAST_LETTERS, SUMMARY, YES } from "../vocabulary";
 import { isYear, numberedTerm, type PrintedTerm } from "../words/terms";
 import { only, termIn, type Flag, type Tokenizer } from "../words/tokens";
 import { textOf } from "../words/words";
-import type { Block, Column } from "./columns";
+import type { Column, Header } from "./columns";
 
 /** A row's text in a column of some kind, or "". */
 type Cell = (column: Column) => string;
@@ -70,21 +70,16 @@ function flagsOf(cell: Cell, tokenize: Tokenizer): Flag[] {
   return flags.filter((flag) => !!flag);
 }
 
-/** Reads one block of a table's row, as a course or else as a line of text. */
-export function readCells(
-  cells: readonly string[],
-  block: Block,
-  side: number,
-  tokenize: Tokenizer,
-): Entry {
-  const cell: Cell = (column) => block.columns[column]?.map((at) => cells[at]).find(Boolean) ?? "";
+/** Reads a table's row, as a course or else as a line of text. */
+export function readCells(cells: readonly string[], header: Header, tokenize: Tokenizer): Entry {
+  const cell: Cell = (column) => header[column]?.map((at) => cells[at]).find(Boolean) ?? "";
   const amountIn = (column: Column) => {
     const [amount, ...rest] = tokenize(cell(column));
     return amount?.kind === "amount" && rest.length === 0 && amount.value >= 0
       ? amount.value
       : null;
   };
-  const tokens = tokenize(cells.slice(block.from, block.to).join("\t"));
+  const tokens = tokenize(cells.join("\t"));
   const { code, title } = codeAndTitle(cell, tokenize);
   const hours = amountIn("hours");
   const [mark, ...more] = tokenize(cell("grade")).filter(
@@ -103,7 +98,7 @@ export function readCells(
   const isSummary =
     name.every(({ kind }) => kind !== "word") ||
     (SUMMARY.test(textOf(name).toLowerCase()) && mark?.kind !== "mark");
-  if (!hasCode && (isSummary || (!cell("hours") && !grade && !when))) return lineOf(tokens, side);
+  if (!hasCode && (isSummary || (!cell("hours") && !grade && !when))) return lineOf(tokens);
 
   const doubts: Doubt[] = more.length > 0 ? ["unsureGrade"] : [];
   const groups = cell("group")
@@ -122,7 +117,7 @@ export function readCells(
     flags,
     doubts,
     tokens,
-    side,
+    side: 0,
     isTabular: true,
   };
 }

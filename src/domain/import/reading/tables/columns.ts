@@ -4,13 +4,8 @@ import type { Word } from "../words/words";
 
 export type Column = (typeof COLUMNS)[number][0];
 
-/** A table's columns, or those of one of several that stand side by side. */
-export interface Block {
-  from: number;
-  to: number;
-  /** For each kind, its cells' places in a row, the likeliest first. */
-  columns: Partial<Record<Column, number[]>>;
-}
+/** For each kind of column, its cells' places in a row, the likeliest first. */
+export type Header = Partial<Record<Column, number[]>>;
 
 const LONGEST_NAME = 40;
 
@@ -35,9 +30,8 @@ export const isHeader = (words: readonly Word[]) =>
 
 const NAMING: readonly Column[] = ["code", "course", "title", "subject", "number", "transfer"];
 
-/** The blocks that a row names, if it is a header. */
-export function headerOf(cells: readonly string[]): Block[] | null {
-  if (cells.some((cell) => /^[\d.,]+$/.test(cell))) return null;
+function columnsNamedBy(cells: readonly string[]) {
+  if (cells.length < 2 || cells.some((cell) => /^[\d.,]+$/.test(cell))) return [];
   const named = cells.flatMap((cell, at) => {
     const rank = rankOf(cell);
     const column = COLUMNS[rank]?.[0];
@@ -45,19 +39,24 @@ export function headerOf(cells: readonly string[]): Block[] | null {
   });
   const has = (...columns: readonly Column[]) =>
     named.some(({ column }) => columns.includes(column));
-  if (!has(...NAMING) || !has("hours", "grade", "term")) return null;
+  return has(...NAMING) && has("hours", "grade", "term") ? named : [];
+}
 
-  const starts = named.filter(({ rank }) => rank === named[0]?.rank).map(({ at }) => at);
-  const isRepeated = named.filter(({ rank }) => rank === named[1]?.rank).length === starts.length;
-  return (isRepeated ? starts : [0]).map((start, side, all) => {
-    const block: Block = {
-      from: side === 0 ? 0 : start,
-      to: all[side + 1] ?? Infinity,
-      columns: {},
-    };
-    const own = named.filter(({ at }) => at >= block.from && at < block.to);
-    for (const { column, at } of own.sort((a, b) => a.rank - b.rank))
-      (block.columns[column] ??= []).push(at);
-    return block;
-  });
+/** Null for a row that is no header. */
+export function headerOf(cells: readonly string[]): Header | null {
+  const named = columnsNamedBy(cells).sort((a, b) => a.rank - b.rank);
+  const header: Header = {};
+  for (const { column, at } of named) (header[column] ??= []).push(at);
+  return named.length > 0 ? header : null;
+}
+
+/** Where each run of a header's columns begins. */
+export function repeatsInHeader(cells: readonly string[]): number[] {
+  const named = columnsNamedBy(cells);
+  const [firsts = [], seconds = []] = named
+    .slice(0, 2)
+    .map((one) => named.filter(({ rank }) => rank === one.rank));
+  return firsts.length === seconds.length && firsts[0] !== seconds[0]
+    ? firsts.map(({ at }) => at)
+    : [];
 }

@@ -2,14 +2,14 @@ import Papa from "papaparse";
 import { commonest, shareOf } from "../counting";
 import { lineOf, rowsOf, type Entry, type Row } from "../entries";
 import type { Tokenizer } from "../words/tokens";
+import { splitBefore } from "../words/words";
 import { readCells } from "./cells";
-import { headerOf, type Block } from "./columns";
+import { headerOf } from "./columns";
 
 export interface Table {
   delimiter: string;
   rows: string[][];
-  /** Its first header. */
-  blocks: Block[] | null;
+  hasHeader: boolean;
 }
 
 const DELIMITERS = ["\t", ",", ";", "|"];
@@ -32,14 +32,13 @@ function parse(text: string, delimiter: string): Table {
       ),
     )
     .filter((cells) => cells.some(Boolean));
-  const header = rows.find((cells) => cells.length > 1 && headerOf(cells));
-  return { delimiter, rows, blocks: header ? headerOf(header) : null };
+  return { delimiter, rows, hasHeader: rows.some(headerOf) };
 }
 
 function isRegular({ rows }: Table): boolean {
   const width = commonest(rows.map((cells) => cells.length)) ?? 0;
   const isRow = (cells: string[]) =>
-    cells.length > 1 && cells.some((cell) => /^\d\d?(?:[.,]\d+)?$/.test(cell));
+    cells.length > 1 && cells.some((cell) => /^\d\d?(?:[.,]\d+)?(?: [a-z]{2,7})?$/i.test(cell));
   // Decimal commas in running text cut it into cells too, but in the middle of its figures.
   const isCutFigure = (cells: string[]) =>
     cells.some(
@@ -51,7 +50,7 @@ function isRegular({ rows }: Table): boolean {
 /** The text as a table, if it has a header or else rows of one shape. */
 export function findTable(text: string): Table | null {
   const tables = DELIMITERS.filter((one) => text.includes(one)).map((one) => parse(text, one));
-  return tables.find((table) => table.blocks) ?? tables.find(isRegular) ?? null;
+  return tables.find((table) => table.hasHeader) ?? tables.find(isRegular) ?? null;
 }
 
 /** Merged cells are saved with their text in the first row only. */
@@ -62,23 +61,19 @@ function fillTermsDown(rows: readonly Row[]): void {
 }
 
 /** Reads the rows under each header by its columns. */
-export function readTable(rows: readonly string[][], first: Block[], tokenize: Tokenizer): Entry[] {
-  let blocks = first;
-  let width = 0;
-  const entries = rows.flatMap((cells) => {
-    const header = headerOf(cells);
-    if (header) [blocks, width] = [header, cells.length];
-    return blocks.map((block, side) => {
-      if (header || width === 0)
-        return lineOf(tokenize(cells.slice(block.from, block.to).join("\t")), side);
-      const entry = readCells(cells, block, side, tokenize);
+export function readTable(rows: readonly string[][], tokenize: Tokenizer): Entry[] {
+  return splitBefore(rows, (cells) => !!headerOf(cells)).flatMap(([first = [], ...rest]) => {
+    const asLine = (cells: string[]) => lineOf(tokenize(cells.join("\t")));
+    const header = headerOf(first);
+    if (!header) return [first, ...rest].map(asLine);
+    const entries = rest.map((cells) => {
+      const entry = readCells(cells, header, tokenize);
       // An unquoted delimiter has pushed its cells along.
-      if (entry.kind === "row" && cells.slice(width).some(Boolean))
+      if (entry.kind === "row" && cells.slice(first.length).some(Boolean))
         entry.doubts.push("unsureHours");
       return entry;
     });
+    if (header.term?.some((at) => at <= 1)) fillTermsDown(rowsOf(entries));
+    return [asLine(first), ...entries];
   });
-  const [termAt = Infinity] = first[0]?.columns.term ?? [];
-  if (termAt <= 1 && first.length === 1) fillTermsDown(rowsOf(entries));
-  return entries.filter((entry) => entry.tokens.length > 0);
 }

@@ -1,6 +1,5 @@
-import { MOST_HOURS } from "../entries";
 import { GROUP, LINKS, MENTION, OPEN_SLOT, SUMMARY } from "../vocabulary";
-import { only, type Token } from "../words/tokens";
+import { couldBeHours, isTerm, only, type Token } from "../words/tokens";
 import { Gap, keysOf, startsCell, startsLine } from "../words/words";
 
 /** A text's tokens, and what must be known of all of it to tell where a row ends. */
@@ -20,9 +19,10 @@ export interface Run {
 const MOST_TOKENS = 40;
 const MOST_FIGURES = 14;
 const MOST_TITLE_LINES = 4;
+const LONGEST_TITLE_END = 8;
 
-export const couldBeHours = (token: Token) =>
-  token.kind === "amount" && !(token.value > MOST_HOURS) && !/^0\d+$/.test(token.text);
+/** A run of this weight ends the search. */
+const SURE = 3;
 
 const isFigure = (token: Token | undefined) =>
   !!token && token.kind !== "word" && token.kind !== "code";
@@ -53,14 +53,17 @@ function runEnd({ tokens, termsFollow }: Stream, from: number): number {
     const next = tokens[at + 1];
     const isAmongFigures =
       isAbbreviation(token) &&
-      (hasHours || startsCell(token)) &&
+      (hasHours ? !startsLine(token) || startsLine(next) : startsCell(token)) &&
       (isFigure(next) || startsLine(next) || next?.kind === "code");
     if (!isFigure(token) && !isAmongFigures) break;
-    const isTerm = token.kind === "term" || token.kind === "period";
-    if (at > from && (startsLine(token) || (isTerm && !termsFollow))) {
-      if (!restOfLine(tokens, at).every((one) => isFigure(one) || isAbbreviation(one))) break;
+
+    if (at > from && (startsLine(token) || (isTerm(token) && !termsFollow))) {
+      const rest = restOfLine(tokens, at);
+      const isTotal =
+        hasHours && startsLine(token) && token.kind !== "amount" && only(rest, "amount").length > 1;
+      if (isTotal || !rest.every((one) => isFigure(one) || isAbbreviation(one))) break;
     }
-    if (isTerm && startsLine(token) && (hasTerm || !termsFollow)) break;
+    if (isTerm(token) && startsLine(token) && (hasTerm || !termsFollow)) break;
     hasHours ||= couldBeHours(token);
     hasTerm ||= token.kind === "term";
   }
@@ -78,14 +81,13 @@ function weigh(tokens: readonly Token[], { from, to }: Run): number {
     isClosed,
     startsCell(tokens[from]),
     hasMark,
-    hasMark && tokens[from - 1]?.kind === "code",
+    hasMark && (tokens[from - 1]?.kind === "code" || !/^[1-9I]$/.test(tokens[from]?.text ?? "")),
     hours.length > 1,
     hours.some((amount) => amount.decimals > 0),
     hours.some((amount) => amount.decimals > 1 || amount.text.startsWith("(")),
   ];
   return 1 + signs.filter(Boolean).length + (hours.some((amount) => amount.isHours) ? SURE : 0);
 }
-const SURE = 3;
 
 /** Whether a line that follows a code, with no figures so far, can be more of its row. */
 function continuesRow(tokens: readonly Token[], at: number, hasTabs: boolean): boolean {
@@ -122,7 +124,7 @@ export function findFigures(stream: Stream, start: number, mayWrap: boolean): Ru
       if (bestWeight > 1) bestWeight = SURE;
     }
     if (token.kind === "code" && !isInTitle(tokens, at)) break;
-    if (best && SUMMARY.test(token.key)) break;
+    if (best && (SUMMARY.test(token.key) || at > best.to + LONGEST_TITLE_END)) break;
     hasTabs ||= token.gap === Gap.tab;
     const run = { from: at, to: startsRun(tokens, at) ? runEnd(stream, at) : at };
     if (run.to === at && token.kind === "term") break;

@@ -2,17 +2,25 @@ import type { Row } from "../entries";
 import type { Doubt } from "../listedCourses";
 import { LAST_LETTERS } from "../vocabulary";
 import { isYear } from "../words/terms";
-import { only, termIn, type Token } from "../words/tokens";
+import { couldBeHours, only, termIn, type Token } from "../words/tokens";
 import { startsCell, startsLine } from "../words/words";
-import { couldBeHours, isAbbreviation } from "./figureRuns";
+import { isAbbreviation } from "./figureRuns";
 import { couldEndTitle, type Habits } from "./habits";
 import { pickHours } from "./hours";
+import type { Span } from "./spans";
 
 /** Whether the first of a row's figures is in truth the last word of its title. */
 function endsTitle([first, ...rest]: readonly Token[], habits: Habits): boolean {
   if (!first || startsCell(first)) return false;
-  if (!couldEndTitle(first) && !/^[a-z]+$/.test(first.text.toLowerCase())) return false;
   const amounts = only(rest, "amount");
+  if (first.kind === "amount" && first.decimals > 0) {
+    return (
+      amounts.length >= habits.amountCount &&
+      first.decimals < (amounts[0]?.decimals ?? 0) &&
+      rest[0] === amounts[0]
+    );
+  }
+  if (!couldEndTitle(first) && !/^[a-z]+$/i.test(first.text)) return false;
   if (first.kind === "amount") {
     if (!rest.some(couldBeHours)) return false;
     if (habits.areFiguresApart && rest.some(startsCell)) return true;
@@ -31,8 +39,22 @@ function endsTitle([first, ...rest]: readonly Token[], habits: Habits): boolean 
   return amounts.length < habits.amountCount && /^[IC]$/.test(first.mark);
 }
 
-/** Parts the true figures from those before them that end the title. */
-export function trimFigures(run: readonly Token[], habits: Habits): [Token[], Token[]] {
+/** Whether a title's last word stands where the grade should, and could be an unknown mark. */
+function endsOnMark({ title, figures }: Span, habits: Habits): boolean {
+  const last = title.at(-1);
+  if (habits.gradeSide !== "before" || title.length < 2 || only(figures, "mark").length > 0)
+    return false;
+  if (!isAbbreviation(last) || /^[IVX]+$/.test(last?.text ?? "") || isAbbreviation(figures[0]))
+    return false;
+  return habits.amountCount > 1 && only(figures, "amount").length >= habits.amountCount;
+}
+
+/** Settles where a row's title ends and its figures begin. */
+export function partTitle(span: Span, habits: Habits): Pick<Span, "title" | "figures"> {
+  const { title, figures: run } = span;
+  if (title.length === 0) return span;
+  if (endsOnMark(span, habits))
+    return { title: title.slice(0, -1), figures: [...title.slice(-1), ...run] };
   let from = 0;
   while (endsTitle(run.slice(from), habits)) from++;
   const figures = run.slice(from);
@@ -45,7 +67,10 @@ export function trimFigures(run: readonly Token[], habits: Habits): [Token[], To
       figures.slice(0, at).some(couldBeHours),
   );
   const hasStray = habits.areFiguresOnOneLine && strayAt > 0;
-  return [run.slice(0, from), hasStray ? figures.slice(0, strayAt) : figures];
+  return {
+    title: [...title, ...run.slice(0, from)],
+    figures: hasStray ? figures.slice(0, strayAt) : figures,
+  };
 }
 
 function numericGrade(figures: readonly Token[], habits: Habits): Token | undefined {

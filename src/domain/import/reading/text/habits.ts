@@ -1,8 +1,7 @@
 import { commonest, shareOf } from "../counting";
 import { CONTACT_HOURS } from "../vocabulary";
-import { only, type Token, type TokenOf } from "../words/tokens";
+import { couldBeHours, only, type Token, type TokenOf } from "../words/tokens";
 import { startsCell, startsLine } from "../words/words";
-import { couldBeHours } from "./figureRuns";
 import type { Span } from "./spans";
 
 /** How most rows of a text are printed. That settles the rows that could be read in two ways. */
@@ -17,6 +16,8 @@ export interface Habits {
   amountCount: number;
   /** Where grades are numbers, which of a row's amounts is the grade. */
   gradeColumn: number | null;
+  /** A few capitals, such as a level, that stand before every title. */
+  titlePrefix: string | null;
   /** Hours in class and in the lab come before the credit hours. */
   hasContactHours: boolean;
 }
@@ -71,6 +72,16 @@ function gradeColumnOf(rows: readonly Amounts[], lines: string): number | null {
   );
 }
 
+function titlePrefixOf(spans: readonly Span[]): string | null {
+  const firsts = spans.map((span) => span.title[0]?.text ?? "");
+  const prefix = commonest(firsts) ?? "";
+  return firsts.length > 3 &&
+    /^[A-Z]{1,2}$/.test(prefix) &&
+    shareOf(firsts, (first) => first === prefix) > 0.7
+    ? prefix
+    : null;
+}
+
 /** `lines` is the text between the rows, in lower case. */
 export function habitsOf(spans: readonly Span[], lines: string): Habits {
   const withHours = spans.filter((span) => span.figures.some(couldBeHours));
@@ -96,6 +107,7 @@ export function habitsOf(spans: readonly Span[], lines: string): Habits {
       unlettered.length > lettered.length / 2
         ? gradeColumnOf(unlettered.map(amountsOf), lines)
         : null,
+    titlePrefix: titlePrefixOf(coded),
     hasContactHours: CONTACT_HOURS.test(lines),
   };
 }

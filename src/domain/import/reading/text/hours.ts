@@ -1,7 +1,6 @@
 import type { Row } from "../entries";
 import { roughPoints } from "../marks";
-import type { TokenOf } from "../words/tokens";
-import { couldBeHours } from "./figureRuns";
+import { couldBeHours, type TokenOf } from "../words/tokens";
 import type { Habits } from "./habits";
 
 type Amount = TokenOf<"amount">;

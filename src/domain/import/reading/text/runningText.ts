@@ -3,10 +3,9 @@ import { lineOf, type Entry, type Line, type Row } from "../entries";
 import { isHeader } from "../tables/columns";
 import { LINKS, SECTIONS, SUMMARY, TERM_REMARK } from "../vocabulary";
 import { isYear } from "../words/terms";
-import { only, termIn, type Token } from "../words/tokens";
-import { keysOf, splitBefore, startsLine } from "../words/words";
-import { couldBeHours } from "./figureRuns";
-import { readFigures, trimFigures } from "./figures";
+import { couldBeHours, only, termIn, type Token } from "../words/tokens";
+import { keysOf, splitBefore, startsCell, startsLine } from "../words/words";
+import { partTitle, readFigures } from "./figures";
 import { habitsOf, type Habits } from "./habits";
 import { cutIntoSpans, type Span } from "./spans";
 import { titleOf } from "./titles";
@@ -49,9 +48,10 @@ function gatherTitles(pieces: readonly Piece[]): void {
 
   for (const { span, at } of untitled) {
     const neighbour = pieces[at + step];
+    span.isTitleApart = true;
     if (areBefore)
       span.title = span.lead.splice(span.lead.findLastIndex((token) => token.kind === "term") + 1);
-    else if (span.trail.length > 0) {
+    else if (only(span.trail, "word").length > 0) {
       // "A History of Art" and "3D Design" begin like figures.
       const graded = span.figures.findIndex((token) => token.kind === "mark");
       const from = span.figures.findIndex(
@@ -84,21 +84,40 @@ function unwrap(row: Row, span: Span, next: Piece | undefined): Row {
   };
 }
 
-function rowOf(span: Span, habits: Habits): Row {
-  const [titleEnd, own] =
-    span.title.length > 0 ? trimFigures(span.figures, habits) : [[], span.figures];
+/** A grade, a term or a flag that has a cell to itself, apart from the row's other figures. */
+function strayCells({ lead, title, figures, trail }: Span): Token[] {
+  const lacks = (token: Token) =>
+    token.kind === "amount"
+      ? couldBeHours(token) && !figures.some(couldBeHours)
+      : !figures.some(({ kind }) => kind === token.kind);
   // A checklist has its grades in front.
-  const inFront = span.lead.every((token) => token.kind !== "word") ? span.lead : [];
-  const lacking = inFront.filter(
-    (token) => token.kind === "flag" || (token.kind === "mark" && only(own, "mark").length === 0),
+  const isChecklist = only(lead, "word").length === 0;
+  const cells = [title.slice(1), trail, lead].flatMap((part) =>
+    part.filter(
+      (token, at) =>
+        (startsCell(token) && startsCell(part[at + 1])) ||
+        (part === lead && isChecklist && token.kind !== "amount"),
+    ),
   );
-  const figures = readFigures([...own, ...lacking], habits);
+  const isOwn = (token: Token) => token.kind !== "term" || !lead.includes(token) || !isChecklist;
+  return only(cells, "mark", "term", "flag", "amount").filter(
+    (token) => lacks(token) && isOwn(token) && !token.text.endsWith("."),
+  );
+}
+
+function rowOf(span: Span, habits: Habits): Row {
+  const parted = span.isTitleApart ? span : partTitle(span, habits);
+  const strays = strayCells({ ...span, ...parted });
+  const figures = readFigures([...strays, ...parted.figures], habits);
+  const title = parted.title.filter(
+    (token, at) => !strays.includes(token) && (at > 0 || token.text !== habits.titlePrefix),
+  );
   const ownTerm =
     span.trail.length < 6 && span.side === 0 ? termIn(only(span.trail, "term")) : null;
   return {
     kind: "row",
     code: span.code?.code ?? null,
-    title: titleOf([...span.title, ...titleEnd]),
+    title: titleOf(title),
     ...figures,
     when: figures.when ?? ownTerm,
     groups: [],
@@ -123,6 +142,9 @@ export function readRunningText(tokens: readonly Token[]): Entry[] {
 
   return pieces.flatMap((piece, at): Entry[] => {
     if (piece.kind === "line") return piece.tokens.length > 0 ? [piece] : [];
+    if (!piece.code && habits.areFiguresOnOneLine && startsLine(piece.figures[0])) {
+      return [lineOf(piece.title), lineOf(piece.figures)];
+    }
     if (isUnbroken) {
       const row = rowOf({ ...piece, lead: [], trail: [], side: 0 }, habits);
       return [...restoreLines(piece.lead), row, ...restoreLines(piece.trail)];

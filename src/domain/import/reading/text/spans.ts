@@ -1,8 +1,8 @@
 import { lineOf, type Line } from "../entries";
 import { LINKS, MENTION, SUMMARY } from "../vocabulary";
-import { only, type Token, type TokenOf } from "../words/tokens";
+import { couldBeHours, only, type Token, type TokenOf } from "../words/tokens";
 import { keysOf, startsCell, startsLine } from "../words/words";
-import { couldBeHours, findFigures, lineEnd, type Stream } from "./figureRuns";
+import { findFigures, lineEnd, type Stream } from "./figureRuns";
 
 /** The tokens of one row, by their part in it. */
 export interface Span {
@@ -11,6 +11,8 @@ export interface Span {
   lead: Token[];
   code: TokenOf<"code"> | null;
   title: Token[];
+  /** The title doesn't stand right before the figures. */
+  isTitleApart?: boolean;
   figures: Token[];
   /** What stands after the figures, up to the line's end or the next row. */
   trail: Token[];
@@ -71,6 +73,8 @@ function uncodedRow(stream: Stream, from: number, to: number): Body | null {
   const [title, figures] = [tokens.slice(from, run.from), tokens.slice(run.from, run.to)];
   const isRow =
     only(title, "word").length > 0 && figures.some(couldBeHours) && !SUMMARY.test(keysOf(title));
+  // Without a grade, what follows a term is the rest of its heading.
+  if (!startsLine(tokens[from]) && only(figures, "mark").length === 0) return null;
   return isRow ? { code: null, title, figures } : null;
 }
 
@@ -93,11 +97,11 @@ export function cutIntoSpans(tokens: readonly Token[]): (Span | Line)[] {
   for (let at = 0; at <= tokens.length;) {
     const token = tokens[at];
     if (startsLine(token)) {
-      const from = at - loose.length;
-      const body: Body | null =
-        !lastOnLine && loose.length > 0 ? uncodedRow(stream, from, at) : null;
+      const lead = loose.slice(0, loose[0]?.kind === "term" ? 1 : 0);
+      const from = at - loose.length + lead.length;
+      const body: Body | null = !lastOnLine && from < at ? uncodedRow(stream, from, at) : null;
       if (body) {
-        lastOnLine = add(body, []);
+        lastOnLine = add(body, lead);
         at = from + body.title.length + body.figures.length;
         continue;
       }

@@ -4,7 +4,7 @@ import { Gap, splitBefore, startsCell, startsLine, textOf } from "../words/words
 
 const SECTION = /^(?:0\d{1,3}|\d{3}|[A-Z]{1,3}\d{1,3}|\d{3}[A-Z])$/;
 
-/** How many tokens before the title give the section, the campus and the level. */
+/** How many tokens before the title give a second code, the section, the campus and the level. */
 function preambleLength(tokens: readonly Token[]): number {
   const level = tokens
     .slice(0, 5)
@@ -15,6 +15,7 @@ function preambleLength(tokens: readonly Token[]): number {
         (token.text.length === 2 || (startsCell(token) && startsCell(tokens[at + 1]))),
     );
   if (level >= 0) return level + 1;
+  if (tokens[1]?.kind === "code" && /^(?:[/&]|or|and)$/.test(tokens[0]?.text ?? "")) return 2;
   return SECTION.test(tokens[0]?.text ?? "") ? 1 : 0;
 }
 
@@ -28,7 +29,8 @@ export function titleOf(tokens: readonly Token[]): string | null {
     textOf,
   );
   const title = cells.find((cell) => /[^\d\s]{4}/.test(cell)) ?? cells.join(" ");
-  return trimTitle(title);
+  // "Elective 3 2" ends on a footnote.
+  return trimTitle(title.replace(/([\d)]) \d$/, "$1"));
 }
 
 /** Without the dashes, bullets and leaders that part it from its neighbours. */

@@ -10,7 +10,7 @@ import {
   TERM_NOUN,
   YEARS_OF_STUDY,
 } from "../vocabulary";
-import { Gap, type Found, type Word } from "./words";
+import { Gap, startsCell, startsLine, type Found, type Word } from "./words";
 
 /** As much of a term as some words say. */
 export interface PrintedTerm {
@@ -29,7 +29,8 @@ export interface PrintedTerm {
 
 const any = (words: Iterable<string>) => [...words].join("|");
 
-const SEASON = `(?<season>${any(SEASONS.keys())})`;
+// "Fall/Winter" is placed where it begins.
+const SEASON = `(?<season>${any(SEASONS.keys())})(?:[/-](?:${any(SEASONS.keys())}))?`;
 const SHORT = `(?<season>${any(SHORT_SEASONS.keys())})`;
 const YEAR = "(?<year>(?:19|20)\\d\\d)(?: ?[-/] ?(?<until>(?:19|20)?\\d\\d))?";
 const SHORT_YEAR = "(?<year>[0-39]\\d)(?:[-/](?<until>\\d\\d))?";
@@ -101,8 +102,11 @@ function termOf(parts: Partial<Record<string, string>>): PrintedTerm {
 
 export function termAt(words: readonly Word[], at: number): Found<{ when: PrintedTerm }> {
   if (!BEGINNING.test(words[at]?.key ?? "")) return null;
+  // A date's year, at the end of its line, is no part of a term on the next.
+  const isDate =
+    /^\d/.test(words[at]?.key ?? "") && !startsCell(words[at]) && startsLine(words[at + 1]);
   const text = words
-    .slice(at, at + MOST_WORDS)
+    .slice(at, at + (isDate ? 1 : MOST_WORDS))
     .map((word) => (word.gap > Gap.wide ? "\t" : " ") + (word.key || "-"))
     .join("")
     .slice(1);

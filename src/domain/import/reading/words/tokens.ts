@@ -27,8 +27,17 @@ export type TokenOf<Kind extends Token["kind"]> = Extract<Token, { kind: Kind }>
 export const only = <Kind extends Token["kind"]>(tokens: readonly Token[], ...kinds: Kind[]) =>
   tokens.filter((token): token is TokenOf<Kind> => kinds.includes(token.kind as Kind));
 
+/** More than any school gives for one course, in any unit. */
+const MOST_HOURS = 30;
+
+export const couldBeHours = (token: Token) =>
+  token.kind === "amount" && !(token.value > MOST_HOURS) && !/^0\d+$/.test(token.text);
+
+export const isTerm = (token: Token | undefined) =>
+  token?.kind === "term" || token?.kind === "period";
+
 const FILLER =
-  /^(?:[^a-z\d&\xc0-\u1fff\u3040-\ud7ff]*|n\/a|(?:\d{1,4}[/.-]\w{1,3}[/.-]\d{2,4}-?){1,2})$/;
+  /^(?:[^a-z\d&\xc0-\u1fff\u3040-\ud7ff]*|n\/a|>[a-z]|(?:\d{1,4}[/.-]\w{1,3}[/.-]\d{2,4}-?){1,2})$/;
 
 /** "F 23" and "20233" are terms only in front of a code. */
 function leadingTermAt(words: readonly Word[], at: number): Found<{ when: PrintedTerm }> {
@@ -54,7 +63,7 @@ function isWrappedYear(words: readonly Word[], at: number): boolean {
 function markAt(words: readonly Word[], at: number, letters: ReadonlySet<string>): string | null {
   const text = words[at]?.text ?? "";
   if (text.length > 16 || text.includes("(") !== text.includes(")")) return null;
-  const mark = text.replace(/^[([*]|[)\]*#,;.]{1,2}$/g, "");
+  const mark = text.replace(/^[([*]|[)\]*#^,;.]{1,2}$|(?<=.)>\w$/g, "");
   const key = mark.toUpperCase();
   if (!isMark(key) && !(letters.has(key) && /^\D/.test(key))) return null;
   const isByNumber = [words[at - 1], words[at + 1]].some((word) => /^\d/.test(word?.key ?? ""));
@@ -115,8 +124,7 @@ export function tokenizer(ownLetters: readonly string[]): Tokenizer {
         Object.assign(token, { text: textOf(taken), key: keysOf(taken) });
       }
       tokens.push(token);
-      isInTitle =
-        token.kind === "code" || (isInTitle && token.kind !== "amount" && !startsLine(word));
+      isInTitle = token.kind === "code" || (isInTitle && !couldBeHours(token) && !startsLine(word));
       at += meaning.length;
     }
     return tokens;

@@ -39,7 +39,10 @@ function gapOf(space: string): number {
 }
 
 export function splitWords(text: string): Word[] {
-  const parts = `\n${text}`.split(/([\s|]+)/);
+  // The slash between two codes is a word of its own.
+  const parts = `\n${text}`
+    .replace(/(\d{3}[A-Z]?)\/(?=[A-Z]{2,8} ?\d{3})/g, "$1 / ")
+    .split(/([\s|]+)/);
   const words: Word[] = [];
   for (let at = 2; at < parts.length; at += 2) {
     const word = parts[at];
@@ -64,3 +67,7 @@ export function splitBefore<T>(items: readonly T[], test: (item: T, at: number) 
   });
   return parts;
 }
+
+/** Counts code points, as the limits do. */
+export const cutTo = (text: string, length: number) =>
+  [...text.slice(0, 2 * length)].slice(0, length).join("").trim();

@@ -1,0 +1,31 @@
+import { rowsOf, type Entry } from "./entries";
+import { weedRows } from "./outline/weedRows";
+import { stackSides } from "./tables/sideBySide";
+import { findTable, readTable } from "./tables/tables";
+import { readRunningText } from "./text/runningText";
+import { unreadIn } from "./unread";
+import type { Tokenizer } from "./words/tokens";
+
+const countWhole = (entries: readonly Entry[]) =>
+  rowsOf(entries).filter((row) => row.hours !== null && row.doubts.length === 0).length;
+
+/** Reads a text with the reader that suits it. */
+export function readEntries(text: string, tokenize: Tokenizer): Entry[] {
+  const table = findTable(text);
+  const isSaved = table?.delimiter === "," || table?.delimiter === ";";
+  const stacked = table && stackSides(table.rows, tokenize);
+  const rows = stacked ?? table?.rows ?? [];
+  const asRunningText = () => {
+    const lines = isSaved || stacked ? rows.map((cells) => cells.join("\t")).join("\n") : text;
+    return weedRows(readRunningText(tokenize(lines)));
+  };
+  if (!table?.hasHeader) return asRunningText();
+
+  const byColumns = weedRows(readTable(rows, tokenize));
+  const [read, whole] = [rowsOf(byColumns).length, countWhole(byColumns)];
+  if (read > 0 && (isSaved || (whole === read && unreadIn(byColumns).length === 0)))
+    return byColumns;
+  // A table that is copied from a page may keep its header and lose its cells.
+  const running = asRunningText();
+  return read === 0 || countWhole(running) > whole ? running : byColumns;
+}
