@@ -87,7 +87,7 @@ export function CourseEditScreen({ route, navigation }: ScreenProps<"CourseEdit"
         of={fields}
         name="title"
         label={t("course.title")}
-        autoFocus={!stored}
+        autoFocus={!stored && !retake}
         autoCapitalize="words"
         next="code"
       />
