@@ -39,11 +39,10 @@ interface BarProps {
 
 function Bar({ floor, height, ...rest }: BarProps) {
   const drawn = useEasedValue(height, MOTION.sweep, EMPTY_HEIGHT);
-  const animatedProps = useAnimatedProps(() => ({
-    y: floor - drawn.get(),
-    height: drawn.get(),
-    rx: Math.min(6, drawn.get() / 2),
-  }));
+  const animatedProps = useAnimatedProps(() => {
+    const tall = Math.max(drawn.get(), EMPTY_HEIGHT);
+    return { y: floor - tall, height: tall, rx: Math.min(6, tall / 2) };
+  });
   return <AnimatedRect {...rest} animatedProps={animatedProps} />;
 }
 
