@@ -1,4 +1,5 @@
 import { Finger, middleOf } from "../support/Finger";
+import { rowsInView } from "../support/listView";
 import { failNextWrite, spoilWrite } from "../support/mishaps";
 import { planOf } from "../support/plans";
 import type { Student } from "../support/Student";
@@ -48,6 +49,30 @@ test.describe("in a short plan", () => {
     await student.drag("Biology", "Ethics");
     await expect(student.row("Major")).toContainText("3 / 9 hours");
     await expectLastingOrder(student, "Core Art Civics Drama Major Ethics Biology French");
+  });
+
+  test("Undo takes back the drag of a course, and of a group", async ({ student }) => {
+    for (const [name, notice] of [
+      ["Biology", "Biology is now 2 of 3 in Major"],
+      ["Core", "Core is now group 2 of 2"],
+    ]) {
+      await student.drag(name, "Ethics");
+      await expect(student.notice()).toContainText(notice);
+      await student.tap("Undo");
+      await student.expectRows("Core Art Biology Civics Drama Major Ethics French".split(" "));
+    }
+  });
+
+  test("a finger that comes down while a drop settles can drag the next", async ({ student }) => {
+    const next = await middleOf(student.row("French"));
+    const finger = await student.lift(student.row("Art"));
+    await finger.moveBy(0, 55);
+    await finger.up();
+    await finger.down(next);
+    await student.page.getByTestId("lifted").locator("..").getByText("French").waitFor();
+    await finger.moveBy(0, -75);
+    await student.drop(finger);
+    await student.expectRows("Core Biology Art Civics Drama Major French Ethics".split(" "));
   });
 
   test("a course drags while taken courses are hidden, and they keep their order", async ({
@@ -142,6 +167,18 @@ test.describe("in a long plan", () => {
     expect((await savedTitles(student)).slice(9, 15)).toEqual(
       [10, 14, 11, 12, 13, 15].map((number) => `Course ${number}`),
     );
+  });
+
+  test("the lowest course in view, held without moving, lifts and stays", async ({ student }) => {
+    const before = await rowsInView(student.planList());
+    const view = (await student.planList().boundingBox())!;
+    const finger = await Finger.on(student.page);
+    await finger.down({ x: 150, y: view.y + view.height - 3 });
+    await student.page.getByTestId("lifted").waitFor();
+    await finger.up(1000);
+    await student.page.getByTestId("lifted").waitFor({ state: "detached" });
+    expect(await rowsInView(student.planList())).toEqual(before);
+    expect(await savedTitles(student)).toEqual(LONG.courses.map(({ title }) => title));
   });
 
   test("a course held at the top edge scrolls to the start", async ({ student }) => {

@@ -1,4 +1,6 @@
 import type { Locator } from "@playwright/test";
+import { rowsInView } from "../support/listView";
+import { planOf } from "../support/plans";
 import { seededPlan } from "../support/seededPlan";
 import { expect, test } from "./fixtures";
 
@@ -46,6 +48,33 @@ test("a long plan shows every course, with no blank stretch, after rows come and
       plan.courses.filter(({ status }) => !hidden || status !== "completed").length,
     );
   }
+});
+
+test("Hide keeps the student's place, and a new group is brought into view", async ({
+  student,
+}) => {
+  const list = student.planList();
+  const courses = Array.from({ length: 200 }, (_, at) => ({
+    title: `${at % 2 ? "Taken" : "Open"} ${at}${at % 3 ? "" : " with a title that wraps".repeat(3)}`,
+    groupId: `g${1 + Math.floor(at / 20)}`,
+    grade: at % 2 ? "B" : null,
+  }));
+  await student.restore(planOf({ groups: Array(10).fill({}), courses }), "Plan");
+  await list.evaluate((scroller) => (scroller.scrollTop = 7000));
+  const { name } = (await rowsInView(list)).find((row) => row.name.startsWith("Open"))!;
+  await student.row(name).evaluate((row) => row.scrollIntoView());
+  const [top] = await rowsInView(list);
+
+  for (const hidden of [true, false]) {
+    await student.toggle("Hide taken courses").tap();
+    await expect(student.toggle("Hide taken courses")).toBeChecked({ checked: hidden });
+    await expect.poll(async () => (await rowsInView(list))[0]).toEqual(top);
+  }
+
+  await student.tap("Add group");
+  await student.field("Name").fill("Minor");
+  await student.tap("Save");
+  await expect.poll(async () => (await rowsInView(list)).at(-1)?.name).toBe("Minor");
 });
 
 test("a long breakdown scrolls to its last row", async ({ student }) => {

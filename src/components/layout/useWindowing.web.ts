@@ -23,7 +23,7 @@ export function useWindowing() {
     ...SHORT_STEPS,
     contentContainerStyle: CONTENT,
     initialNumToRender: Math.max(1, Math.ceil((height - CHROME) / SIZES.row)),
-    windowSize: 3,
+    windowSize: 2,
     strictMode: true,
   };
 }

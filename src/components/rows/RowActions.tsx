@@ -1,17 +1,28 @@
 import { useState } from "react";
-import { Pressable, type AccessibilityActionEvent } from "react-native";
+import type { AccessibilityActionEvent } from "react-native";
 import { t } from "../../translations";
+import { Tappable } from "../buttons/Tappable";
 import { Icon } from "../icons/Icon";
 import { ask } from "../sheets/ask";
 
+export const ACTION_WORDS = {
+  moveUp: "common.moveUp",
+  moveDown: "common.moveDown",
+  moveEarlier: "courseList.moveEarlier",
+  moveLater: "courseList.moveLater",
+  edit: "common.edit",
+  remove: "courseList.remove",
+  delete: "common.delete",
+} as const;
+
 /** What a swipe or a drag does, for those who make neither. */
-export type RowActions = Partial<Record<"moveUp" | "moveDown" | "edit" | "delete", () => void>>;
+export type RowActions = Partial<Record<keyof typeof ACTION_WORDS, () => void>>;
 
 const namesIn = (actions: RowActions) => Object.keys(actions) as (keyof RowActions)[];
 
 /** Props that put the actions in a phone screen reader's own menu. */
 export const screenReaderActions = (actions: RowActions) => ({
-  accessibilityActions: namesIn(actions).map((name) => ({ name, label: t(`common.${name}`) })),
+  accessibilityActions: namesIn(actions).map((name) => ({ name, label: t(ACTION_WORDS[name]) })),
   onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
     actions[nativeEvent.actionName as keyof RowActions]?.(),
 });
@@ -22,7 +33,7 @@ export function RowActionsButton({ title, actions }: { title: string; actions: R
 
   async function choose() {
     const choices = namesIn(actions).map((name) => ({
-      label: t(`common.${name}`),
+      label: t(ACTION_WORDS[name]),
       value: name,
       look: name === "delete" ? ("danger" as const) : ("second" as const),
     }));
@@ -31,7 +42,7 @@ export function RowActionsButton({ title, actions }: { title: string; actions: R
   }
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={t("common.actionsFor", { title })}
       onFocus={() => setFocused(true)}
@@ -40,6 +51,6 @@ export function RowActionsButton({ title, actions }: { title: string; actions: R
       className={`absolute right-gutter top-1 items-center justify-center rounded-chip ${focused ? "h-12 w-12 bg-tint" : "h-px w-px opacity-0"}`}
     >
       {focused && <Icon name="dots-horizontal" />}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,10 +1,21 @@
 import { View } from "react-native";
 import { AppText } from "../text/AppText";
 
-export function RowText({ title, detail }: { title: string; detail?: string }) {
+interface Props {
+  title: string;
+  detail?: string;
+  /** For what is not yet part of the plan. */
+  quiet?: boolean;
+}
+
+export function RowText({ title, detail, quiet }: Props) {
   return (
     <View className="flex-1 items-start">
-      <AppText variant="strong" className="max-w-full">
+      <AppText
+        variant={quiet ? "body" : "strong"}
+        color={quiet ? "muted" : "ink"}
+        className="max-w-full"
+      >
         {title}
       </AppText>
       {detail ? (

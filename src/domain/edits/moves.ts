@@ -1,6 +1,6 @@
 import { inGroups } from "../membership";
 import { findById } from "../records";
-import { withCourses } from "./courses";
+import { changeCourse, withCourses } from "./courses";
 import { GONE, revise, type Edit } from "./edit";
 import { placeAmong } from "./placement";
 
@@ -29,3 +29,10 @@ export const moveCourse =
       ),
     );
   };
+
+export const moveToSemester =
+  (id: string, semesterId: string | null): Edit =>
+  (plan, context) =>
+    findById(plan.courses, id)?.semesterId === semesterId
+      ? plan
+      : changeCourse(id, () => ({ semesterId }))(plan, context);

@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { Pressable } from "react-native";
+import { memo } from "react";
+import { View } from "react-native";
+import { Tappable } from "../../components/buttons/Tappable";
 import { GradeChip } from "../../components/chips/GradeChip";
 import { CardSlice } from "../../components/rows/CardSlice";
+import { DragHighlight } from "../../components/rows/DragHighlight";
 import {
   RowActionsButton,
   screenReaderActions,
@@ -9,68 +12,103 @@ import {
 } from "../../components/rows/RowActions";
 import { RowText } from "../../components/rows/RowText";
 import { SwipeRow } from "../../components/rows/SwipeRow";
+import { FittedText } from "../../components/text/FittedText";
+import type { Standing } from "../../domain/grades";
+import type { Course } from "../../domain/records";
 import { usePlanStore } from "../../provider/usePlan";
 import { MOTION } from "../../theme/tokens";
 import { t } from "../../translations";
 import { askToDeleteCourse } from "../editing/deleting";
-import { courseDetail, gradeName } from "../wording/wording";
-import type { CourseItem } from "./listRows";
 import { askForGrade } from "../editing/quickGrade";
+import { chooseOption } from "../picking/menus";
+import { removeFromGroup } from "../picking/pickFromPlan";
+import { gradeName } from "../wording/wording";
+import type { Liftable, Listing } from "./listing";
+import { runMove } from "./runMove";
 
-interface Props {
-  item: CourseItem;
-  /** For a list that can be reordered. */
-  moves?: RowActions;
-  onLift?: () => void;
-  lifted?: boolean;
+const ChoosePill = () => (
+  <View className="h-9 justify-center rounded-full bg-tint px-3">
+    <FittedText variant="label" most={1.4}>
+      {t("courseList.choose")}
+    </FittedText>
+  </View>
+);
+
+interface Props extends Liftable {
+  listing: Pick<Listing, "steps" | "placeInWords">;
+  course: Course;
+  detail: string;
+  standing?: Standing;
+  isOption: boolean;
+  /** The group that it is listed in, where that isn't its own. */
+  sharedInto?: string;
+  first: boolean;
 }
 
-export function CourseRow({
-  item: { course, standing, place, first },
-  moves,
-  onLift,
-  lifted,
-}: Props) {
+export const CourseRow = memo(function CourseRow(props: Props) {
+  const { listing, course, detail, standing, isOption, sharedInto, first, lifted } = props;
   const store = usePlanStore();
   const navigation = useNavigation();
-  const { title, grade, status } = course;
-  const detail = courseDetail(course, place);
+  const { id, title, grade, status } = course;
   const result = grade ? gradeName(grade) : t(`status.${status}`);
-  const actions = {
-    ...moves,
-    edit: () => navigation.navigate("CourseEdit", { id: course.id }),
-    delete: () => void askToDeleteCourse(store, course),
+  const holding = {
+    onLongPress: sharedInto ? undefined : props.onLift,
+    delayLongPress: MOTION.hold,
+  };
+  const steps = Object.entries(listing.steps).map(([name, step]) => [
+    name,
+    () => runMove(store, step(id), (plan) => listing.placeInWords(plan, id)),
+  ]);
+  const actions: RowActions = {
+    ...(!sharedInto && Object.fromEntries(steps)),
+    edit: () => navigation.navigate("CourseEdit", { id }),
+    ...(sharedInto
+      ? { remove: () => void removeFromGroup(store, course, sharedInto) }
+      : { delete: () => void askToDeleteCourse(store, course) }),
   };
 
   return (
-    <CardSlice first={first || lifted} last={lifted}>
-      <SwipeRow actions={actions} testID="course-row" className="min-h-row flex-row bg-card">
-        <Pressable
-          role="button"
-          aria-label={`${title}, ${detail}`}
-          {...screenReaderActions(actions)}
-          onPress={actions.edit}
-          onLongPress={onLift}
-          delayLongPress={MOTION.hold}
-          className="flex-1 flex-row items-center py-2 pl-gutter active:opacity-60"
+    <DragHighlight lifted={lifted}>
+      <CardSlice first={first || lifted} last={lifted}>
+        <SwipeRow
+          actions={actions}
+          disabled={lifted}
+          testID="course-row"
+          className="min-h-row flex-row bg-card"
         >
-          <RowText title={title} detail={detail} />
-        </Pressable>
-        <Pressable
-          role="button"
-          aria-label={t("courseRow.gradeOf", { title, result })}
-          onPress={() => askForGrade(store, course)}
-          onLongPress={onLift}
-          delayLongPress={MOTION.hold}
-          className="justify-center pl-2 pr-gutter active:opacity-60"
-        >
-          <GradeChip
-            status={status}
-            grade={grade && standing ? { letter: grade, standing } : undefined}
-          />
-        </Pressable>
-        <RowActionsButton title={title} actions={actions} />
-      </SwipeRow>
-    </CardSlice>
+          <Tappable
+            role="button"
+            aria-label={`${title}, ${detail}`}
+            {...screenReaderActions(actions)}
+            {...holding}
+            onPress={actions.edit}
+            className="flex-1 flex-row items-center py-2 pl-gutter active:opacity-60"
+          >
+            <RowText title={title} detail={detail} quiet={isOption} />
+          </Tappable>
+          <Tappable
+            role="button"
+            aria-label={
+              isOption
+                ? t("courseList.chooseCourse", { title })
+                : t("courseRow.gradeOf", { title, result })
+            }
+            {...holding}
+            onPress={() => (isOption ? chooseOption : askForGrade)(store, course)}
+            className="justify-center pl-2 pr-gutter active:opacity-60"
+          >
+            {isOption ? (
+              <ChoosePill />
+            ) : (
+              <GradeChip
+                status={status}
+                grade={grade && standing ? { letter: grade, standing } : undefined}
+              />
+            )}
+          </Tappable>
+          <RowActionsButton title={title} actions={actions} />
+        </SwipeRow>
+      </CardSlice>
+    </DragHighlight>
   );
-}
+});

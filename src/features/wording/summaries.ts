@@ -37,12 +37,3 @@ export const groupSummary = (
     toChoose: halfHoursToChoose(figures),
   };
 };
-
-/** Completed hours, over the required hours or, where none are required, over the listed ones. */
-export const groupHours = (
-  requiredHours: number | null | undefined,
-  figures = emptyGroupStatistics(null),
-) => ({
-  completedHours: toHours(figures.progress.completed),
-  goalHours: requiredHours || toHours(figures.listedHalfHours),
-});

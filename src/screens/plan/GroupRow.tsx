@@ -1,31 +1,47 @@
 import { useNavigation } from "@react-navigation/native";
-import { Pressable, View } from "react-native";
-import { GroupHeading } from "../../components/headings/GroupHeading";
+import { memo } from "react";
+import { View } from "react-native";
+import { Tappable } from "../../components/buttons/Tappable";
+import {
+  GroupHeading,
+  spokenGroup,
+  type GroupSummary,
+} from "../../components/headings/GroupHeading";
 import { DragHighlight } from "../../components/rows/DragHighlight";
 import { RowActionsButton, screenReaderActions } from "../../components/rows/RowActions";
 import { SwipeRow } from "../../components/rows/SwipeRow";
+import { stepGroup } from "../../domain/edits/drops";
+import { headingKey } from "../../domain/listItems";
 import type { Group } from "../../domain/records";
+import type { Liftable } from "../../features/courseList/listing";
+import { runMove } from "../../features/courseList/runMove";
+import { askToDeleteGroup } from "../../features/editing/deleting";
 import { usePlanStore } from "../../provider/usePlan";
 import { MOTION } from "../../theme/tokens";
-import { t } from "../../translations";
-import { askToDeleteGroup } from "../../features/editing/deleting";
-import { useStepActions } from "./useStepActions";
+import { BY_GROUP } from "./byGroup";
 
-interface Props {
-  group: Group;
-  completedHours: number;
-  goalHours: number;
-  onLift: () => void;
-  lifted: boolean;
+interface Props extends GroupSummary, Liftable {
+  /** Null for Ungrouped, which can't be edited or moved. */
+  group: Group | null;
 }
 
-export function GroupRow({ group, onLift, lifted, ...hours }: Props) {
+export const GroupRow = memo(function GroupRow({ group, onLift, lifted, ...summary }: Props) {
   const store = usePlanStore();
   const navigation = useNavigation();
+  if (!group) {
+    return (
+      <View accessible testID="group-row" className="py-2">
+        <GroupHeading {...summary} />
+      </View>
+    );
+  }
+
   const { id, name } = group;
-  const goal = t("count.hours", { count: hours.goalHours });
+  const step = (by: 1 | -1) => () =>
+    runMove(store, stepGroup(id, by), (plan) => BY_GROUP.placeInWords(plan, headingKey(id)));
   const actions = {
-    ...useStepActions("group", id),
+    moveUp: step(-1),
+    moveDown: step(1),
     edit: () => navigation.navigate("GroupEdit", { id }),
     delete: () => void askToDeleteGroup(store, group),
   };
@@ -35,23 +51,24 @@ export function GroupRow({ group, onLift, lifted, ...hours }: Props) {
       <View className={`overflow-hidden ${lifted ? "rounded-card" : "-mx-2 rounded-chip"}`}>
         <SwipeRow
           actions={actions}
+          disabled={lifted}
           testID="group-row"
           className={lifted ? "bg-card px-2" : "bg-canvas"}
         >
-          <Pressable
+          <Tappable
             role="button"
-            aria-label={t("plan.spokenGroup", { name, completed: hours.completedHours, goal })}
+            aria-label={spokenGroup(summary)}
             {...screenReaderActions(actions)}
             onPress={actions.edit}
             onLongPress={onLift}
             delayLongPress={MOTION.hold}
             className="rounded-chip p-2 active:opacity-60"
           >
-            <GroupHeading name={name} {...hours} />
-          </Pressable>
+            <GroupHeading {...summary} />
+          </Tappable>
           <RowActionsButton title={name} actions={actions} />
         </SwipeRow>
       </View>
     </DragHighlight>
   );
-}
+});

@@ -1,19 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { Button } from "../../components/buttons/Button";
 import { RoundButton } from "../../components/buttons/RoundButton";
 import { Card } from "../../components/cards/Card";
-import { EmptyState } from "../../components/cards/EmptyState";
 import { SwitchRow } from "../../components/fields/SwitchRow";
 import { COLUMN } from "../../components/layout/column";
 import { Screen } from "../../components/layout/Screen";
-import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
 import { setHideTaken } from "../../domain/edits/preferences";
 import { isUnstarted } from "../../domain/newPlan";
+import { EmptyList } from "../../features/courseList/EmptyList";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { runEdit } from "../../features/editing/runEdit";
-import { PlanLists } from "./PlanLists";
+import { GroupList } from "./GroupList";
 
 function HideTakenSwitch() {
   const store = usePlanStore();
@@ -40,18 +38,25 @@ export function PlanScreen() {
   return (
     <Screen
       title={t("plan.title")}
-      action={<RoundButton main icon="plus" label={t("plan.addGroup")} onPress={addGroup} />}
+      action={
+        <View className="flex-row gap-2.5">
+          {!unstarted && (
+            <RoundButton
+              icon="tray-arrow-down"
+              label={t("courseList.importCourses")}
+              onPress={() => navigation.navigate("Import")}
+            />
+          )}
+          <RoundButton main icon="plus" label={t("plan.addGroup")} onPress={addGroup} />
+        </View>
+      }
     >
       {unstarted ? (
-        <ScrollingColumn>
-          <EmptyState scene="plan" title={t("plan.emptyTitle")} body={t("plan.emptyBody")}>
-            <Button icon="plus" label={t("plan.emptyAction")} onPress={addGroup} />
-          </EmptyState>
-        </ScrollingColumn>
+        <EmptyList tab="plan" onAdd={addGroup} />
       ) : (
         <>
           <HideTakenSwitch />
-          <PlanLists />
+          <GroupList />
         </>
       )}
     </Screen>

@@ -1,57 +1,74 @@
-import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
-import { FlatList, Pressable, View } from "react-native";
-import { useWindowing } from "../../components/layout/useWindowing";
-import { SemesterHeading } from "../../components/headings/SemesterHeading";
-import { SwipeArea } from "../../components/rows/SwipeArea";
-import { AddCourseRow } from "../../features/courseList/AddCourseRow";
-import { CourseRow } from "../../features/courseList/CourseRow";
-import { ownKey, useItem, useKeys } from "../../features/courseList/keyedList";
-import { semesterRows } from "./semesterRows";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useMemo, useRef } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { LoadChart } from "../../components/charts/LoadChart";
+import { COLUMN } from "../../components/layout/column";
+import { currentSemester } from "../../domain/currentSemester";
+import { findById } from "../../domain/records";
+import { CourseList, type CourseListHandle } from "../../features/courseList/CourseList";
+import { useReveal } from "../../features/courseList/useReveal";
+import { semesterSummary } from "../../features/wording/summaries";
+import { usePlan, usePlanStore } from "../../provider/usePlan";
+import { useTextScale } from "../../theme/useTextScale";
+import { BY_SEMESTER } from "./bySemester";
+import { SemesterRow } from "./SemesterRow";
+import { termLoads } from "./termLoads";
 
-const ListRow = memo(function ListRow({ itemKey }: { itemKey: string }) {
-  const navigation = useNavigation();
-  const item = useItem(semesterRows, itemKey);
-  if (!item) return null;
-  if (item.kind === "course") return <CourseRow item={item} />;
-  if (item.kind === "add") {
-    return (
-      <View className="pb-3">
-        <AddCourseRow item={item} presets="semesterId" />
-      </View>
-    );
-  }
+/** On a screen lower than this, at the normal text size, the chart scrolls with the list. */
+const ROOM_FOR_CHART = 660;
 
-  const { sectionId: id, name, courses, hours, gpa } = item;
-  const heading = <SemesterHeading name={name} courses={courses} hours={hours} gpa={gpa} />;
-  return id === null ? (
-    <View accessible testID="semester-row" className="pb-2 pt-1">
-      {heading}
-    </View>
-  ) : (
-    <Pressable
-      role="button"
-      testID="semester-row"
-      onPress={() => navigation.navigate("SemesterEdit", { id })}
-      className="-mx-2 rounded-chip px-2 pb-2 pt-1 active:opacity-60"
-    >
-      {heading}
-    </Pressable>
+/** Opens the list at Now: on the first visit, and again once another plan has come in. */
+function useListAtNow() {
+  const store = usePlanStore();
+  const list = useRef<CourseListHandle>(null);
+  const nowWhenLeft = useRef<string>(undefined);
+  const open = useCallback(() => {
+    const { plan } = store.getState();
+    const now = !findById(plan.semesters, nowWhenLeft.current) && currentSemester(plan);
+    if (now) list.current?.reveal(now.id);
+  }, [store]);
+
+  // A tab that is loaded ahead of its first visit draws the rows that it will show.
+  useEffect(open, [open]);
+  useFocusEffect(
+    useCallback(() => {
+      open();
+      return () => void (nowWhenLeft.current = currentSemester(store.getState().plan)?.id);
+    }, [open, store]),
   );
-});
-
-const renderItem = ({ item }: { item: string }) => <ListRow itemKey={item} />;
+  return list;
+}
 
 export function SemesterList() {
-  return (
-    <SwipeArea>
-      <FlatList
-        {...useWindowing()}
-        testID="semester-list"
-        data={useKeys(semesterRows)}
-        keyExtractor={ownKey}
-        renderItem={renderItem}
+  const plan = usePlan((state) => state.plan);
+  const statistics = usePlan((state) => state.statistics);
+  const now = useMemo(() => currentSemester(plan), [plan]);
+  const chartStays = useWindowDimensions().height >= ROOM_FOR_CHART * useTextScale();
+  const list = useListAtNow();
+  useReveal(list);
+
+  const chart = plan.semesters.length > 0 && (
+    <View className="pb-1.5">
+      <LoadChart
+        {...termLoads(plan.semesters, statistics, now)}
+        onPress={(id) => list.current?.reveal(id)}
       />
-    </SwipeArea>
+    </View>
+  );
+
+  return (
+    <>
+      {chartStays && <View style={COLUMN}>{chart}</View>}
+      <CourseList
+        ref={list}
+        listing={BY_SEMESTER}
+        header={!chartStays && chart}
+        renderHeading={(semester) => {
+          const id = semester?.id ?? null;
+          const summary = semesterSummary(semester, plan.preferences, statistics.semesters.get(id));
+          return <SemesterRow id={id} isNow={semester === now} {...summary} />;
+        }}
+      />
+    </>
   );
 }

@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { Button } from "../../components/buttons/Button";
 import { RoundButton } from "../../components/buttons/RoundButton";
-import { EmptyState } from "../../components/cards/EmptyState";
 import { Screen } from "../../components/layout/Screen";
-import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
+import { EmptyList } from "../../features/courseList/EmptyList";
 import { usePlan } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { SemesterList } from "./SemesterList";
@@ -18,19 +16,7 @@ export function SemestersScreen() {
       title={t("semesters.title")}
       action={<RoundButton main icon="plus" label={t("semesters.add")} onPress={addSemester} />}
     >
-      {empty ? (
-        <ScrollingColumn>
-          <EmptyState
-            scene="semesters"
-            title={t("semesters.emptyTitle")}
-            body={t("semesters.emptyBody")}
-          >
-            <Button icon="plus" label={t("semesters.emptyAction")} onPress={addSemester} />
-          </EmptyState>
-        </ScrollingColumn>
-      ) : (
-        <SemesterList />
-      )}
+      {empty ? <EmptyList tab="semesters" onAdd={addSemester} /> : <SemesterList />}
     </Screen>
   );
 }

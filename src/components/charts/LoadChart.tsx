@@ -1,0 +1,115 @@
+import { useEffect, useRef } from "react";
+import { FlatList, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { STATUSES, type Status } from "../../domain/records";
+import { toHours } from "../../domain/statistics/figures";
+import { MOTION, SIZES } from "../../theme/tokens";
+import { useColumnWidth } from "../../theme/useColumn";
+import { useTextScale } from "../../theme/useTextScale";
+import { Tappable } from "../buttons/Tappable";
+import { useEasedValue } from "../motion/useEasedValue";
+import { FittedText } from "../text/FittedText";
+import { HOURS_FACES } from "./HoursBar";
+
+const [TALLEST, LOWEST, EDGE, MOST_TEXT] = [48, 8, 8, 1.5];
+
+const { completed, inProgress, planned, toChoose } = HOURS_FACES.deep;
+const FACES = { completed, in_progress: inProgress, planned };
+
+export interface LoadBar {
+  /** Null for Unassigned. */
+  id: string | null;
+  halfHours: number;
+  byStatus: Record<Status, number>;
+  isNow: boolean;
+  /** Asked for only when the bar is drawn. */
+  words: () => { tick: string; spoken: string };
+}
+
+interface BarProps {
+  bar: LoadBar;
+  width: number;
+  height: number;
+  onPress: () => void;
+}
+
+function Bar({ bar: { halfHours, byStatus, isNow, words }, width, height, onPress }: BarProps) {
+  const { tick, spoken } = words();
+  const eased = useEasedValue(height, MOTION.sweep);
+  const growing = useAnimatedStyle(() => ({ height: eased.get() }));
+  return (
+    <Tappable
+      role="button"
+      aria-label={spoken}
+      onPress={onPress}
+      style={{ width }}
+      className="justify-end gap-0.5 rounded-chip px-[3px] py-2.5 active:opacity-60"
+    >
+      <FittedText variant="label" color="white" most={MOST_TEXT} className="text-center">
+        {toHours(halfHours)}
+      </FittedText>
+      <Animated.View style={growing}>
+        <View
+          className={`w-full max-w-14 flex-1 self-center overflow-hidden rounded-[7px] ${halfHours ? "" : toChoose}`}
+        >
+          {STATUSES.filter((status) => byStatus[status] > 0).map((status) => (
+            <View key={status} style={{ flexGrow: byStatus[status] }} className={FACES[status]} />
+          ))}
+        </View>
+      </Animated.View>
+      <FittedText
+        variant={isNow ? "tag" : "tick"}
+        color={isNow ? "white" : "mist"}
+        most={MOST_TEXT}
+        className="text-center"
+      >
+        {tick}
+      </FittedText>
+    </Tappable>
+  );
+}
+
+interface Props {
+  bars: LoadBar[];
+  summary: string;
+  onPress: (id: string | null) => void;
+}
+
+/** A bar of hours for each term. With more than fit, it scrolls sideways, starting around Now. */
+export function LoadChart({ bars, summary, onPress }: Props) {
+  const list = useRef<FlatList<LoadBar>>(null);
+  const room = useColumnWidth() - 2 * EDGE;
+  const textScale = Math.max(1, Math.min(useTextScale(), MOST_TEXT));
+  const width = Math.max(SIZES.touch * textScale, room / bars.length);
+  // A whole degree that is still unassigned must not flatten the terms.
+  const most = Math.max(1, ...bars.map(({ id, halfHours }) => (id === null ? 0 : halfHours)));
+  const heightOf = ({ halfHours }: LoadBar) =>
+    Math.max(LOWEST, TALLEST * Math.min(1, halfHours / most));
+
+  const offset = (bars.findIndex((bar) => bar.isNow) + 0.5) * width - room / 2;
+  const showNow = () => list.current?.scrollToOffset({ offset, animated: false });
+  useEffect(showNow, [offset]);
+
+  return (
+    <View testID="load-chart" className="overflow-hidden rounded-card bg-deep">
+      <View accessible role="img" aria-label={summary} className="absolute inset-0" />
+      <FlatList
+        ref={list}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{
+          paddingHorizontal: EDGE,
+          minHeight: TALLEST + 24 + 50 * textScale,
+        }}
+        onLayout={showNow}
+        data={bars}
+        windowSize={3}
+        keyExtractor={({ id }) => id ?? ""}
+        getItemLayout={(_, index) => ({ index, length: width, offset: EDGE + index * width })}
+        renderItem={({ item: bar }) => (
+          <Bar bar={bar} width={width} height={heightOf(bar)} onPress={() => onPress(bar.id)} />
+        )}
+      />
+    </View>
+  );
+}
