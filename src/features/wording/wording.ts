@@ -1,7 +1,6 @@
 import { PASS, WITHDRAWN, type Grade } from "../../domain/grades";
 import { groupsOf, optionTest } from "../../domain/membership";
 import {
-  findById,
   type Plan,
   type Course,
   type GroupDraft,
@@ -30,11 +29,6 @@ export function semesterName(semester?: SemesterDraft | null): string {
     : t("semesterName.plain", { term, year });
 }
 
-export function semesterNameOf(course: Course, semesters: readonly Semester[]) {
-  const semester = findById(semesters, course.semesterId);
-  return semester && semesterName(semester);
-}
-
 export function gradeName(letter: string): string {
   if (letter === PASS) return t("grade.pass");
   return letter === WITHDRAWN ? t("grade.withdrawn") : letter;
@@ -49,18 +43,6 @@ export const gpaArithmetic = (tally: Tally) =>
     points: formatGradePoints(tally),
     hours: hoursInWords(tally.halfHours),
   });
-
-/** A course's second line. `place` is the semester or group that its list doesn't already name. */
-export const courseDetail = (course: Course, place?: string) =>
-  dotted(
-    course.code,
-    t("count.hours", { count: course.creditHours }),
-    place,
-    course.status === "in_progress" && t("status.in_progress"),
-    course.isReplaced && t("courseRow.retaken"),
-    course.isTransfer && t("courseRow.transfer"),
-    course.excludeFromGpa && t("courseRow.excluded"),
-  );
 
 /** The heading that a row stands under, which its second line needn't repeat. */
 export type Under = { groupId: string | null } | "semester";
