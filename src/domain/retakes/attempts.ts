@@ -71,10 +71,12 @@ export function attemptSets(plan: Plan): readonly (readonly Course[])[] {
   return sets;
 }
 
-/** The no-credit courses that are marked although no later attempt takes their place. */
-export function notOwed(plan: Plan): ReadonlySet<Course> {
-  const lastAttempts = attemptSets(plan).flatMap((attempts) => attempts.slice(-1));
-  return new Set(
-    lastAttempts.filter((last) => last.isReplaced && !isPass(last, gradeTable(plan.scale))),
-  );
+/** The ids of the no-credit courses that are marked although no later attempt takes their place. */
+export function notOwed(plan: Plan): ReadonlySet<string> {
+  const ids = new Set<string>();
+  for (const attempts of attemptSets(plan)) {
+    const last = attempts.at(-1);
+    if (last?.isReplaced && !isPass(last, gradeTable(plan.scale))) ids.add(last.id);
+  }
+  return ids;
 }

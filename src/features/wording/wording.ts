@@ -65,7 +65,7 @@ export function courseDetails(plan: Plan) {
       isOption(course) && t("courseRow.option"),
       others.length > 0 && t("courseRow.alsoIn", { groups: namesOf(others) }),
       under !== "semester" && course.status === "in_progress" && t("status.in_progress"),
-      course.isReplaced && t(waived.has(course) ? "courseRow.notOwed" : "courseRow.retaken"),
+      course.isReplaced && t(waived.has(course.id) ? "courseRow.notOwed" : "courseRow.retaken"),
       course.isTransfer && t("courseRow.transfer"),
       course.excludeFromGpa && t("courseRow.excluded"),
     );

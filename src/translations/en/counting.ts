@@ -53,7 +53,7 @@ export const counting = {
   },
   menu: {
     switch: "Choose from these",
-    switchDetail: "List every option. Only those you choose count",
+    switchDetail: "Only the courses you choose count",
     offerTitle: "Do you choose from these?",
     offerBody:
       "{{name}} lists far more than the {{hours}} it requires. As options, its planned courses count only once you give them a semester.",
