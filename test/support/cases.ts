@@ -16,6 +16,8 @@ interface Expected extends Figures {
   distribution: Record<string, number>;
   semesterGpa: Record<string, string>;
   groupGpa: Record<string, string>;
+  goalThisTerm?: { needed: string };
+  goalAllHours?: { needed: string };
 }
 
 export const fixturePath = (name: string) => path.join(__dirname, "../fixtures", name);

@@ -25,7 +25,33 @@ const EXTREMES = planOf({
     creditHours: at === 0 ? 11.5 : 4,
     grade: "WWW",
   })),
+  preferences: { gpaDecimals: 3, goalGpa: 10 },
 });
+
+/** Six terms with two sessions among them, a graded course in none, and wide letters. */
+export const SESSIONS = planOf({
+  scale: [
+    ...planOf({}).scale.map(({ letter, points }): [string, number] => [letter, points]),
+    ...["WU", "WF", "WN"].map((letter): [string, number] => [letter, 0]),
+  ],
+  groups: [{ name: "Core" }, { name: "Major" }],
+  semesters: [
+    { term: "fall", year: 2024 },
+    { term: "spring", year: 2025 },
+    { term: "summer", year: 2025, label: "Session I" },
+    { term: "summer", year: 2025, label: "Session II" },
+    { term: "fall", year: 2025 },
+    { term: "spring", year: 2026 },
+  ],
+  courses: ["B", "A", "C", "A", "B", "A", "C"].map((grade, at) => ({
+    grade,
+    groupId: "g1",
+    alsoGroupIds: at % 2 ? ["g2"] : [],
+    semesterId: at < 6 ? `s${at + 1}` : null,
+  })),
+});
+
+const ONLY_TRANSFER = planOf({ courses: [{ grade: "B", isTransfer: true, excludeFromGpa: true }] });
 
 const SPARSE = planOf({
   scale: [
@@ -44,6 +70,12 @@ export const extremes: Legs = {
     await student.tap(/^Overall GPA/);
     await stop("breakdown-extremes");
     await student.tap("Back");
+    await student.tap(/^Your degree/);
+    await stop("degree-done");
+    await student.tap("Back");
+    await student.tap(/Open What if$/);
+    await stop("what-if-nothing-left");
+    await student.tap("Back");
     for (const tab of ["Settings", "Semesters", "Plan"]) {
       await student.goTo(tab);
       await stop(`${tab.toLowerCase()}-extremes`);
@@ -61,5 +93,23 @@ export const extremes: Legs = {
     await student.tap("Close");
     await student.tap(/^Overall GPA/);
     await stop("breakdown-sparse");
+    await student.tap("Back");
+    await student.tap(/^Your degree/);
+    await stop("degree-to-retake");
+  },
+
+  async charts(student, stop) {
+    await student.restore(SESSIONS);
+    await student.page.getByTestId("bar-W").evaluate((bar) => bar.scrollIntoView());
+    await stop("me-wide-letters");
+    await student.tap(/^Overall GPA/);
+    await stop("breakdown-sessions");
+    await student.heading("By group").evaluate((heading) => heading.scrollIntoView());
+    await stop("breakdown-shared");
+    await student.tap("Back");
+    await student.restore(ONLY_TRANSFER);
+    await stop("me-only-transfer");
+    await student.tap(/^Overall GPA/);
+    await stop("breakdown-only-transfer");
   },
 };

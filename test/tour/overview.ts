@@ -21,7 +21,10 @@ export const overview: Legs = {
     await student.tap("Save");
     await stop("plan-one-group");
     await student.goTo("Me");
-    await stop("me-no-grades");
+    await stop("me-no-courses");
+    await student.tap(/^Your degree/);
+    await stop("degree-no-courses");
+    await student.tap("Back");
     await student.goTo("Settings");
     await stop("settings-never-backed-up");
     await student.goTo("Semesters");
