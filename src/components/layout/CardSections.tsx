@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { SectionList, View } from "react-native";
 import { CardSlice } from "../rows/CardSlice";
 import { AppText } from "../text/AppText";
-import { SCROLLING_COLUMN } from "./column";
+import { useScrollingColumn } from "./column";
 import { SectionTitle } from "./SectionTitle";
 import { SHORT_STEPS } from "./useWindowing";
 
@@ -18,7 +18,7 @@ export function CardSections<T extends { key: string }>({ top, sections, renderR
     <SectionList
       {...SHORT_STEPS}
       tabIndex={0}
-      contentContainerStyle={SCROLLING_COLUMN}
+      contentContainerStyle={useScrollingColumn()}
       stickySectionHeadersEnabled={false}
       sections={sections}
       ListHeaderComponent={top}

@@ -1,12 +1,11 @@
 import { useWindowDimensions } from "react-native";
 import { SIZES } from "../../theme/tokens";
-import { SCROLLING_COLUMN } from "./column";
+import { useScrollingColumn } from "./column";
 
 /** Header and tab bar, at their smallest. */
 const CHROME = 140;
 
 const CONTENT = {
-  ...SCROLLING_COLUMN,
   // In a flex column, every row is laid out again when one of them changes.
   display: "block",
   // Or the browser takes a sideways move for its own, and cancels the swipe.
@@ -21,7 +20,7 @@ export function useWindowing() {
   const { height } = useWindowDimensions();
   return {
     ...SHORT_STEPS,
-    contentContainerStyle: CONTENT,
+    contentContainerStyle: { ...useScrollingColumn(), ...CONTENT },
     initialNumToRender: Math.max(1, Math.ceil((height - CHROME) / SIZES.row)),
     windowSize: 2,
     strictMode: true,

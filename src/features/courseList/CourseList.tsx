@@ -66,7 +66,7 @@ export function CourseList<Owner extends SectionOwner>({
   const [drag, setDrag] = useState<{ items: Item[]; from: number }>();
   const carried = drag?.items === items ? items[drag.from] : undefined;
 
-  const { jumpTo, measure, listProps } = useListPlace(items, plan.preferences.hideTaken);
+  const { jumpTo, unpin, measure, listProps } = useListPlace(items, plan.preferences.hideTaken);
   useImperativeHandle(ref, () => ({ reveal: (id) => jumpTo(headingKey(id)) }));
 
   async function drop({ from, to }: DragEndParams<Item>) {
@@ -144,6 +144,7 @@ export function CourseList<Owner extends SectionOwner>({
         )}
         onDragBegin={(from) => {
           setDrag({ items, from });
+          unpin();
           haptics.lift();
         }}
         onPlaceholderIndexChange={haptics.pass}

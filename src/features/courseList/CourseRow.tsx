@@ -76,37 +76,43 @@ export const CourseRow = memo(function CourseRow(props: Props) {
           testID="course-row"
           className="min-h-row flex-row bg-card"
         >
-          <Tappable
-            role="button"
-            aria-label={`${title}, ${detail}`}
-            {...screenReaderActions(actions)}
-            {...holding}
-            onPress={actions.edit}
-            className="flex-1 flex-row items-center py-2 pl-gutter active:opacity-60"
-          >
-            <RowText title={title} detail={detail} quiet={isOption} />
-          </Tappable>
-          <Tappable
-            role="button"
-            aria-label={
-              isOption
-                ? t("courseList.chooseCourse", { title })
-                : t("courseRow.gradeOf", { title, result })
-            }
-            {...holding}
-            onPress={() => (isOption ? chooseOption : askForGrade)(store, course)}
-            className="justify-center pl-2 pr-gutter active:opacity-60"
-          >
-            {isOption ? (
-              <ChoosePill />
-            ) : (
-              <GradeChip
-                status={status}
-                grade={grade && standing ? { letter: grade, standing } : undefined}
-              />
-            )}
-          </Tappable>
-          <RowActionsButton title={title} actions={actions} />
+          {(swiped) => (
+            <>
+              <Tappable
+                role="button"
+                disabled={swiped}
+                aria-label={`${title}, ${detail}`}
+                {...screenReaderActions(actions)}
+                {...holding}
+                onPress={actions.edit}
+                className="flex-1 flex-row items-center py-2 pl-gutter active:opacity-60"
+              >
+                <RowText title={title} detail={detail} quiet={isOption} />
+              </Tappable>
+              <Tappable
+                role="button"
+                disabled={swiped}
+                aria-label={
+                  isOption
+                    ? t("courseList.chooseCourse", { title })
+                    : t("courseRow.gradeOf", { title, result })
+                }
+                {...holding}
+                onPress={() => (isOption ? chooseOption : askForGrade)(store, course)}
+                className="justify-center pl-2 pr-gutter active:opacity-60"
+              >
+                {isOption ? (
+                  <ChoosePill />
+                ) : (
+                  <GradeChip
+                    status={status}
+                    grade={grade && standing ? { letter: grade, standing } : undefined}
+                  />
+                )}
+              </Tappable>
+              <RowActionsButton title={title} actions={actions} />
+            </>
+          )}
         </SwipeRow>
       </CardSlice>
     </DragHighlight>

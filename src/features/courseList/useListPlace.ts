@@ -1,16 +1,16 @@
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
-import { SCROLLING_COLUMN } from "../../components/layout/column";
+import { useScrollingColumn } from "../../components/layout/column";
 import type { ListItem, SectionOwner } from "../../domain/listItems";
 import { useTextScale } from "../../theme/useTextScale";
 import { RowLayout, type Guesses } from "./RowLayout";
 
 /** Rows whose text doesn't wrap: their padding, and their lines. */
 const guessesAt = (textScale: number): Guesses => ({
-  heading: 30 + 46 * textScale,
+  heading: 28 + 46 * textScale,
   course: Math.max(60, 16 + 40 * textScale),
-  add: 26 + 22 * textScale,
+  add: 32 + 22 * textScale,
 });
 
 /** A row that is held in place while those above it are drawn and turn out taller than guessed. */
@@ -30,6 +30,7 @@ export function useListPlace<Owner extends SectionOwner>(
 ) {
   const list = useRef<FlatList<ListItem<Owner>>>(null);
   const textScale = useTextScale();
+  const { paddingBottom } = useScrollingColumn();
   const [heights] = useState(() => new Map<string, number>());
   const layout = useMemo(
     () => new RowLayout(items, guessesAt(textScale), heights),
@@ -51,7 +52,7 @@ export function useListPlace<Owner extends SectionOwner>(
     const { layout, height, scrolled } = view.current;
     const top = pin.current && layout.offsetOf(pin.current.key);
     if (!pin.current || top === undefined) return;
-    const furthest = layout.offsetAt(Infinity) + SCROLLING_COLUMN.paddingBottom - height;
+    const furthest = layout.offsetAt(Infinity) + paddingBottom - height;
     const offset = Math.max(0, Math.min(top - pin.current.inset, furthest));
     if (!pin.current.offsets.includes(offset)) pin.current.offsets.push(offset);
     if (offset === scrolled) pin.current.reached = true;
@@ -73,6 +74,7 @@ export function useListPlace<Owner extends SectionOwner>(
 
   return {
     jumpTo,
+    unpin,
     measure(key: string, { nativeEvent }: LayoutChangeEvent) {
       view.current.layout.measure(key, nativeEvent.layout.height);
       holdPin();

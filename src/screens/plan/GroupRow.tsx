@@ -55,18 +55,23 @@ export const GroupRow = memo(function GroupRow({ group, onLift, lifted, ...summa
           testID="group-row"
           className={lifted ? "bg-card px-2" : "bg-canvas"}
         >
-          <Tappable
-            role="button"
-            aria-label={spokenGroup(summary)}
-            {...screenReaderActions(actions)}
-            onPress={actions.edit}
-            onLongPress={onLift}
-            delayLongPress={MOTION.hold}
-            className="rounded-chip p-2 active:opacity-60"
-          >
-            <GroupHeading {...summary} />
-          </Tappable>
-          <RowActionsButton title={name} actions={actions} />
+          {(swiped) => (
+            <>
+              <Tappable
+                role="button"
+                disabled={swiped}
+                aria-label={spokenGroup(summary)}
+                {...screenReaderActions(actions)}
+                onPress={actions.edit}
+                onLongPress={onLift}
+                delayLongPress={MOTION.hold}
+                className="rounded-chip p-2 active:opacity-60"
+              >
+                <GroupHeading {...summary} />
+              </Tappable>
+              <RowActionsButton title={name} actions={actions} />
+            </>
+          )}
         </SwipeRow>
       </View>
     </DragHighlight>
