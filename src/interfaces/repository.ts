@@ -38,6 +38,11 @@ export interface Stored {
   kept: readonly KeptEntry[];
 }
 
+export interface Listed extends Stored {
+  /** Every row was read, but the file can't be trusted with a write. */
+  isUnsound?: boolean;
+}
+
 /** A whole plan to store, with the earlier plans to add and the ids of those to delete. */
 export interface Replacement {
   plan: Plan;
@@ -49,7 +54,7 @@ export interface Replacement {
 /** Each write is one transaction. Calls must not overlap. All of them reject with StorageError. */
 export interface PlanRepository {
   /** Lists every table. The plan's values are as they were found, and may be damaged. */
-  list(): Promise<Stored>;
+  list(): Promise<Listed>;
   /** Saves and deletes rows of each table. */
   write(changes: Partial<PlanChanges>, device?: Device): Promise<void>;
   replaceAll(replacement: Replacement): Promise<void>;

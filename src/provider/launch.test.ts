@@ -139,6 +139,23 @@ test("what a restore would take without loss opens without a question", async ()
   expect(store.getState().plan).toEqual(JUNIOR);
 });
 
+test.each([
+  ["'completed')", "'complxted')"],
+  ['REFERENCES "groups"', 'REFERENCES "grouxs"'],
+])(
+  "a whole plan whose table reads %s as %s moves to a new database, and saves",
+  async (sound, spoilt) => {
+    await runSql("VACUUM");
+    const bytes = Buffer.from(disk.bytes(FIRST));
+    bytes.write(spoilt, bytes.indexOf(sound));
+    await disk.put(FIRST, bytes);
+    const { store } = await relaunch();
+    expect(store.getState().plan).toEqual(JUNIOR);
+    await restore(store, casePlan("retakes"));
+    expect((await onDisk()).plan).toEqual(casePlan("retakes"));
+  },
+);
+
 test("a released database with a bad value is brought up to date, and then mended", async () => {
   await disk.put(FIRST, readFileSync(fixturePath("released/database-v2.db")));
   const { error } = await launchAfter(calculus("status = 'complxted'"));

@@ -47,9 +47,11 @@ export function startLaunch(services: Services): Launch {
   });
 
   async function adopt(repository: PlanRepository): Promise<void> {
-    const stored = await repository.list();
+    const { isUnsound, ...stored } = await repository.list();
     const { plan, damage } = mendPlan(stored.plan);
-    if (damage.length > 0) throw new FlawedPlanError(stored, successorOf(repository, stored));
+    const successor = successorOf(repository, stored);
+    if (damage.length > 0) throw new FlawedPlanError(stored, successor);
+    if (isUnsound) return successor.replaceAll({ plan, device: stored.device }, stored);
     const store = createPlanStore(services, repository, { ...stored, plan });
     state.setState({ stage: "open", store }, true);
   }

@@ -9,10 +9,8 @@ const SIGNS: [RegExp, StorageFault][] = [
   // With no room for a new file, as for the journal, SQLite says only that it can't open one.
   [/unable to open database|could not open database|sqlite3_open/i, "full"],
   [/worker did not load|wasm|WebAssembly/i, "notLoaded"],
-  [
-    /malformed|not a database|file format|no such (table|column|index)|already exists|hold BLOB/i,
-    "damaged",
-  ],
+  [/malformed|not a database|file format|no such (table|column|index)|already exists/i, "damaged"],
+  [/duplicate column|foreign key mismatch|hold BLOB/i, "damaged"],
 ];
 
 export function toStorageError(error: unknown): StorageError {

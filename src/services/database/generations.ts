@@ -11,11 +11,13 @@ export interface Generation {
   version: Promise<number>;
 }
 
+/** A file that has tables and no version lost it, and must not pass for an empty one. */
+const READ_VERSION = `SELECT iif(user_version = 0 AND EXISTS (SELECT 1 FROM sqlite_schema), -1, user_version)
+  AS version FROM pragma_user_version`;
+
 async function openGeneration(number: number): Promise<Generation> {
   const db = await openDatabaseAsync(`pennant-${number}.db`, { useNewConnection: true });
-  const version = query<{ user_version: number }>(db, "PRAGMA user_version").then(
-    (row) => row?.user_version ?? 0,
-  );
+  const version = query<{ version: number }>(db, READ_VERSION).then((row) => row?.version ?? 0);
   // Nothing awaits the version of one that has a successor.
   version.catch(() => undefined);
   return { db, version };

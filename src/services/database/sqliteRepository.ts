@@ -7,8 +7,8 @@ import {
   type Device,
   type KeptEntry,
   type KeptPlan,
+  type Listed,
   type PlanRepository,
-  type Stored,
 } from "../../interfaces/repository";
 import { rethrowAsStorageError } from "./faults";
 import { query } from "./query";
@@ -18,6 +18,7 @@ import { runSteps, stepsToChange, stepsToReplace, type Step } from "./writeSteps
 interface Contents extends Omit<Plan, "preferences"> {
   /** What SQLite's own check found wrong. */
   findings: string[];
+  brokenReferences: number;
   preferences: Preferences | null;
   device: Device | null;
   keptPlans: KeptEntry[];
@@ -35,18 +36,16 @@ async function readAll(db: SQLiteDatabase): Promise<Contents> {
 const BAD_VALUE = /^(CHECK constraint failed|\S+ value) in /;
 const STALE_INDEX = /^(row \d+ missing from|non-unique entry in) index /;
 
-async function list(db: SQLiteDatabase): Promise<Stored> {
-  const { findings, preferences, device, keptPlans, ...tables } = await readAll(db);
+async function list(db: SQLiteDatabase): Promise<Listed> {
+  const { findings, brokenReferences, preferences, device, keptPlans, ...tables } =
+    await readAll(db);
   const ruin = findings.find((finding) => !BAD_VALUE.test(finding) && !STALE_INDEX.test(finding));
   if (ruin) throw new StorageError("damaged", ruin);
   if (!preferences || !device || tables.scale.length === 0) {
     throw new StorageError("damaged", "Rows that every plan has are missing");
   }
-  // This fails where an id repeats. That plan is mended into a new database.
-  if (findings.some((finding) => STALE_INDEX.test(finding))) {
-    await db.execAsync("REINDEX").catch(() => undefined);
-  }
   return {
+    ...(findings.length + brokenReferences > 0 && { isUnsound: true }),
     plan: { ...tables, preferences },
     // A damaged mark is taken to mean "in no backup", which loses nothing.
     device: {

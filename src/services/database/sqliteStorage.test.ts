@@ -155,6 +155,7 @@ describe("a database that won't open", () => {
     ["a ruined header", "damaged", () => overwrite(0)],
     ["its end cut off", "damaged", () => disk.put(FIRST, disk.bytes(FIRST).slice(0, 20_000))],
     ["its version lost", "damaged", () => runSql("PRAGMA user_version = 0")],
+    ["its version lowered", "damaged", () => runSql("PRAGMA user_version = 2")],
     ["a version below zero", "damaged", () => runSql("PRAGMA user_version = -1")],
     ["a table gone", "damaged", () => runSql("DROP TABLE courses")],
     ["its scale gone", "damaged", () => runSql("DELETE FROM scale")],
@@ -185,6 +186,12 @@ describe("a database that won't open", () => {
     await startOver(JUNIOR);
     expect((await onDisk()).plan).toEqual(JUNIOR);
     expect(commitsToFirst()).toEqual([]);
+  });
+
+  test("is not brought back by a successor that lost its version", async () => {
+    await startOver(casePlan("retakes"));
+    await disk.put("pennant-2.db", disk.bytes("pennant-2.db").fill(0, 60, 64));
+    await expect(onDisk()).rejects.toMatchObject({ fault: "damaged" });
   });
 
   test("is still reported, and not shown as empty, after a failed attempt to start over", async () => {

@@ -62,6 +62,7 @@ const allRows = (table: SqlTable, columns: Columns = COLUMNS[table]) =>
 /** Each column is JSON, or null. */
 export const READ_ALL = `SELECT
   (SELECT json_group_array(integrity_check) FROM pragma_integrity_check WHERE integrity_check != 'ok') AS findings,
+  (SELECT json_quote(count(*)) FROM pragma_foreign_key_check) AS brokenReferences,
   ${TABLE_NAMES.map((table) => allRows(table)).join()}, ${allRows("keptPlans", KEPT_ENTRY)},
   ${oneRow("preferences")}, ${oneRow("device")}`;
 
