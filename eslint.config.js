@@ -49,6 +49,11 @@ const NOT_FROM_REACT_NATIVE = [
   },
 ].map((names) => ({ name: "react-native", ...names }));
 
+const DRAG_LIBRARY = {
+  group: ["react-native-draggable-flatlist"],
+  message: "Only features/courseList drags.",
+};
+
 const TESTS = ["**/*.test.ts"];
 
 module.exports = defineConfig([
@@ -64,13 +69,20 @@ module.exports = defineConfig([
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
       "@typescript-eslint/no-non-null-assertion": "error",
-      "no-restricted-imports": ["error", { paths: NOT_FROM_REACT_NATIVE }],
+      "no-restricted-imports": [
+        "error",
+        { paths: NOT_FROM_REACT_NATIVE, patterns: [DRAG_LIBRARY] },
+      ],
       "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
       "no-restricted-syntax": [
         "error",
         { selector: "JSXText[value=/[A-Za-z]/]", message: "Words come from src/translations." },
       ],
     },
+  },
+  {
+    files: ["src/features/courseList/**/*.{ts,tsx}"],
+    rules: { "no-restricted-imports": ["error", { paths: NOT_FROM_REACT_NATIVE }] },
   },
   {
     files: ["src/domain/**/*.ts"],

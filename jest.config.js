@@ -8,6 +8,11 @@ const shared = {
     "^expo-sqlite$": double("expoSqlite.ts"),
     "^expo-(file-system|sharing|document-picker)$": double("expoFiles.ts"),
     "\\.css$": double("stylesheet.ts"),
+    // Its sources, as Metro takes them. Babel can't find the worklets in its compiled copy.
+    "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    "^react-native-gesture-handler/jest-utils$": "react-native-gesture-handler/src/jestUtils",
   },
 };
 

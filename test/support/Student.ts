@@ -27,8 +27,6 @@ const untilStill = (target: Locator) =>
     }
   });
 
-const tapOnceStill = (target: Locator) => untilStill(target).then(() => target.tap());
-
 /** Uses the app as a student does: by touch, and by the words on the screen. */
 export class Student {
   constructor(readonly page: Page) {
@@ -57,7 +55,8 @@ export class Student {
   }
 
   reopen = () => this.open(new URL("/", this.page.url()).href);
-  tap = (name: string | RegExp) => tapOnceStill(this.button(name));
+  tapOn = (target: Locator) => untilStill(target).then(() => target.tap());
+  tap = (name: string | RegExp) => this.tapOn(this.button(name));
   goTo = (tab: string) => this.page.getByRole("tab", { name: tab, exact: true }).tap();
   openRow = (name: string) =>
     this.row(name)

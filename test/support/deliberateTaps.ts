@@ -7,12 +7,15 @@ async function outwaitDoubleTap(target: Element, { ms, points }: typeof DOUBLE_T
   if (page.lastTap === undefined) addEventListener("click", (tap) => (page.lastTap = tap), true);
   const tap = (page.lastTap ??= null);
 
-  // A sheet may yet slide under the finger, so the target must also have come to rest.
+  // It may yet slide or be scrolled under the finger, so it must also be at rest and in view.
   for (let clear = 0, last = ""; tap && clear < 4 && performance.now() - tap.timeStamp < ms + 20;) {
     await new Promise(requestAnimationFrame);
     const { left, right, top, bottom } = target.getBoundingClientRect();
     const away = Math.max(left - tap.x, tap.x - right, top - tap.y, tap.y - bottom) > points;
-    [clear, last] = [away && `${left} ${top}` === last ? clear + 1 : 0, `${left} ${top}`];
+    const inView = [top + 2, bottom - 2].every((y) =>
+      target.contains(document.elementFromPoint((left + right) / 2, y)),
+    );
+    [clear, last] = [away && inView && `${left} ${top}` === last ? clear + 1 : 0, `${left} ${top}`];
   }
 }
 
@@ -32,7 +35,7 @@ export function tapDeliberately(page: Page): void {
     locators[action] = async function (this: Locator, options) {
       await this.evaluate(outwaitDoubleTap, DOUBLE_TAP);
       await act.call(this, options);
-      tapCounts.set(this.page(), tapsOn(this.page()) + 1);
+      if (!options?.trial) tapCounts.set(this.page(), tapsOn(this.page()) + 1);
     };
   }
 }
