@@ -1,5 +1,7 @@
 import type { Locator } from "@playwright/test";
+import { caseText } from "../support/cases";
 import { Finger, middleOf } from "../support/Finger";
+import { ROUGH_LIST } from "../support/pastedTexts";
 import { planOf } from "../support/plans";
 import type { Student } from "../support/Student";
 import { tapTwice } from "../support/tapTwice";
@@ -36,6 +38,11 @@ const filled =
     return student.button(button);
   };
 
+const restoring: Step = async (student) => {
+  await student.pickFile("Restore", caseText("retakes"));
+  return student.button("Replace all data");
+};
+
 // prettier-ignore
 const JOURNEYS: Record<string, Step[]> = {
   "courses and groups": [
@@ -47,12 +54,26 @@ const JOURNEYS: Record<string, Step[]> = {
     "Add group", "Major", "Save", row("Core"), "Delete", "Cancel", "Back",
   ],
   "semesters and settings": [
-    tab("Semesters"), "Add semester", "Save", row("Fall 2026"), "Delete", "Delete semester",
+    tab("Semesters"), /^Pick from plan/, ({ page }) => page.getByRole("checkbox").first(),
+    "Add 1 course", row("Fall 2026"), "Delete", "Delete semester", "Add semester", "Save",
     tab("Settings"), "Back up", "Yes, it's saved", /^D-, /, "Delete", "Delete letter",
     "Reset to 4.0 default", "Reset scale", /^B, /, "Delete", "Close", "Back",
+    /^Match your school/, byRole("radio", "3"), "Save",
   ],
-  "Me": [
-    /^Overall GPA/, "Back", "Help", "Back", /to retake/, "Plan the retake", "Save",
+  "Me and what it leads to": [
+    /^Overall GPA/, "Back", "Help", "Back",
+    /^Your degree/, filled("Hours your degree needs", "120", "Save"),
+    /to retake/, "Plan the retake", "Save",
+    ({ page }) => page.getByTestId("open-what-if"), /^Try a grade for Course 6/, "B", "Back",
+    tab("Plan"), "Grade Course 4, now Planned", "A", /^Replace the old grade/,
+  ],
+  "importing and restoring": [
+    tab("Plan"), "Import courses", filled("Your courses", ROUGH_LIST, "Review"),
+    /^Import \d/, "Keep reviewing", "A+: Choose", "Add A+ to the scale",
+    filled("Points", "4", "Add to the scale"), /^1 line wasn't read/, "Close",
+    /^Senior Thesis/, "Back", "Calculus: Count once", /^Count once, and replace/,
+    /^Import \d/, "Import the rest", "Undo",
+    tab("Settings"), restoring, /^Undo restore/, "Cancel", /^Earlier plans/, "Close",
   ],
 };
 

@@ -71,6 +71,11 @@ export async function startOnAndroid(bundle: string) {
         initialWindowMetrics: { frame: FRAME, insets: { top: 24, right: 0, bottom: 24, left: 0 } },
       },
     ),
+    // The stack keeps a screen until it has slid away.
+    NativeAnimatedModule: stub({
+      startAnimatingNode: (_id: number, _node: number, _config: Props, end: (how: Props) => void) =>
+        setTimeout(end, 0, { finished: true }),
+    }),
     EXDevLauncher: false,
     NativeMicrotasksCxx: { queueMicrotask },
     NativeReactNativeFeatureFlagsCxx: filledIn({}, () => () => undefined),

@@ -11,9 +11,6 @@ export const COLUMN = {
   paddingHorizontal: SIZES.gutter,
 } satisfies ViewStyle;
 
-/** Its end can scroll clear of a notice and of the home bar. */
-export const SCROLLING_COLUMN = { ...COLUMN, paddingBottom: 88 } satisfies ViewStyle;
-
 /** Clears the home bar and most notices, so that a page seldom changes its length for one. */
 const LEAST_END = 88;
 
