@@ -1,5 +1,6 @@
 import { LIMITS } from "../../limits";
 import { STATUSES, type Status } from "../../records";
+import type { Row } from "./entries";
 import type { Doubt, ListedCourse } from "./listedCourses";
 import { isTransferMark, meaningOfMark, roughPoints } from "./marks";
 import type { PlacedRow } from "./outline/outline";
@@ -26,7 +27,11 @@ function limitsBroken({ code, title, hours, grade }: PlacedRow): Doubt[] {
 }
 
 /** Gives rows their status, which for one without a grade depends on the others' terms. */
-export function coursesOf(rows: readonly PlacedRow[], letters: readonly string[]): ListedCourse[] {
+export function coursesOf(
+  rows: readonly PlacedRow[],
+  withOddPoints: ReadonlySet<Row>,
+  letters: readonly string[],
+): ListedCourse[] {
   const isFinished = ({ grade }: PlacedRow) =>
     !!grade && meaningOfMark(grade, letters).kind !== "inProgress";
   const finished = new Set(rows.filter(isFinished));
@@ -56,6 +61,9 @@ export function coursesOf(rows: readonly PlacedRow[], letters: readonly string[]
     const isGradeEarly = graded === "completed" && !!said && said !== "completed";
     const doubts = [...limitsBroken(row), ...row.doubts];
     if (isGradeMissing || isGradeEarly) doubts.push("unsureGrade");
+    // An attempt that a later one replaced is printed without its points.
+    const isForgiven = withOddPoints.has(row) && points === 0 && flags.includes("repeat");
+    if (withOddPoints.has(row) && !isForgiven) doubts.push("pointsDisagree");
     return {
       code,
       title,
@@ -66,9 +74,7 @@ export function coursesOf(rows: readonly PlacedRow[], letters: readonly string[]
         known ?? (isTranscript && order !== null && order <= current ? "in_progress" : "planned"),
       isTransfer,
       groups,
-      points,
-      isExcluded: flags.includes("excluded"),
-      isRepeat: flags.includes("repeat"),
+      isExcluded: isForgiven || flags.includes("excluded"),
       isOpenSlot:
         !code &&
         !grade &&

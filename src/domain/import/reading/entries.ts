@@ -16,8 +16,6 @@ export interface Row {
   doubts: Doubt[];
   /** All of it. One with neither code nor grade may yet prove to be a heading. */
   tokens: Token[];
-  /** Where terms stand side by side in running text: 0 on the left. */
-  side: number;
   /** It fills a table's columns, so it is a course whatever its title. */
   isTabular: boolean;
 }
@@ -26,7 +24,7 @@ export interface Row {
 export interface Line {
   kind: "line";
   tokens: Token[];
-  /** It names courses that the student could take. */
+  /** Its courses are only mentioned: those to choose from, or another school's. */
   isMention?: boolean;
 }
 

@@ -37,3 +37,6 @@ export function roughPoints(mark: string): number | null {
   const step = rest === "+" ? 0.3 : rest === "-" ? -0.3 : rest ? -0.5 : 0;
   return Math.max(0, 4 - "ABCDEF".indexOf(letter) + step);
 }
+
+/** Schools differ by a third of a point on what a letter is worth. */
+export const isAbout = (points: number, rough: number) => Math.abs(points - rough) < 0.36;

@@ -22,13 +22,15 @@ function refuseIf(isSo: boolean, refusal: ListRefusal): void {
   if (isSo) throw new UnreadableListError(refusal);
 }
 
-function checkText(text: string): void {
+/** Refuses at once, without reading it, a text that can be no list. */
+export function checkText(text: string): void {
   refuseIf(/^\s*\{/.test(text) && text.includes(`"${BACKUP_FORMAT}"`), "backup");
   checkKind(text.slice(0, 16));
   checkSize(text.length);
   checkSize(new TextEncoder().encode(text).length);
   // UTF-16 without its mark passes for UTF-8, with a NUL beside each letter.
   refuseIf(/(?:[^\0]\0){4}/.test(text), "notUtf8");
+  refuseIf(!/[^\s\u200b-\u200f\u2060]/.test(text), "empty");
 }
 
 // Less than this is a term's total or a group's.
@@ -56,16 +58,14 @@ function groupsAndDegree(courses: readonly ListedCourse[], { headings, totals }:
 /** Reads the courses in a text, given the student's own letters. Throws UnreadableListError. */
 export function readList(pasted: string, letters: readonly string[] = []): CourseList {
   checkText(pasted);
-  const text = tidyText(pasted);
-  refuseIf(!/\S/.test(text), "empty");
-
-  const entries = readEntries(text, tokenizer(letters));
+  const entries = readEntries(tidyText(pasted), tokenizer(letters));
   const outline = outlineOf(entries);
   const rows = joinReprints(outline.rows);
   refuseIf(rows.length === 0, "noCourses");
   refuseIf(rows.length > LIMITS.courses, "tooManyCourses");
 
-  const courses = coursesOf(rows, letters);
+  const { letterPoints, odd } = checkPoints(rows);
+  const courses = coursesOf(rows, odd, letters);
   const { groups, degreeHours } = groupsAndDegree(courses, outline);
   refuseIf(groups.length > LIMITS.groups, "tooManyGroups");
   const terms = new Set(courses.filter((course) => course.term ?? course.ordinal).map(termKey));
@@ -80,7 +80,7 @@ export function readList(pasted: string, letters: readonly string[] = []): Cours
     groups,
     degreeHours,
     printedGpa,
-    letterPoints: checkPoints(courses),
+    letterPoints,
     unread: unreadIn(entries),
   };
 }

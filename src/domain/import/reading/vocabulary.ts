@@ -68,7 +68,7 @@ export const NUMERALS = list("i, ii, iii, iv, v, vi, vii, viii, ix, x");
 
 /** May stand before the term in its heading. */
 export const TERM_LEADS = set(`term, semester, quarter, session, period, academic, year, ay,
-  undergraduate, graduate, ugrd, ug, regular, current, planned, transferred, to, courses, grades`);
+  undergraduate, graduate, ugrd, ug, regular, current, planned, transferred, to, courses, grades, min, minimum`);
 
 /** Make a remark of a term beside them. */
 export const TERM_REMARK = anywhere(`admit\\w*, admission, matric\\w*, catalog\\w*, bulletin,
@@ -81,7 +81,7 @@ export const TERM_REMARK = anywhere(`admit\\w*, admission, matric\\w*, catalog\\
 export const NOT_SUBJECTS = set(`gpa, cgpa, qpa, page, of, to, since, from, before, after, until,
   and, or, the, in, for, at, by, on, total, totals, term, year, level, box, room, suite, id, no,
   ssn, ug, top, class, grade, credit, credits, hours, hrs, units, points, least, minimum, min,
-  maximum, max, select, choose, take, complete, any, need, needs, earned, cum, cumulative, overall, date, rev,
+  maximum, max, select, choose, take, complete, any, need, needs, attempted, passed, earned, cum, cumulative, overall, date, rev,
   about, over, only, all, area, group, part, step, section, phone, fax, tel, catalog, copyright,
   jan, feb, apr, may, jun, jul, aug, sep, sept, oct, nov, dec, january, february, march, april,
   june, july, august, september, october, november, december, fall, spring, summer, winter, ay`);
@@ -97,7 +97,7 @@ export const LEVELS = set("ug, gr, ugrd, grad, undergraduate, graduate, lec, lec
 /** Begins a line, or the rest of one, whose codes are not rows. */
 export const MENTION = anywhere(`still needed, needs?, ^from$, select from, choose from, not from,
   satisfied by, pre-?req\\w*, co-?req\\w*, equivalent, same as, cross-?listed, formerly,
-  class(?:es)? in, credits? in, course list`);
+  class(?:es)? in, credits? in, course list(?= )`);
 
 // Amounts
 
@@ -149,13 +149,16 @@ export const INCOMING = whole("incoming courses?");
 export const GROUP = anywhere(`requirements?, required, core, major, minor, electives?, courses,
   specialization, concentration, emphasis, track, option, foundations?, general education, gen ed,
   distribution, breadth, prerequisites, capstone, coursework, cognates?`);
-export const NOT_GROUP = anywhere("courses used, legend, transcript, student, advisor");
+export const NOT_GROUP = anywhere(
+  "^(?:sub )?requirement(?: unfulfilled)?$, courses used, legend, transcript, student, advisor",
+);
 export const DEGREE = anywhere(`degree, bachelor\\w*, master\\w*, associate\\w*, graduat(?:e|ion),
   program, b\\.?[sa]`);
 export const OPEN_SLOT = anywhere(`electives?, choose, select, choice, any, general education,
-  gen ed, requirement`);
+  gen ed, requirement, of the following`);
 export const REQUIRED = anywhere("required, requires, minimum");
 /** What an audit says of a requirement, before or after its name. */
+export const VERDICT_ABOVE = whole("requirement (?:complete|unfulfilled|in progress)");
 export const VERDICT_BEFORE = beginning("ok, no, ip");
 export const VERDICT_AFTER = new RegExp(
   `(?:^| )${either("(?:not |in)?complete, (?:not )?satisfied, in.progress, (?:not )?met")}$`,
@@ -177,7 +180,12 @@ export const COLUMNS = [
   ["subject", whole("subject, subj, dept, department, prefix, subject area")],
   ["title", whole(`(?:${COURSE} ?)?title, ${COURSE} ?name, name of ${COURSE}, long title`)],
   ["title", whole(`(?:${COURSE} )?desc(?:r|ription)?, name`)],
-  ["course", whole(`${COURSE}, ${COURSE} .*title, registrations?(?: used)?, satisfied with`)],
+  [
+    "course",
+    whole(
+      `${COURSE}, ${COURSE} (?:.*title|list(?:ing)?), registrations?(?: used)?, satisfied with`,
+    ),
+  ],
   ["grade", whole("letter(?: ?grade)?, grade letter")],
   ["grade", whole("(?:(?:final|course|my|official) )?grades?(?: earned| received)?, grd, gr")],
   ["grade", whole("(?:final )?marks?, mrk, result, score, percent(?:age)?(?: grade)?")],
@@ -199,3 +207,4 @@ export const YES = set("yes, y, true, x, 1, ✓, ✔");
 /** In a header, these say that the hours come last, after those spent in class. */
 export const CONTACT_HOURS =
   /\b(?:lec\w*|class|theory|l) (?:\w+ )?(?:lab\w*|practical|p) (?:\w+ ){0,3}(?:cr\w*|c)\b/;
+export const MINIMUM_GRADE = anywhere("min(?:imum)? grade");

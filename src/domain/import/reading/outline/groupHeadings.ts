@@ -6,8 +6,10 @@ import {
   DEGREE,
   GROUP,
   HOUR_UNITS,
+  LINKS,
   MENTION,
   NOT_GROUP,
+  VERDICT_ABOVE,
   PROSE,
   REQUIRED,
   SUMMARY,
@@ -46,16 +48,14 @@ export function requiredHoursIn(tokens: readonly Token[]): number | null {
 }
 
 /** The hours that a line gives as a total, or as what the degree requires. */
-export function totalHoursIn(tokens: readonly Token[], hasGrades: boolean): number | null {
+export function totalHoursIn(tokens: readonly Token[], leastTotal: number): number | null {
   const keys = keysOf(tokens);
   const isTotal = /\btotal\b/.test(keys);
   const required = isTotal || DEGREE.test(keys) ? requiredHoursIn(tokens) : null;
-  // A transcript's total is what has been taken so far.
-  if (required || hasGrades || !isTotal) return required;
+  if (required || !isTotal) return required;
   const [amount, ...others] = only(tokens, "amount");
-  return amount && others.length === 0 && (namesHours(tokens) || tokens.length === 2)
-    ? amount.value || null
-    : null;
+  const isHours = amount && others.length === 0 && (namesHours(tokens) || tokens.length === 2);
+  return isHours && amount.value >= leastTotal ? amount.value : null;
 }
 
 /** How many tokens at the line's end give an audit's verdict. */
@@ -66,6 +66,7 @@ function verdictLength(tokens: readonly Token[]): number {
 
 export function groupHeadedBy(
   line: readonly Token[],
+  above: Entry | undefined,
   below: Entry | undefined,
 ): GroupHeading | null {
   const [first] = line;
@@ -86,7 +87,8 @@ export function groupHeadedBy(
       .replace(/^#+/, ""),
   );
   const keys = keysOf(named);
-  if (!name || named.length > MOST_WORDS || only(named, "word").length === 0) return null;
+  if (!name || named.length > MOST_WORDS || only(named, "word").every(({ key }) => LINKS.has(key)))
+    return null;
   if (only(named, "code", "term").length > 0 || /\d{5}|\d\/\d|\.$/.test(name)) return null;
   if (
     [SUMMARY, MENTION, PROSE, NOT_GROUP].some((words) => words.test(keys)) ||
@@ -98,7 +100,10 @@ export function groupHeadedBy(
   const amount = tokens[hoursAt];
   const hours = hoursAt > 0 && amount?.kind === "amount" ? amount.value || null : null;
   const next = below?.kind === "line" ? below.tokens : [];
-  const hasVerdict = before + after > 0 || (next.length > 0 && verdictLength(next) === next.length);
+  const hasVerdict =
+    before + after > 0 ||
+    VERDICT_ABOVE.test(keysOf(above?.tokens ?? [])) ||
+    (next.length > 0 && verdictLength(next) === next.length);
   // "Major: Biology" is a fact about the student.
   if (!hasVerdict && !hours && /^\S+(?: \S+)?: /.test(name)) return null;
   const sign = hasVerdict ? "verdict" : hours || GROUP.test(keys) ? "words" : "place";

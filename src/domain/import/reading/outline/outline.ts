@@ -30,6 +30,7 @@ const SECTION_FLAGS: Partial<Record<Section, Flag>> = {
   planned: "planned",
 };
 const LONGEST_REMARK = 12;
+const MORE_THAN_A_MAJOR = 90;
 
 function remarkIn({ tokens }: Line): Flag[] {
   const keys = keysOf(tokens);
@@ -48,13 +49,14 @@ export function outlineOf(entries: readonly Entry[]): Outline {
   const rows = rowsOf(entries);
   const hasGrades = rows.some((row) => row.grade);
   const dated = entries.filter(
-    (entry, at) => entry.kind === "row" && (entry.when || posts[at - 1]?.terms.length),
+    (entry, at) => entry.kind === "row" && (entry.when || posts[at - 1]?.term),
   );
   // As in an audit, where terms then say nothing of the list's parts.
   const isTermPerRow = rows.length > 1 && dated.length > 0.8 * rows.length;
 
-  let terms: ReturnType<typeof place>[] = [];
+  let term: ReturnType<typeof place> | undefined;
   let section: Section = "own";
+  let termAtSection = NO_TERM;
   let group: GroupHeading | null = null;
   let part = 0;
   let isPartEmpty = true;
@@ -64,16 +66,15 @@ export function outlineOf(entries: readonly Entry[]): Outline {
     // Alone, a season beside a course says when it is offered.
     const isOffered = !row.isTabular && !row.grade && row.when?.term && !row.when.year;
     const own = row.when && !isOffered ? place(row.when) : null;
-    const { placed = NO_TERM, isUnsure } = own ?? terms[row.side] ?? terms[0] ?? {};
-    const last = outline.rows.at(-1);
+    const { placed = NO_TERM, isUnsure } =
+      own ?? term ?? (post.closingTerm && place(post.closingTerm)) ?? {};
+    const last = isPartEmpty ? undefined : outline.rows.at(-1);
     const mayLeave =
       section === "transfer" &&
       !post.isOwnAhead &&
       !own &&
-      !isPartEmpty &&
-      last &&
-      last.placed !== placed;
-    if (mayLeave && leavesTransfer(row, last, last.placed !== NO_TERM)) section = "own";
+      (last?.placed ?? termAtSection) !== placed;
+    if (mayLeave && leavesTransfer(row, last, last?.placed !== NO_TERM)) section = "own";
 
     isPartEmpty = false;
     const flag = SECTION_FLAGS[section];
@@ -90,19 +91,20 @@ export function outlineOf(entries: readonly Entry[]): Outline {
 
   function isHeadingHere({ sign, hours }: GroupHeading, at: number): boolean {
     if (sign === "verdict") return true;
-    const isUnderTerm = terms.length > 0 && !isTermPerRow;
+    const isUnderTerm = term && !isTermPerRow;
     if (group?.sign === "verdict" || (isUnderTerm && (hasGrades || !hours))) return false;
     if (sign === "words") return section !== "transfer" || !isPartEmpty;
     const next = entries
-      .slice(at + 1, at + 3)
+      .slice(at + 1, at + 4)
       .find((entry) => entry.kind === "row" || !isHeader(entry.tokens));
-    return !hasGrades && next?.kind === "row" && !isPartEmpty;
+    return !hasGrades && next?.kind === "row" && (!group || !isPartEmpty);
   }
 
   function readGroupLine(line: Line, at: number) {
-    const total = totalHoursIn(line.tokens, hasGrades);
+    // A transcript's total is what has been taken so far, and a plan by terms covers the degree.
+    const total = totalHoursIn(line.tokens, hasGrades ? Infinity : term ? 0 : MORE_THAN_A_MAJOR);
     if (total) outline.totals.push(total);
-    const heading = groupHeadedBy(line.tokens, entries[at + 1]);
+    const heading = groupHeadedBy(line.tokens, entries[at - 1], entries[at + 1]);
     if (!heading && group && isPartEmpty) group.hours ??= requiredHoursIn(line.tokens);
     // In an audit, any line may be a heading that went unrecognised.
     if (isTermPerRow) part++;
@@ -110,23 +112,23 @@ export function outlineOf(entries: readonly Entry[]): Outline {
     outline.headings.push(heading);
     if (heading.hours && DEGREE.test(heading.name.toLowerCase()))
       outline.totals.push(heading.hours);
-    [group, section, terms] = [heading, "own", []];
+    [group, section, term] = [heading, "own", undefined];
     startPart();
   }
 
   function startSection(next: Section, line: Line, at: number) {
     // "In progress" below a requirement's name is its verdict.
     if (group?.sign === "verdict" && isPartEmpty && only(line.tokens, "word").length === 0) return;
-    const isInTerm = posts[at]?.isInsideTerm || posts[at - 1]?.terms.length;
-    if (next !== section && [next, section].includes("transfer") && !isInTerm) terms = [];
-    [section, group] = [next, null];
+    const isInTerm = posts[at]?.isInsideTerm || posts[at - 1]?.term;
+    if (next !== section && [next, section].includes("transfer") && !isInTerm) term = undefined;
+    [section, group, termAtSection] = [next, null, term?.placed ?? NO_TERM];
     startPart();
   }
 
   function readLine(line: Line, post: Signpost, at: number) {
     const remark = remarkIn(line);
-    if (post.terms.length > 0) {
-      terms = post.terms.map(place);
+    if (post.term) {
+      term = place(post.term);
       if (!isTermPerRow && group?.sign !== "verdict") group = null;
     } else if (remark.length > 0) {
       const isBelowRow = rowsOf(entries.slice(Math.max(0, at - 2), at)).length > 0;
@@ -147,5 +149,9 @@ export function outlineOf(entries: readonly Entry[]): Outline {
     if (entry?.kind === "row") addRow(entry, post);
     else if (entry) readLine(entry, post, at);
   });
+  // Alone, a line that only stands above the rows is the list's title, or the student's name.
+  const [first, second] = outline.headings;
+  if (first?.sign === "place" && !second)
+    for (const row of outline.rows) row.groups = row.groups.filter((name) => name !== first.name);
   return outline;
 }

@@ -10,7 +10,7 @@ import { keysOf, splitBefore } from "../words/words";
 /** The terms that a line is the heading of: several where they stand side by side. */
 export function termsHeadedBy({ tokens }: Line, above: Entry | undefined): PrintedTerm[] {
   const at = tokens.findIndex(isTerm);
-  if (at < 0 || PROSE.test(keysOf(only(tokens, "word")))) return [];
+  if (at < 0 || tokens[0]?.kind === "code" || PROSE.test(keysOf(only(tokens, "word")))) return [];
   if (
     !only(tokens.slice(0, at), "word", "code").every(
       ({ key }) => TERM_LEADS.has(key) || isColumnName(key),
@@ -34,8 +34,10 @@ export function termsHeadedBy({ tokens }: Line, above: Entry | undefined): Print
   )
     return [];
   const isDated = only(tokens, "term").length > 0;
+  const isTitled = tokens[at]?.text.endsWith(":") || after[0]?.text === "-";
   if (
     !isDated &&
+    !isTitled &&
     !only(after, "word", "code").every(({ key }) => isColumnName(key) || TERM_LEADS.has(key))
   )
     return [];

@@ -40,11 +40,13 @@ function isCodedCourse(row: Row, { hasHours, isInMention }: Setting): boolean {
 
 function isUncodedCourse(row: Row, setting: Setting): boolean {
   const { above, below, isTranscript } = setting;
-  if (row.isTabular && (row.grade || row.when || row.groups.length > 0)) return true;
+  if (row.isTabular && !isSentence(row) && (row.grade || row.when || row.groups.length > 0))
+    return true;
   const keys = keysOf(row.tokens);
   if (isHeader(only(row.tokens, "word")) || MENTION.test(keys) || isSentence(row)) return false;
   // A transcript's key to its grades has such lines too, but stands apart.
   const isAmongCourses = above?.kind === "row" || (below?.kind === "row" && !!below.code);
+  if (row.grade && row.hours === null) return false;
   if (row.grade) return !isTranscript || (isAmongCourses && isMark(row.grade.toUpperCase()));
   if ((isTranscript && !row.isTabular) || requiredHoursIn(row.tokens)) return false;
 
@@ -71,7 +73,9 @@ export function weedRows(entries: readonly Entry[]): Entry[] {
     isInMention: false,
   };
   function weed(entry: Entry, above: Entry | undefined, below: Entry | undefined): Entry {
-    if (entry.kind === "row" && !(above?.kind === "line" && INCOMING.test(keysOf(above.tokens)))) {
+    if (above?.kind === "line" && INCOMING.test(keysOf(above.tokens)))
+      return { ...lineOf(entry.tokens), isMention: true };
+    if (entry.kind === "row") {
       const isCourse = entry.code ? isCodedCourse : isUncodedCourse;
       if (isCourse(entry, { ...list, above, below })) {
         list.isInMention = false;

@@ -1,10 +1,10 @@
 import { lineOf, type Entry, type Row } from "../entries";
 import type { Doubt } from "../listedCourses";
 import { trimTitle } from "../text/titles";
-import { EXCLUSION, LAST_LETTERS, SUMMARY, YES } from "../vocabulary";
+import { EXCLUSION, LAST_LETTERS, MENTION, SUMMARY, YES } from "../vocabulary";
 import { isYear, numberedTerm, type PrintedTerm } from "../words/terms";
 import { only, termIn, type Flag, type Tokenizer } from "../words/tokens";
-import { textOf } from "../words/words";
+import { keysOf, textOf } from "../words/words";
 import type { Column, Header } from "./columns";
 
 /** A row's text in a column of some kind, or "". */
@@ -13,8 +13,8 @@ type Cell = (column: Column) => string;
 /** "Course" may head codes, titles, both, or the numbers beside a subject. */
 function codeAndTitle(cell: Cell, tokenize: Tokenizer): Pick<Row, "code" | "title"> {
   const [subject, code, course] = [cell("subject"), cell("code"), cell("course")];
-  const number = [code, course, cell("number")].find((text) =>
-    /^[A-Z]{0,2}\d[\w.*-]{0,6}$/.test(text),
+  const number = [cell("number"), code, course].find((text) =>
+    /^[A-Z]{0,2}\d[\w*-]{0,6}(?:\.(?!00)\d\d)?$/.test(text),
   );
   const prefix = [subject, code].find((text) => /^\D{1,10}$/.test(text));
   const title = cell("title") || (course === number ? "" : course);
@@ -36,7 +36,7 @@ function codeAndTitle(cell: Cell, tokenize: Tokenizer): Pick<Row, "code" | "titl
     (cell("title") && /\d/.test(course) ? course : "") ||
     (/\d{3}|\d\.\d/.test(cell("number")) ? cell("number") : "");
   return {
-    code: /[^\s-]/.test(otherCode) ? otherCode : null,
+    code: /[^\s\d-]|\d{3}/.test(otherCode) ? otherCode : null,
     title: title || course || subject || null,
   };
 }
@@ -79,7 +79,8 @@ export function readCells(cells: readonly string[], header: Header, tokenize: To
       ? amount.value
       : null;
   };
-  const tokens = tokenize(cells.join("\t"));
+  const tokens = cells.flatMap((text) => tokenize(text));
+  const asLine = () => lineOf(tokenize(cells.join("\t")));
   const { code, title } = codeAndTitle(cell, tokenize);
   const hours = amountIn("hours");
   const [mark, ...more] = tokenize(cell("grade")).filter(
@@ -98,7 +99,11 @@ export function readCells(cells: readonly string[], header: Header, tokenize: To
   const isSummary =
     name.every(({ kind }) => kind !== "word") ||
     (SUMMARY.test(textOf(name).toLowerCase()) && mark?.kind !== "mark");
-  if (!hasCode && (isSummary || (!cell("hours") && !grade && !when))) return lineOf(tokens);
+  const isMention = hours === null && MENTION.test(keysOf(tokens.slice(0, 2)));
+  const label = cells.find(Boolean)?.toLowerCase() ?? "";
+  const isTotal = /^[\d.,]+$/.test(title ?? "") || (SUMMARY.test(label) && mark?.kind !== "mark");
+  if (isMention || (isTotal && only(tokens, "code").length === 0)) return asLine();
+  if (!hasCode && (isSummary || (!cell("hours") && !grade && !when))) return asLine();
 
   const doubts: Doubt[] = more.length > 0 ? ["unsureGrade"] : [];
   const groups = cell("group")
@@ -117,7 +122,7 @@ export function readCells(cells: readonly string[], header: Header, tokenize: To
     flags,
     doubts,
     tokens,
-    side: 0,
+
     isTabular: true,
   };
 }

@@ -1,4 +1,4 @@
-import { shareOf } from "../counting";
+import { groupBy, shareOf } from "../counting";
 import { COLUMNS } from "../vocabulary";
 import type { Word } from "../words/words";
 
@@ -52,11 +52,9 @@ export function headerOf(cells: readonly string[]): Header | null {
 
 /** Where each run of a header's columns begins. */
 export function repeatsInHeader(cells: readonly string[]): number[] {
-  const named = columnsNamedBy(cells);
-  const [firsts = [], seconds = []] = named
-    .slice(0, 2)
-    .map((one) => named.filter(({ rank }) => rank === one.rank));
-  return firsts.length === seconds.length && firsts[0] !== seconds[0]
-    ? firsts.map(({ at }) => at)
-    : [];
+  const alike = [...groupBy(columnsNamedBy(cells), ({ rank }) => rank).values()];
+  const repeated = alike.find(
+    (places, at) => places.length > 1 && places.length === alike[at + 1]?.length,
+  );
+  return repeated?.map(({ at }) => at) ?? [];
 }

@@ -16,15 +16,26 @@ function termsIn(cells: Cells, tokenize: Tokenizer): number[] {
   return starts;
 }
 
-function stack(band: Cells[], starts: number[]): Cells[] {
+/** A row's cells for each side. On a web page, an empty side is one cell, however wide. */
+function sidesOf(cells: Cells, starts: number[], fullWidth: number): Cells[] {
+  const [first = 0, second = 0] = starts;
+  let at = first;
+  const merged = starts.map(() => cells.slice(at, (at += cells[at] ? second - first : 1)));
+  const isMerged = cells.length < fullWidth && at <= cells.length && !cells.slice(at).some(Boolean);
+  return isMerged ? merged : starts.map((start, side) => cells.slice(start, starts[side + 1]));
+}
+
+function stack(band: Cells[], starts: number[], tokenize: Tokenizer): Cells[] {
+  if (starts.length === 1) return band;
   // A lone heading at the end, such as "Second Year", is over the next band.
-  const end =
-    band.findLastIndex((cells) => cells.filter(Boolean).length > 1 || /\d{3}/.test(cells.join())) +
-    1;
-  const sides = starts.flatMap((start, side) =>
-    band.slice(0, end).map((cells) => cells.slice(side === 0 ? 0 : start, starts[side + 1])),
-  );
-  return [...sides, ...band.slice(end)].filter((cells) => cells.some(Boolean));
+  const isRow = (cells: Cells) =>
+    cells.filter(Boolean).length > 1 || only(tokenize(cells.join("")), "code").length > 0;
+  const end = band.findLastIndex(isRow) + 1;
+  const margins = band.slice(0, end).map((cells) => cells.slice(0, starts[0]));
+  const years = margins.filter((cells) => isTerm(tokenize(cells.join(" "))[0]));
+  const rows = band.slice(0, end).map((cells) => sidesOf(cells, starts, band[0]?.length ?? 0));
+  const sides = starts.flatMap((_, side) => rows.map((row) => row[side] ?? []));
+  return [...years, ...sides, ...band.slice(end)].filter((cells) => cells.some(Boolean));
 }
 
 /** Puts tables that stand side by side, such as Fall and Spring, one below the other. Null if none do. */
@@ -40,5 +51,5 @@ export function stackSides(rows: readonly Cells[], tokenize: Tokenizer): Cells[]
     else if (starts) bands.push({ starts, rows: [] });
     bands.at(-1)?.rows.push(cells);
   }
-  return bands.length > 1 ? bands.flatMap((band) => stack(band.rows, band.starts)) : null;
+  return bands.length > 1 ? bands.flatMap((band) => stack(band.rows, band.starts, tokenize)) : null;
 }

@@ -7,12 +7,14 @@ import { readCells } from "./cells";
 import { headerOf } from "./columns";
 
 export interface Table {
-  delimiter: string;
+  /** As a spreadsheet saves it, and not as a page is copied. */
+  isSaved: boolean;
   rows: string[][];
   hasHeader: boolean;
 }
 
-const DELIMITERS = ["\t", ",", ";", "|"];
+const DELIMITERS = ["\t", ";", "|", ","];
+const SAVED_WITH = [";", ","];
 const MOST_COLUMNS = 100;
 
 function parse(text: string, delimiter: string): Table {
@@ -32,7 +34,14 @@ function parse(text: string, delimiter: string): Table {
       ),
     )
     .filter((cells) => cells.some(Boolean));
-  return { delimiter, rows, hasHeader: rows.some(headerOf) };
+  const headerAt = rows.findIndex(headerOf);
+  // A sentence that lists the columns of running text looks like a header too.
+  const below = rows.slice(headerAt + 1).filter((cells) => /\d/.test(cells.join()));
+  return {
+    isSaved: SAVED_WITH.includes(delimiter),
+    rows,
+    hasHeader: headerAt >= 0 && shareOf(below, (cells) => cells.length === 1) < 0.5,
+  };
 }
 
 function isRegular({ rows }: Table): boolean {
@@ -42,14 +51,19 @@ function isRegular({ rows }: Table): boolean {
   // Decimal commas in running text cut it into cells too, but in the middle of its figures.
   const isCutFigure = (cells: string[]) =>
     cells.some(
-      (cell, at) => /\d$/.test(cells[at - 1] ?? "") && /^(?:[05]0+\b|\d+ [A-F\d])/.test(cell),
+      (cell, at) =>
+        /\d$/.test(cells[at - 1] ?? "") && /^(?:[05]0+\b|\d\d? (?:[A-F]\b|\d))/.test(cell),
     );
   return width > 1 && shareOf(rows, isRow) >= 0.5 && shareOf(rows, isCutFigure) < 0.3;
 }
 
 /** The text as a table, if it has a header or else rows of one shape. */
 export function findTable(text: string): Table | null {
-  const tables = DELIMITERS.filter((one) => text.includes(one)).map((one) => parse(text, one));
+  const lines = text.split("\n").filter((line) => line.trim());
+  // A page's table is only a part of it, but a saved one fills its file.
+  const isFrequent = (one: string) =>
+    shareOf(lines, (line) => line.includes(one)) > (SAVED_WITH.includes(one) ? 0.3 : 0);
+  const tables = DELIMITERS.filter(isFrequent).map((one) => parse(text, one));
   return tables.find((table) => table.hasHeader) ?? tables.find(isRegular) ?? null;
 }
 
@@ -62,9 +76,13 @@ function fillTermsDown(rows: readonly Row[]): void {
 
 /** Reads the rows under each header by its columns. */
 export function readTable(rows: readonly string[][], tokenize: Tokenizer): Entry[] {
-  return splitBefore(rows, (cells) => !!headerOf(cells)).flatMap(([first = [], ...rest]) => {
+  const tables = splitBefore(rows, (cells) => !!headerOf(cells));
+  return tables.flatMap(([first = [], ...rest], at) => {
     const asLine = (cells: string[]) => lineOf(tokenize(cells.join("\t")));
-    const header = headerOf(first);
+    // A header may take two rows.
+    const above = tables[at - 1]?.at(-1) ?? [];
+    const header =
+      headerOf(first.map((cell, column) => cell || (above[column] ?? ""))) ?? headerOf(first);
     if (!header) return [first, ...rest].map(asLine);
     const entries = rest.map((cells) => {
       const entry = readCells(cells, header, tokenize);

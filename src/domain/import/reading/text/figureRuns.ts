@@ -29,7 +29,7 @@ const isFigure = (token: Token | undefined) =>
 
 /** Such as an unknown mark, or an attribute's letters. */
 export const isAbbreviation = (token: Token | undefined) =>
-  token?.kind === "word" && /^(?:[A-Z*/]{1,3}[+*-]?|[\d.]+%)$/.test(token.text);
+  token?.kind === "word" && /^(?:[A-Z/]{1,3}[+*-]?|[A-Z]\d|\d[A-Z]|[\d.]+%)$/.test(token.text);
 
 export function lineEnd(tokens: readonly Token[], at: number): number {
   let end = at + 1;
@@ -42,7 +42,7 @@ const restOfLine = (tokens: readonly Token[], at: number) => tokens.slice(at, li
 function startsRun(tokens: readonly Token[], at: number): boolean {
   const kind = tokens[at]?.kind;
   if (kind === "flag" || kind === "period")
-    return startsCell(tokens[at]) && startsCell(tokens[at + 1]);
+    return startsCell(tokens[at]) && (tokens[at + 1]?.gap ?? Gap.line) > Gap.wide;
   return kind === "amount" || kind === "mark" || kind === "term";
 }
 
@@ -63,6 +63,9 @@ function runEnd({ tokens, termsFollow }: Stream, from: number): number {
         hasHours && startsLine(token) && token.kind !== "amount" && only(rest, "amount").length > 1;
       if (isTotal || !rest.every((one) => isFigure(one) || isAbbreviation(one))) break;
     }
+    // Below a whole row, "In progress" is a heading.
+    if (token.kind === "flag" && at > from && startsLine(token) && !startsLine(tokens[at - 1]))
+      break;
     if (isTerm(token) && startsLine(token) && (hasTerm || !termsFollow)) break;
     hasHours ||= couldBeHours(token);
     hasTerm ||= token.kind === "term";
@@ -90,12 +93,13 @@ function weigh(tokens: readonly Token[], { from, to }: Run): number {
 }
 
 /** Whether a line that follows a code, with no figures so far, can be more of its row. */
-function continuesRow(tokens: readonly Token[], at: number, hasTabs: boolean): boolean {
+export function continuesRow(tokens: readonly Token[], at: number, hasTabs: boolean): boolean {
   const line = restOfLine(tokens, at);
   const [first] = line;
-  if (first?.kind === "code") return false;
+  if (first?.kind === "code") return /^(?:or|and|&)$/.test(tokens[at - 1]?.key ?? "");
   if (LINKS.has(first?.key ?? "") || line.every(isFigure))
     return first?.kind !== "period" || line.length > 2;
+  if (line[1]?.kind === "code") return false;
   const keys = keysOf(line);
   if (first?.kind === "term" || SUMMARY.test(keys) || MENTION.test(keys)) return false;
   if (tokens[at - 1]?.kind === "code" || startsLine(tokens[at - 1])) return true;
@@ -120,8 +124,9 @@ export function findFigures(stream: Stream, start: number, mayWrap: boolean): Ru
     if (startsLine(token)) {
       if (!LINKS.has(token.key)) lines++;
       if (!mayWrap || lines > MOST_TITLE_LINES || !continuesRow(tokens, at, hasTabs)) break;
-      // A line that ended on a number was most likely a whole row.
-      if (bestWeight > 1) bestWeight = SURE;
+      // A line that ended on a number was most likely a whole row, unless "and" carries it on.
+      if (LINKS.has(token.text)) [best, bestWeight] = [null, 0];
+      else if (bestWeight > 1) bestWeight = SURE;
     }
     if (token.kind === "code" && !isInTitle(tokens, at)) break;
     if (best && (SUMMARY.test(token.key) || at > best.to + LONGEST_TITLE_END)) break;

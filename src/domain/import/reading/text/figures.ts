@@ -1,6 +1,6 @@
 import type { Row } from "../entries";
 import type { Doubt } from "../listedCourses";
-import { LAST_LETTERS } from "../vocabulary";
+import { LAST_LETTERS, LINKS } from "../vocabulary";
 import { isYear } from "../words/terms";
 import { couldBeHours, only, termIn, type Token } from "../words/tokens";
 import { startsCell, startsLine } from "../words/words";
@@ -22,8 +22,19 @@ function endsTitle([first, ...rest]: readonly Token[], habits: Habits): boolean 
   }
   if (!couldEndTitle(first) && !/^[a-z]+$/i.test(first.text)) return false;
   if (first.kind === "amount") {
+    if (
+      habits.areFiguresApart &&
+      (rest.some(startsCell) || (!habits.hasGrades && rest.every(couldEndTitle)))
+    )
+      return true;
     if (!rest.some(couldBeHours)) return false;
-    if (habits.areFiguresApart && rest.some(startsCell)) return true;
+    // "Circuits 2 3", in progress
+    if (
+      rest.length === 1 &&
+      habits.gradeColumn === null &&
+      ![0, first.value].includes(amounts[0]?.value ?? 0)
+    )
+      return true;
     if (habits.gradeColumn === 0) return amounts.length >= habits.amountCount;
     return (
       habits.haveHoursDecimals ||
@@ -33,17 +44,26 @@ function endsTitle([first, ...rest]: readonly Token[], habits: Habits): boolean 
   }
   if (first.kind !== "mark") return true;
   if (amounts.length === 0) return first.mark === "I" || rest[0]?.kind === "mark";
-  if (habits.gradeSide !== "before" || rest[0]?.kind === "mark") return true;
-  if (habits.areFiguresApart && startsCell(rest[0]) && first.mark === "I") return true;
+  if (!habits.hasGrades || rest[0]?.kind === "mark") return true;
+  const hasPoints = amounts.some(({ value }) => value > (amounts[0]?.value ?? 0));
+  const isInTitleCell =
+    habits.areFiguresApart && startsCell(rest[0]) && /^(?:[IC]|\w{4,})$/.test(first.mark);
+  if (!habits.isGradeFirst || isInTitleCell) {
+    return (
+      only(rest, "mark").length > 0 ||
+      habits.gradeColumn !== null ||
+      !(first.text.endsWith(",") || (hasPoints && first.mark !== "I"))
+    );
+  }
+  if (first.mark === "I" && amounts.length === 1) return true;
   // A row in progress lacks its points as well as its grade.
-  return amounts.length < habits.amountCount && /^[IC]$/.test(first.mark);
+  return !hasPoints && amounts.length < habits.amountCount && /^[IC]$/.test(first.mark);
 }
 
 /** Whether a title's last word stands where the grade should, and could be an unknown mark. */
 function endsOnMark({ title, figures }: Span, habits: Habits): boolean {
   const last = title.at(-1);
-  if (habits.gradeSide !== "before" || title.length < 2 || only(figures, "mark").length > 0)
-    return false;
+  if (!habits.isGradeFirst || title.length < 2 || only(figures, "mark").length > 0) return false;
   if (!isAbbreviation(last) || /^[IVX]+$/.test(last?.text ?? "") || isAbbreviation(figures[0]))
     return false;
   return habits.amountCount > 1 && only(figures, "amount").length >= habits.amountCount;
@@ -52,11 +72,15 @@ function endsOnMark({ title, figures }: Span, habits: Habits): boolean {
 /** Settles where a row's title ends and its figures begin. */
 export function partTitle(span: Span, habits: Habits): Pick<Span, "title" | "figures"> {
   const { title, figures: run } = span;
-  if (title.length === 0) return span;
   if (endsOnMark(span, habits))
     return { title: title.slice(0, -1), figures: [...title.slice(-1), ...run] };
-  let from = 0;
-  while (endsTitle(run.slice(from), habits)) from++;
+  // "Programming in C"
+  const isLinked =
+    LINKS.has(title.at(-1)?.key ?? "") &&
+    !startsCell(run[0]) &&
+    /^(?:C|[a-z]{4,})$/i.test(run[0]?.text ?? "");
+  let from = isLinked && only(run, "amount").length === 1 && title.at(-1)?.text !== "&" ? 1 : 0;
+  while ((title.length > 0 || !habits.hasGrades) && endsTitle(run.slice(from), habits)) from++;
   const figures = run.slice(from);
   // Such as a page's number, or a total without a label.
   const strayAt = figures.findIndex(
@@ -68,7 +92,11 @@ export function partTitle(span: Span, habits: Habits): Pick<Span, "title" | "fig
   );
   const hasStray = habits.areFiguresOnOneLine && strayAt > 0;
   return {
-    title: [...title, ...run.slice(0, from)],
+    title: [
+      ...title,
+      ...run.slice(0, from),
+      ...(from > 0 && figures.length === 0 ? span.trail : []),
+    ],
     figures: hasStray ? figures.slice(0, strayAt) : figures,
   };
 }
@@ -86,13 +114,15 @@ type Figures = Pick<Row, "hours" | "grade" | "points" | "when" | "flags" | "doub
 
 export function readFigures(all: readonly Token[], habits: Habits): Figures {
   const last = all.at(-1);
-  const isAfterGrade = only(all.slice(0, -1), "mark").length > 0;
+  const isAfterGrade = all
+    .slice(0, -1)
+    .some((token) => token.kind === "mark" || isAbbreviation(token));
   const lastLetter =
     isAfterGrade && !habits.hasSecondLetter ? LAST_LETTERS.get(last?.text ?? "") : undefined;
   const figures = lastLetter ? all.slice(0, -1) : all;
 
-  const marks = only(figures, "mark");
-  const unknown = habits.gradeSide ? figures.find(isAbbreviation) : undefined;
+  const marks = habits.areLettersMinimums ? [] : only(figures, "mark");
+  const unknown = habits.hasGrades ? figures.find(isAbbreviation) : undefined;
   const graded =
     marks[0] ??
     numericGrade(figures, habits) ??

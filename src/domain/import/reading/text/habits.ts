@@ -1,5 +1,5 @@
 import { commonest, shareOf } from "../counting";
-import { CONTACT_HOURS } from "../vocabulary";
+import { CONTACT_HOURS, MINIMUM_GRADE } from "../vocabulary";
 import { couldBeHours, only, type Token, type TokenOf } from "../words/tokens";
 import { startsCell, startsLine } from "../words/words";
 import type { Span } from "./spans";
@@ -9,9 +9,13 @@ export interface Habits {
   /** A tab, a wide space or a line break parts the figures from the title. */
   areFiguresApart: boolean;
   areFiguresOnOneLine: boolean;
-  /** On which side of the hours the letters stand. Null where there are none. */
-  gradeSide: "before" | "after" | null;
+  /** Letters, that is. */
+  hasGrades: boolean;
+  /** The grade is the first thing after the title. */
+  isGradeFirst: boolean;
   hasSecondLetter: boolean;
+  /** The letters are the least that a degree sheet asks for, and no one's grades. */
+  areLettersMinimums: boolean;
   haveHoursDecimals: boolean;
   amountCount: number;
   /** Where grades are numbers, which of a row's amounts is the grade. */
@@ -28,23 +32,43 @@ type Amounts = TokenOf<"amount">[];
 export const couldEndTitle = (token: Token) =>
   /^(?:[A-Z]|AB|BC|[1-9]\d{0,3}|[1-9]-\d)[,:]?$/.test(token.text) || token.kind === "filler";
 
-function gradeSideOf(figures: readonly Token[]): Habits["gradeSide"] {
-  const hoursAt = figures.findIndex(couldBeHours);
-  if (only(figures.slice(hoursAt), "mark").length > 0) return "after";
-  return only(figures, "mark").some(({ mark }) => mark !== "I") ? "before" : null;
+const hasLetter = (figures: readonly Token[]) =>
+  figures.some((token, at) => token.kind === "mark" && (at > 0 || token.mark !== "I"));
+
+/** In a degree sheet, the only letters are those that end a few titles. */
+function hasGrades(rows: readonly Token[][], lines: string): boolean {
+  const isSure = (token: Token, at: number, figures: Token[]) =>
+    token.kind === "mark" &&
+    (startsCell(token) ||
+      figures.slice(0, at).some(couldBeHours) ||
+      (!couldEndTitle(token) && token.text.length < 4));
+  const share = shareOf(rows, hasLetter);
+  return (
+    share > (/\bgpa\b/.test(lines) ? 0.1 : 1 / 3) || rows.some((figures) => figures.some(isSure))
+  );
 }
 
-function commonGradeSide(rows: readonly Token[][], lines: string): Habits["gradeSide"] {
-  const sides = rows.flatMap((figures) => gradeSideOf(figures) ?? []);
-  const side = commonest(sides) ?? null;
-  // In a degree sheet, the only letters are those that end a few titles.
-  const isSure = (figures: Token[]) =>
-    only(figures, "mark").some(
-      (mark) => startsCell(mark) || (!couldEndTitle(mark) && mark.text.length < 4),
+function isGradeFirst(rows: readonly Token[][]): boolean {
+  // "2 B 3.00" could be hours, grade and points, or the end of a title, grade and hours.
+  const clear = rows
+    .map((figures) => figures.filter((token) => token.kind !== "filler"))
+    .filter(
+      ([first, second, third]) =>
+        !(
+          first?.kind === "amount" &&
+          couldEndTitle(first) &&
+          second?.kind === "mark" &&
+          third?.kind === "amount"
+        ),
     );
-  const areGrades = sides.length > rows.length / 3 || rows.some(isSure) || /\bgpa\b/.test(lines);
-  if (side === "before" && !areGrades) return null;
-  return sides.filter((one) => one === "after").length * 2 >= sides.length && side ? "after" : side;
+  return (
+    shareOf(
+      clear,
+      (figures) =>
+        figures[0]?.kind === "mark" &&
+        !hasLetter(figures.slice(figures.findIndex(({ kind }) => kind !== "mark"))),
+    ) > 0.5
+  );
 }
 
 function gradeColumnOf(rows: readonly Amounts[], lines: string): number | null {
@@ -88,8 +112,13 @@ export function habitsOf(spans: readonly Span[], lines: string): Habits {
   const coded = withHours.filter((span) => span.code);
   const rows = (coded.length > 0 ? coded : withHours).map((span) => span.figures);
   const most = (test: (figures: Token[]) => unknown) => shareOf(rows, test) > 0.5;
-  const lettered = rows.filter(gradeSideOf);
-  const unlettered = rows.filter((figures) => !gradeSideOf(figures));
+  const lettered = rows.filter(hasLetter);
+  const unlettered = rows.filter((figures) => !hasLetter(figures));
+  const marks = new Set(
+    only(rows.flat(), "mark")
+      .filter((token) => token.mark !== "I")
+      .map(({ mark }) => mark),
+  );
   const amountsOf = (figures: Token[]) => only(figures, "amount");
   const counts = (lettered.length > unlettered.length / 2 ? lettered : rows).map(
     (row) => amountsOf(row).length,
@@ -99,8 +128,13 @@ export function habitsOf(spans: readonly Span[], lines: string): Habits {
       startsCell(figures.find((token, at) => at > 0 || token.text !== "I")),
     ),
     areFiguresOnOneLine: most((figures) => !figures.some(startsLine)),
-    gradeSide: commonGradeSide(rows, lines),
+    hasGrades: hasGrades(rows, lines),
     hasSecondLetter: shareOf(lettered, (figures) => only(figures, "mark").length > 1) > 0.5,
+    areLettersMinimums:
+      MINIMUM_GRADE.test(lines) &&
+      marks.size <= 3 &&
+      [...marks].every((mark) => /^[BCDP]-?$/.test(mark)),
+    isGradeFirst: isGradeFirst(lettered),
     haveHoursDecimals: most((figures) => amountsOf(figures).find(couldBeHours)?.decimals),
     amountCount: commonest(counts.sort((a, b) => a - b)) ?? 1,
     gradeColumn:

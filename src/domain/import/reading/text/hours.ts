@@ -1,12 +1,9 @@
 import type { Row } from "../entries";
-import { roughPoints } from "../marks";
+import { isAbout, roughPoints } from "../marks";
 import { couldBeHours, type TokenOf } from "../words/tokens";
 import type { Habits } from "./habits";
 
 type Amount = TokenOf<"amount">;
-
-// Schools differ by this much on what a letter is worth.
-const LEEWAY = 0.36;
 
 function worthOf(grade: string | null): number | null {
   if (grade === null) return null;
@@ -23,7 +20,7 @@ export function pickHours(
   habits: Habits,
 ): Pick<Row, "hours" | "points"> & { isSure: boolean } {
   const worth = worthOf(grade);
-  const isWorth = (value: number) => worth !== null && Math.abs(value - worth) <= LEEWAY;
+  const isWorth = (value: number) => worth !== null && isAbout(value, worth);
   const small = amounts.filter(couldBeHours);
   const unexplained = ({ value: hours }: Amount) =>
     small.filter(
@@ -34,8 +31,14 @@ export function pickHours(
     small.find((amount) => amount.isHours) ??
     (habits.hasContactHours && !grade ? small.at(-1) : undefined);
   const positive = small.filter((amount) => amount.value !== 0);
+  // Attempted and earned
+  const twice = positive[0]?.value === positive[1]?.value ? positive[0] : undefined;
   const best =
-    told ?? positive.find((amount) => unexplained(amount).length === 0) ?? positive[0] ?? small[0];
+    told ??
+    twice ??
+    positive.find((amount) => unexplained(amount).length === 0) ??
+    positive[0] ??
+    small[0];
   if (!best || Number.isNaN(best.value)) return { hours: null, points: null, isSure: true };
 
   const others = amounts.filter((amount) => amount !== best);
@@ -43,7 +46,7 @@ export function pickHours(
   const points = others.findLast(({ value }) => isWorth(value / best.value)) ?? last;
   // On a scale of its own, a school's points explain nothing. The other rows check them.
   const isSure =
-    !!told ||
+    !!(told ?? twice) ||
     unexplained(best).every(
       (amount) => amount === points && worth !== null && habits.amountCount > 1,
     );

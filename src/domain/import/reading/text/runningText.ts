@@ -5,8 +5,10 @@ import { LINKS, SECTIONS, SUMMARY, TERM_REMARK } from "../vocabulary";
 import { isYear } from "../words/terms";
 import { couldBeHours, only, termIn, type Token } from "../words/tokens";
 import { keysOf, splitBefore, startsCell, startsLine } from "../words/words";
+import { isAbbreviation } from "./figureRuns";
 import { partTitle, readFigures } from "./figures";
 import { habitsOf, type Habits } from "./habits";
+import { stackTerms } from "./sides";
 import { cutIntoSpans, type Span } from "./spans";
 import { titleOf } from "./titles";
 
@@ -27,6 +29,19 @@ function restoreLines(tokens: readonly Token[]): Line[] {
   return splitBefore(tokens, startsHeading).map((line) => lineOf(line));
 }
 
+/** A transcript has no open slots, so there "Physics 2" is only a line, and maybe a row's title. */
+function withoutSlots(pieces: readonly Piece[]): Piece[] {
+  const isGraded = (span: Span) => only(span.figures, "mark").length > 0;
+  const coded = pieces.filter((piece) => piece.kind === "span").filter((span) => span.code);
+  const isUntitledTranscript =
+    coded.some(isGraded) && shareOf(coded, (span) => span.title.length === 0) > 0.5;
+  return pieces.map((piece) =>
+    isUntitledTranscript && piece.kind === "span" && !piece.code && !isGraded(piece)
+      ? lineOf([...piece.title, ...piece.figures, ...piece.trail])
+      : piece,
+  );
+}
+
 const couldBeTitle = (piece: Piece | undefined): piece is Line =>
   piece?.kind === "line" &&
   only(piece.tokens, "word").length > 0 &&
@@ -37,7 +52,10 @@ const couldBeTitle = (piece: Piece | undefined): piece is Line =>
 /** Moves a title that stands after the figures, before the code or on a line of its own into place. */
 function gatherTitles(pieces: readonly Piece[]): void {
   const untitled = pieces.flatMap((span, at) =>
-    span.kind === "span" && !titleOf(span.title) ? { span, at } : [],
+    span.kind === "span" &&
+    (!titleOf(span.title) || (span.lead.length > 1 && span.title.every(isAbbreviation)))
+      ? { span, at }
+      : [],
   );
   const shareAt = (step: number) => shareOf(untitled, ({ at }) => couldBeTitle(pieces[at + step]));
   const step = shareAt(1) > shareAt(-1) ? 1 : -1;
@@ -56,7 +74,8 @@ function gatherTitles(pieces: readonly Piece[]): void {
       const graded = span.figures.findIndex((token) => token.kind === "mark");
       const from = span.figures.findIndex(
         (token, index) =>
-          graded >= 0 && index > graded && ["word", "mark", "period"].includes(token.kind),
+          token.kind === "period" ||
+          (graded >= 0 && index > graded && ["word", "mark"].includes(token.kind)),
       );
       const end = span.trail.findIndex((token) => token.kind === "term" || SUMMARY.test(token.key));
       span.title = [
@@ -85,23 +104,31 @@ function unwrap(row: Row, span: Span, next: Piece | undefined): Row {
 }
 
 /** A grade, a term or a flag that has a cell to itself, apart from the row's other figures. */
-function strayCells({ lead, title, figures, trail }: Span): Token[] {
+function strayCells({ lead, title, figures, trail, isTitleApart }: Span): Token[] {
   const lacks = (token: Token) =>
     token.kind === "amount"
       ? couldBeHours(token) && !figures.some(couldBeHours)
-      : !figures.some(({ kind }) => kind === token.kind);
+      : (isTitleApart && token.kind === "mark") || !figures.some(({ kind }) => kind === token.kind);
   // A checklist has its grades in front.
   const isChecklist = only(lead, "word").length === 0;
   const cells = [title.slice(1), trail, lead].flatMap((part) =>
     part.filter(
       (token, at) =>
-        (startsCell(token) && startsCell(part[at + 1])) ||
+        (startsCell(token) &&
+          !(startsLine(token) && token.kind === "flag" && part !== lead) &&
+          startsCell(
+            part[at + 1] ?? (title.includes(token) && !isTitleApart ? figures[0] : undefined),
+          )) ||
         (part === lead && isChecklist && token.kind !== "amount"),
     ),
   );
   const isOwn = (token: Token) => token.kind !== "term" || !lead.includes(token) || !isChecklist;
-  return only(cells, "mark", "term", "flag", "amount").filter(
-    (token) => lacks(token) && isOwn(token) && !token.text.endsWith("."),
+  return cells.filter(
+    (token) =>
+      ["mark", "term", "flag", "amount"].includes(token.kind) &&
+      lacks(token) &&
+      isOwn(token) &&
+      !token.text.endsWith("."),
   );
 }
 
@@ -114,6 +141,8 @@ function rowOf(span: Span, habits: Habits): Row {
   );
   const ownTerm =
     span.trail.length < 6 && span.side === 0 ? termIn(only(span.trail, "term")) : null;
+  if (habits.hasGrades && !figures.grade && /^[ABDFW]$/.test(title.at(-1)?.text ?? ""))
+    figures.doubts.push("unsureGrade");
   return {
     kind: "row",
     code: span.code?.code ?? null,
@@ -122,14 +151,14 @@ function rowOf(span: Span, habits: Habits): Row {
     when: figures.when ?? ownTerm,
     groups: [],
     tokens: [...(span.code ? [span.code] : []), ...span.title, ...span.figures],
-    side: span.side,
+
     isTabular: false,
   };
 }
 
 /** Reads text as a stream, in which a row may take several lines, or a line hold many rows. */
 export function readRunningText(tokens: readonly Token[]): Entry[] {
-  const pieces = cutIntoSpans(tokens);
+  const pieces = withoutSlots(cutIntoSpans(stackTerms(tokens)));
   const spans = pieces.filter((piece) => piece.kind === "span");
   const between = pieces.map((piece) =>
     keysOf(piece.kind === "line" ? piece.tokens : [...piece.lead, ...piece.trail]),
@@ -137,6 +166,11 @@ export function readRunningText(tokens: readonly Token[]): Entry[] {
   const isUnbroken =
     !tokens.slice(1).some(startsLine) ||
     spans.some((span) => span.side > 2 && span.figures.some(couldBeHours));
+  const areTermsInRows = shareOf(spans, (span) => termIn(span.figures)) > 0.5;
+  const hasTerms = only(tokens, "term").length > 1;
+  // A page's two columns, copied line by line, mix their terms.
+  const isTwoColumns =
+    shareOf(spans, (span) => span.side > 0 && span.figures.some(couldBeHours)) > 0.1;
   gatherTitles(pieces);
   const habits = habitsOf(spans, between.join(" "));
 
@@ -151,6 +185,7 @@ export function readRunningText(tokens: readonly Token[]): Entry[] {
     }
     const heading = only(piece.lead, "word").length > 2 ? [] : only(piece.lead, "term", "period");
     const row = unwrap(rowOf(piece, habits), piece, pieces[at + 1]);
+    if (isTwoColumns && hasTerms && !areTermsInRows) row.doubts.push("unsureTerm");
     const isHeaded =
       only(heading, "term").length > 0 ||
       (heading.length > 0 && only(piece.lead, "word").length === 0);

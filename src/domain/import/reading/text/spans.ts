@@ -2,7 +2,7 @@ import { lineOf, type Line } from "../entries";
 import { LINKS, MENTION, SUMMARY } from "../vocabulary";
 import { couldBeHours, only, type Token, type TokenOf } from "../words/tokens";
 import { keysOf, startsCell, startsLine } from "../words/words";
-import { findFigures, lineEnd, type Stream } from "./figureRuns";
+import { continuesRow, findFigures, lineEnd, type Stream } from "./figureRuns";
 
 /** The tokens of one row, by their part in it. */
 export interface Span {
@@ -40,10 +40,11 @@ type Body = Pick<Span, "code" | "title" | "figures">;
 
 function codedRow(stream: Stream, at: number, code: TokenOf<"code">, lead: Token[]): Body | null {
   const { tokens } = stream;
-  const run = findFigures(stream, at + 1, true);
+  const near = lead.slice(-NEAR);
+  const hasFiguresInFront = near.some(couldBeHours) && only(near, "mark").length > 0;
+  const run = findFigures(stream, at + 1, !hasFiguresInFront);
   const figures = run ? tokens.slice(run.from, run.to) : [];
   const title = tokens.slice(at + 1, run?.from ?? titleEnd(tokens, at));
-  const near = lead.slice(-NEAR);
   const isGraded = figures.some(couldBeHours) && only(figures, "mark", "term").length > 0;
   const before = near.at(-1);
   if (LINKS.has(before?.key ?? "") && !(isGraded && near.length > 1)) return null;
@@ -55,10 +56,26 @@ function codedRow(stream: Stream, at: number, code: TokenOf<"code">, lead: Token
   return figures.some(couldBeHours) && !isBracketed ? { code, title, figures } : null;
 }
 
+/** Where a row without figures ends: with its line, or with the line below a lone code. */
 function titleEnd(tokens: readonly Token[], at: number): number {
-  const rest = tokens.slice(at + 1, lineEnd(tokens, at));
-  const next = rest.findIndex((token) => token.kind === "code" || token.kind === "term");
-  return at + 1 + (next < 0 ? rest.length : next);
+  let end = lineEnd(tokens, at);
+  const next = tokens
+    .slice(at + 1, end)
+    .findIndex(
+      (token, index) =>
+        token.kind === "term" ||
+        (token.kind === "code" && !LINKS.has(tokens[at + index]?.key ?? "")),
+    );
+  if (next >= 0) return at + 1 + next;
+  let needsTitle = end === at + 1;
+  for (let first = tokens[end]; first && end < at + NEAR; first = tokens[end]) {
+    const isLinked = /^(?:and|or|&)$/.test(first.text);
+    if (!isLinked && !(needsTitle && first.kind === "word" && continuesRow(tokens, end, false)))
+      break;
+    needsTitle &&= isLinked;
+    end = lineEnd(tokens, end);
+  }
+  return end;
 }
 
 /** A line such as "Calculus I 4 A" or "Free elective 3". */
@@ -69,7 +86,12 @@ function uncodedRow(stream: Stream, from: number, to: number): Body | null {
     from + 1,
     tokens[to]?.kind === "amount" || tokens[to]?.kind === "mark",
   );
-  if (!run || run.from > to || (run.to < to && !startsCell(tokens[run.to]))) return null;
+  if (
+    !run ||
+    run.from > to ||
+    (run.to < to && !startsCell(tokens[run.to]) && tokens[run.to]?.kind !== "code")
+  )
+    return null;
   const [title, figures] = [tokens.slice(from, run.from), tokens.slice(run.from, run.to)];
   const isRow =
     only(title, "word").length > 0 && figures.some(couldBeHours) && !SUMMARY.test(keysOf(title));
@@ -108,6 +130,12 @@ export function cutIntoSpans(tokens: readonly Token[]): (Span | Line)[] {
       if (lastOnLine) lastOnLine.trail = loose;
       else if (loose.length > 0) pieces.push(lineOf(loose));
       [loose, lastOnLine] = [[], null];
+    }
+    // "Calculus A 4.00 MATH140" has its code last.
+    if (token?.kind === "code" && lastOnLine && !lastOnLine.code) {
+      lastOnLine.code = token;
+      at++;
+      continue;
     }
     const body = token?.kind === "code" ? codedRow(stream, at, token, loose) : null;
     if (body) lastOnLine = add(body, loose);

@@ -24,7 +24,11 @@ export function titleOf(tokens: readonly Token[]): string | null {
   // Of a choice, the first option stands for all. Of a pair, the first code.
   const own = splitBefore(tokens, startsLine)
     .filter(([first]) => first?.text !== "or")
-    .flatMap((line) => (line[0]?.text === "&" && line[1]?.kind !== "word" ? line.slice(2) : line));
+    .flatMap((line) =>
+      /^(?:and|&)$/.test(line[0]?.text ?? "") && /\d{3}/.test(line[1]?.key ?? "")
+        ? line.slice(2)
+        : line,
+    );
   const cells = splitBefore(own.slice(preambleLength(own)), (token) => token.gap === Gap.tab).map(
     textOf,
   );
@@ -35,8 +39,8 @@ export function titleOf(tokens: readonly Token[]): string | null {
 
 /** Without the dashes, bullets and leaders that part it from its neighbours. */
 export function trimTitle(text: string): string | null {
-  const from = text.search(/[^\s:,;*•·_-]/);
-  let to = text.length;
-  while (to > 0 && (/[\s:,;*_(-]/.test(text.charAt(to - 1)) || text.endsWith("..", to))) to--;
-  return from < 0 ? null : text.slice(from, to) || null;
+  const title = text.replace(/\.{2,}/g, " ").replace(/^[\s:,;*•·_\u25a0-\u27bf-]+/, "");
+  let end = title.length;
+  while (/[\s:,;*_(-]/.test(title.charAt(end - 1))) end--;
+  return title.slice(0, end) || null;
 }

@@ -1,14 +1,14 @@
 import { isMark } from "../marks";
 import { FLAGS, HOUR_UNITS, LINKS, NOT_SUBJECTS, UNNUMBERED } from "../vocabulary";
 import { isYear } from "./terms";
-import { Gap, startsCell, startsLine, type Found, type Word } from "./words";
+import { Gap, startsCell, startsLine, textOf, type Found, type Word } from "./words";
 
 /** BIO, MS&E, MATH_V, CSCI-UA, B3GE, CS/MATH */
 const SUBJECT = /^[A-Z](?:[A-Z&_/.-]{0,11}|[A-Z]?\d[A-Z]{2,4})$/;
 /** As a student types it: Math, bio */
 const TYPED_SUBJECT = /^[A-Za-z][a-z]{1,4}$/;
 /** 101, 1010L, 220-1, 1151.01, 101/101L */
-const LONG = "\\d{3,6}[A-Z&]{0,5}\\d?(?:(?:[-*/]|\\.(?!00))[A-Z\\d]{1,5}){0,2}";
+const LONG = "\\d{3,6}[A-Z&]{0,5}\\d?(?:(?:[-*/]|\\.(?!0+$))[A-Z\\d]{1,5}){0,2}";
 /** 8A, 12, 1A03, 1XX, 4--- */
 const SHORT = "\\d\\d?(?:[A-Z]{1,3}\\d{0,2}|[-*@#x]{1,4})?";
 const NUMBER = new RegExp(`^(?:[A-Z]{0,2}(?:${LONG}|${SHORT})|${UNNUMBERED})$`);
@@ -21,7 +21,11 @@ const TYPED = /^[a-z]{2,5}-?\d{3,4}[a-z]?$/;
 const DIGITS =
   /^(?:\d\d-\d{3}|\d{2,4}:\d{3}(?::\d{2,3}){0,2}|\d{2,4}[A-Z]{2,4}\d{2,4}[A-Z]?|\d{5,7})$/;
 /** 6.006, 21W.755 */
-const DOTTED = /^\d\d?[A-Z]?\.[A-Z\d]\d{1,3}[A-Z]?$/;
+const DOTTED = /^\d\d?[A-Z]?\.[A-Z\d]{2,5}$/;
+
+// These spare most words the tests below. Hours and points open no code.
+const OPENING = /^(?!\d\d?(?:\.0+)?$)|^0\d$/;
+const OPENING_IN_LINE = /^\W?[A-Z](?![a-z])|^0\d$/;
 
 /** Where a word stands: first in its row, after a code and before its figures, or elsewhere. */
 export type Place = "first" | "title" | "other";
@@ -62,7 +66,7 @@ function isOneWordCode(word: Word, next: Word | undefined, place: Place): boolea
 
 function isTwoWordCode(words: readonly Word[], at: number, place: Place): boolean {
   const [subject, second, next] = [words[at], words[at + 1], words[at + 2]];
-  if (!subject || !second) return false;
+  if (!subject || !second || /^\d+\./.test(subject.text)) return false;
   const number = bare(second);
   if (!NUMBER.test(place === "first" && /^\d/.test(number) ? number.toUpperCase() : number))
     return false;
@@ -75,7 +79,16 @@ function isTwoWordCode(words: readonly Word[], at: number, place: Place): boolea
     );
   if (HOUR_UNITS.has(next?.key ?? "") && !startsCell(next) && !isLong(number)) return false;
   if (startsLine(second)) {
-    return startsLine(subject) && isSubject(subject) && !isMark(subject.text) && isLong(number);
+    // Below a code, these are a title in capitals and its hours or grade.
+    const isBelowCode =
+      /^[^.]*\d{3}[A-Z]?$/.test(words[at - 1]?.text ?? "") && !isYear(Number(words[at - 1]?.text));
+    return (
+      startsLine(subject) &&
+      isSubject(subject) &&
+      !isMark(subject.text) &&
+      !isBelowCode &&
+      (isLong(number) || isTitleWord(next))
+    );
   }
   if (!isSubject(subject)) {
     if (place !== "first" || !/^\d{3}/.test(number)) return false;
@@ -98,22 +111,43 @@ function isTwoWordCode(words: readonly Word[], at: number, place: Place): boolea
   return isLong(number) || isFollowed || (place === "first" && number.length > 1);
 }
 
-/** COMP SCI 300, C S 312, 01 198 111 */
-function extraSubjects(words: readonly Word[], at: number): number {
+/** COMP SCI 300, COMP SCI300, E C E 252 */
+function lengthWithSubjects(words: readonly Word[], at: number): number {
   for (let extra = 1; extra <= 2; extra++) {
-    const [word, next] = [words[at + extra - 1], words[at + extra]];
-    if (!word || next?.gap !== Gap.space || word.text.length > 7 || FLAGS.has(word.key)) break;
-    if (isMark(word.text) && next.text.length > 1) break;
-    const areNumbers = startsLine(word) && /^0\d \d{3}$/.test(`${word.text} ${next.text}`);
-    if (!areNumbers && !(isSubject(word) && isSubject(next))) break;
-    if (isTwoWordCode(words, at + extra, "first")) return extra;
+    const [word, next, number] = words.slice(at + extra - 1, at + extra + 2);
+    if (!word || next?.gap !== Gap.space || !isSubject(word) || word.text.length > 7) break;
+    if (
+      isThreeNumbers(words, at + extra + 1) ||
+      FLAGS.has(word.key) ||
+      (isMark(word.text) && word.text.length > 1)
+    )
+      break;
+    // Only at a line's start is a letter in front of a subject surely no grade.
+    if (isMark(word.text) && next.text.length > 1 && !startsLine(words[at])) break;
+    if (startsCell(words[at]) || /\d\d/.test(words[at - 1]?.key ?? "")) {
+      if (
+        word.text.length > 1 &&
+        /^[A-Z]{1,4}\d{3}$/.test(next.text) &&
+        !words[at - 1]?.text.includes(".")
+      )
+        return extra + 1;
+    }
+    const isInitial = next.text.length === 1 && /^\d{3}[A-Z]?$/.test(bare(number));
+    if (isSubject(next) && (isInitial || isTwoWordCode(words, at + extra, "first")))
+      return extra + 2;
   }
   return 0;
 }
 
+/** 01 198 111 */
+const isThreeNumbers = (words: readonly Word[], at: number) =>
+  /^0\d$/.test(words[at]?.text ?? "") && /^\d{3} \d{3}$/.test(textOf(words.slice(at + 1, at + 3)));
+
 function lengthAt(words: readonly Word[], at: number, place: Place): number {
   const [word, next] = [words[at], words[at + 1]];
-  if (!word || (place !== "first" && !/^\W?[A-Z](?![a-z])/.test(word.text))) return 0;
+  if (!word || !(place === "first" ? OPENING : OPENING_IN_LINE).test(word.text)) return 0;
+  if (isThreeNumbers(words, at)) return 3;
+  if (isThreeNumbers(words, at + 1)) return 0;
   // A town's state and ZIP code
   if (words[at - 1]?.text.endsWith(",") && /^\d{5}(?:-\d{4})?$/.test(next?.key ?? "")) return 0;
   if (isTwoWordCode(words, at, place)) return 2;
@@ -123,8 +157,7 @@ function lengthAt(words: readonly Word[], at: number, place: Place): number {
   if (place !== "first") return 0;
   const isDashed = next?.text === "-" && /^\d{3,4}[A-Z]?$/.test(bare(words[at + 2]));
   if (isDashed && isSubject(word) && !isMark(word.text)) return 3;
-  const extra = extraSubjects(words, at);
-  return extra && extra + 2;
+  return lengthWithSubjects(words, at);
 }
 
 export function codeAt(words: readonly Word[], at: number, place: Place): Found<{ code: string }> {

@@ -41,28 +41,57 @@ const SESSION = `(?<session>(?:${TERM_NOUN} )?(?:[1-3a-c]|i{1,3}|one|two))`;
 const NUMBERED = `(?:${NTH} ${TERM_NOUN}|${TERM_NOUN}[ -]?${COUNT})`;
 const AND = "(?:[\\s/_,-]{0,3}| of | ay )";
 
-/** The first that fits is taken. A tab stands for any break between cells or lines. */
-const FORMS = [
-  `(?:${NTH} )?${SEASON}(?: ${SESSION})?${NOUN}${AND}${YEAR}(?: -)?(?: (?<late>session \\w{1,3})|${NOUN})`,
-  `${YEAR}${AND}${SEASON} ${SESSION}(?! [a-f][+-]?(?:\\s|$)| \\d)(?<=(?:summer|session|winter term) \\w+)`,
-  `${YEAR}${AND}(?:${NTH} )?${SEASON}${NOUN}`,
+/** Not followed by a grade or hours, which would make it one of them. */
+const LAST = "(?! (?:[a-f][+-]?|[\\d.]+)(?:\\s|$))";
+
+// The first form that fits is taken. A tab stands for any break between cells or lines.
+const forms = (...sources: string[]) => sources.map((form) => new RegExp(`^(?:${form})(?=\\s|$)`));
+
+const YEAR_LAST = forms(
+  // Fall 2024, Summer II 2024, Spring Semester 2023-24
+  `(?:${NTH} )?${SEASON}(?: ${SESSION})?${NOUN}${AND}${YEAR}(?:(?: -)? (?<late>session \\w{1,3})|${NOUN})`,
+  // Fall '24
   `${SEASON}${NOUN}[ '’/-]{0,2}${SHORT_YEAR}(?! (?:cr|h|unit))`,
+  // FA 2024
   `${SHORT}(?:[/-]?|(?<=\\w\\w)(?: ${SESSION})?${NOUN} )${YEAR}`,
+  // FA24, S124
   `${SHORT}(?<session>(?<=s\\w?)[12])?['’/-]?${SHORT_YEAR}`,
-  `${YEAR}(?:[/-]?| (?=\\w\\w))${SHORT}(?<session>[1-3])?`,
-  `${SHORT_YEAR}[/-]?${SHORT}(?<session>[1-3])?`,
+  // Sep - Dec 2024
   `(?:${NUMBERED} )?(?<month>${any(STARTING_MONTHS.keys())})[a-z]* ?- ?[a-z]{3,9} ${YEAR}`,
+  // Semester 1 2024
   `${NUMBERED}${AND}${YEAR}`,
-  `${YEAR}${AND}${NUMBERED}`,
+  // Academic Year 2024-25
   `(?:academic year|year|ay) ${YEAR}(?!\\s(?:${any(SEASONS.keys())}))`,
+);
+
+const YEAR_FIRST = forms(
+  // 2024 Summer Session 2
+  `${YEAR}${AND}${SEASON} ${SESSION}${LAST}(?<=(?:summer|session|(?:summer|winter) term) \\w+)`,
+  // 2024 Fall, 2024-25 Spring Term
+  `${YEAR}${AND}(?:${NTH} )?${SEASON}${NOUN}`,
+  // 2024FA
+  `${YEAR}(?:[/-]?| (?=\\w\\w))${SHORT}(?<session>[1-3])?`,
+  // 24/FA
+  `${SHORT_YEAR}[/-]?${SHORT}(?<session>[1-3])?`,
+  // 2024/2025 Semester I
+  `${YEAR}${AND}${NUMBERED}`,
+  `${NUMBERED}${AND}${YEAR}`,
+);
+
+const YEARLESS = forms(
   `(?<study>${NTH}[ -]year|(?:year|yr) ?${COUNT}|(?<standing>${any(YEARS_OF_STUDY)})(?: year)?)`,
-  `${SEASON}${NOUN}`,
+  `${SEASON}(?:(?<=summer) (?<session>[12]|ii?))?${NOUN}`,
   NUMBERED,
-].map((form) => new RegExp(`^(?:${form})(?=\\s|$)`));
+);
+
+function formsFor(text: string): RegExp[] {
+  if (!/(?:19|20)\d\d|(?<![\d.,])\d\d(?![\d.,])|^s\w?\d{3}/.test(text)) return YEARLESS;
+  return [...(/^\d/.test(text) ? YEAR_FIRST : YEAR_LAST), ...YEARLESS];
+}
 
 /** Spares most words the forms. */
 const BEGINNING = new RegExp(
-  `^(?:\\d\\d(?:\\d\\d|[/a-z-])|\\d[a-z]|(?:${any(STARTING_MONTHS.keys())})|(?:${any([
+  `^(?:(?:19|20)\\d\\d|\\d\\d[/a-z-]|\\d[a-z]|(?:${any(STARTING_MONTHS.keys())})|(?:${any([
     ...SEASONS.keys(),
     ...SHORT_SEASONS.keys(),
     ...ORDINALS,
@@ -110,7 +139,7 @@ export function termAt(words: readonly Word[], at: number): Found<{ when: Printe
     .map((word) => (word.gap > Gap.wide ? "\t" : " ") + (word.key || "-"))
     .join("")
     .slice(1);
-  for (const form of FORMS) {
+  for (const form of formsFor(text)) {
     const match = form.exec(text);
     if (!match) continue;
     const when = termOf(match.groups ?? {});

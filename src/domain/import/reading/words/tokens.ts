@@ -24,8 +24,11 @@ type Meaning =
 export type Token = Word & Meaning;
 export type TokenOf<Kind extends Token["kind"]> = Extract<Token, { kind: Kind }>;
 
-export const only = <Kind extends Token["kind"]>(tokens: readonly Token[], ...kinds: Kind[]) =>
-  tokens.filter((token): token is TokenOf<Kind> => kinds.includes(token.kind as Kind));
+export const only = <Kind extends Token["kind"]>(
+  tokens: readonly Token[],
+  kind: Kind,
+  other?: Kind,
+) => tokens.filter((token): token is TokenOf<Kind> => token.kind === kind || token.kind === other);
 
 /** More than any school gives for one course, in any unit. */
 const MOST_HOURS = 30;
@@ -42,20 +45,26 @@ const FILLER =
 /** "F 23" and "20233" are terms only in front of a code. */
 function leadingTermAt(words: readonly Word[], at: number): Found<{ when: PrintedTerm }> {
   const [word, next] = [words[at], words[at + 1]];
-  if (!word || !next) return null;
+  if (!word || !next || word.text.length > 6) return null;
   const numbered = numberedTerm(word.text);
   if (numbered) return codeAt(words, at + 1, "first") && { when: numbered, length: 1 };
-  if (!startsLine(word) || !SHORT_SEASONS.has(word.key) || !/^\d\d$/.test(next.text)) return null;
+  if (
+    !(startsLine(word) || words[at - 1]?.text.length === 1) ||
+    !SHORT_SEASONS.has(word.key) ||
+    !/^\d\d$/.test(next.text)
+  )
+    return null;
   const joined = termAt([{ ...word, key: word.key + next.key }], 0);
   return joined && !startsLine(words[at + 2]) && codeAt(words, at + 2, "first")
     ? { ...joined, length: 2 }
     : null;
 }
 
-/** "LAB 2025", under a row that ends on "Fall Term", is the rest of its title and its term. */
-function isWrappedYear(words: readonly Word[], at: number): boolean {
-  if (!isYear(Number(words[at + 1]?.text)) || !startsLine(words[at + 2])) return false;
-  const near = words.slice(Math.max(0, at - 8), at + 1);
+/** "LAB 2025" is no code before "Fall", nor alone below a row that ends on "Fall Term". */
+function isYearOfTerm(words: readonly Word[], at: number): boolean {
+  if (!isYear(Number(words[at]?.text))) return false;
+  if (!startsLine(words[at + 1])) return !startsCell(words[at - 1]) && !!termAt(words, at);
+  const near = words.slice(Math.max(0, at - 9), at);
   const above = near.slice(0, near.findLastIndex(startsLine)).slice(-2);
   return above.some((word) => SEASONS.has(word.key) && !startsLine(word));
 }
@@ -88,11 +97,14 @@ function meaningAt(
     const { year, term: season, number } = term.when;
     return { kind: year && (season || number) ? "term" : "period", ...term };
   }
-  const code = !isWrappedYear(words, at) && codeAt(words, at, place);
-  if (code) return { kind: "code", ...code };
+  const code = codeAt(words, at, place);
+  if (code && !(code.length === 2 && isYearOfTerm(words, at + 1))) return { kind: "code", ...code };
   const amount = amountAt(words, at);
   if (amount) return { kind: "amount", ...amount };
-  const mark = markAt(words, at, letters);
+  // "(WF)" after a title is one of the course's attributes.
+  const isAttribute =
+    place === "title" && !startsCell(words[at]) && words[at]?.text.startsWith("(");
+  const mark = !isAttribute && markAt(words, at, letters);
   if (mark) return { kind: "mark", mark, length: 1 };
   const flag = flagAt(words, at);
   if (flag) return { kind: "flag", ...flag };

@@ -56,7 +56,8 @@ export const startsLine = (word: Word | undefined) => !word || word.gap === Gap.
 export const startsCell = (word: Word | undefined) => !word || word.gap > Gap.space;
 
 export const textOf = (words: readonly Word[]) => words.map((word) => word.text).join(" ");
-export const keysOf = (words: readonly Word[]) => words.flatMap((word) => word.key || []).join(" ");
+export const keysOf = (words: readonly Word[]) =>
+  words.reduce((keys, { key }) => (keys && key ? `${keys} ${key}` : keys || key), "");
 
 /** Cuts a list before each item that passes the test. */
 export function splitBefore<T>(items: readonly T[], test: (item: T, at: number) => boolean): T[][] {
