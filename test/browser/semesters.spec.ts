@@ -108,8 +108,11 @@ test("Anderson's 47 courses are placed in its eight semesters in at most 65 taps
     for (const { id, term, year } of plan.semesters) {
       const courses = plan.courses.filter(({ semesterId }) => semesterId === id);
       await student.tap(new RegExp(`^Pick from plan for ${term} ${year}`, "i"));
-      for (const { title } of courses)
-        await student.sheet().getByText(title, { exact: true }).tap();
+      for (const { title } of courses) {
+        const row = student.sheet().getByText(title, { exact: true });
+        await row.scrollIntoViewIfNeeded();
+        await row.tap();
+      }
       await student.tap(`Add ${courses.length} courses`);
       await expect(student.sheet()).toHaveCount(0);
     }

@@ -63,6 +63,9 @@ export const lists: Legs = {
     await student.toggle("Hide taken courses").tap();
     await stop("plan-hiding");
     await student.goTo("Semesters");
+    await stop("semesters-at-now");
+    await student.page.getByTestId("load-chart").scrollIntoViewIfNeeded();
+    await stop("semesters-chart");
     await student.tap(/^Go to Summer 2024/);
     await stop("semesters-first-term");
     await student.openRow("Summer 2024");
@@ -92,7 +95,7 @@ export const lists: Legs = {
     await finger.moveBy(0, 40);
     await stop("semesters-dragging");
     await student.drop(finger);
-    await student.page.getByTestId("load-chart").evaluate((chart) => chart.scrollIntoView(false));
-    await stop("semesters-chart");
+    await student.tap(/^Go to Unassigned/);
+    await stop("semesters-unassigned");
   },
 };

@@ -1,5 +1,8 @@
 import { View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import type { Progress } from "../../domain/statistics/statistics";
+import { MOTION } from "../../theme/tokens";
+import { useEasedValue } from "../motion/useEasedValue";
 
 export const HOURS_MARKS = ["completed", "inProgress", "planned", "toRetake", "toChoose"] as const;
 export type HoursMark = (typeof HOURS_MARKS)[number];
@@ -22,6 +25,18 @@ type Ground = keyof typeof HOURS_FACES;
 
 const SHAPES = { deep: "h-5 rounded-[6px]", canvas: "h-2.5 rounded-full" };
 
+const STRETCH = { flexBasis: 0, minWidth: 8 };
+
+function Stretch({ halfHours, face }: { halfHours: number; face: string }) {
+  const eased = useEasedValue(halfHours, MOTION.sweep);
+  const growing = useAnimatedStyle(() => ({ flexGrow: eased.get() }));
+  return (
+    <Animated.View style={[STRETCH, growing]}>
+      <View className={face} />
+    </Animated.View>
+  );
+}
+
 interface Props {
   progress: Progress;
   toChooseHalfHours: number;
@@ -37,10 +52,10 @@ export function HoursBar({ progress, toChooseHalfHours, on = "canvas" }: Props) 
   return (
     <View className="flex-row gap-0.5">
       {marks.map((mark) => (
-        <View
+        <Stretch
           key={mark}
-          style={{ flexGrow: halfHours[mark] }}
-          className={`min-w-2 basis-0 ${SHAPES[on]} ${HOURS_FACES[on][mark]}`}
+          halfHours={halfHours[mark]}
+          face={`${SHAPES[on]} ${HOURS_FACES[on][mark]}`}
         />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { FlatList, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { STATUSES, type Status } from "../../domain/records";
@@ -22,26 +22,28 @@ export interface LoadBar {
   halfHours: number;
   byStatus: Record<Status, number>;
   isNow: boolean;
-  /** Asked for only when the bar is drawn. */
-  words: () => { tick: string; spoken: string };
 }
 
-interface BarProps {
-  bar: LoadBar;
+interface Words {
+  tick: string;
+  spoken: string;
+}
+
+interface BarProps extends Omit<LoadBar, "byStatus">, Record<Status, number>, Words {
   width: number;
   height: number;
-  onPress: () => void;
+  onPress: (id: string | null) => void;
 }
 
-function Bar({ bar: { halfHours, byStatus, isNow, words }, width, height, onPress }: BarProps) {
-  const { tick, spoken } = words();
+const Bar = memo(function Bar(props: BarProps) {
+  const { id, halfHours, isNow, tick, spoken, width, height, onPress, ...byStatus } = props;
   const eased = useEasedValue(height, MOTION.sweep);
   const growing = useAnimatedStyle(() => ({ height: eased.get() }));
   return (
     <Tappable
       role="button"
       aria-label={spoken}
-      onPress={onPress}
+      onPress={() => onPress(id)}
       style={{ width }}
       className="justify-end gap-0.5 rounded-chip px-[3px] py-2.5 active:opacity-60"
     >
@@ -67,17 +69,18 @@ function Bar({ bar: { halfHours, byStatus, isNow, words }, width, height, onPres
       </FittedText>
     </Tappable>
   );
-}
+});
 
-interface Props {
-  bars: LoadBar[];
+interface Props<Load> {
+  bars: Load[];
+  wordsOf: (bar: Load) => Words;
   summary: string;
   onPress: (id: string | null) => void;
 }
 
 /** A bar of hours for each term. With more than fit, it scrolls sideways, starting around Now. */
-export function LoadChart({ bars, summary, onPress }: Props) {
-  const list = useRef<FlatList<LoadBar>>(null);
+export function LoadChart<Load extends LoadBar>({ bars, wordsOf, summary, onPress }: Props<Load>) {
+  const list = useRef<FlatList<Load>>(null);
   const room = useColumnWidth() - 2 * EDGE;
   const textScale = Math.max(1, Math.min(useTextScale(), MOST_TEXT));
   const width = Math.max(SIZES.touch * textScale, room / bars.length);
@@ -86,7 +89,7 @@ export function LoadChart({ bars, summary, onPress }: Props) {
   const heightOf = ({ halfHours }: LoadBar) =>
     Math.max(LOWEST, TALLEST * Math.min(1, halfHours / most));
 
-  const offset = (bars.findIndex((bar) => bar.isNow) + 0.5) * width - room / 2;
+  const offset = Math.max(0, (bars.findIndex((bar) => bar.isNow) + 0.5) * width - room / 2);
   const showNow = () => list.current?.scrollToOffset({ offset, animated: false });
   useEffect(showNow, [offset]);
 
@@ -107,7 +110,16 @@ export function LoadChart({ bars, summary, onPress }: Props) {
         keyExtractor={({ id }) => id ?? ""}
         getItemLayout={(_, index) => ({ index, length: width, offset: EDGE + index * width })}
         renderItem={({ item: bar }) => (
-          <Bar bar={bar} width={width} height={heightOf(bar)} onPress={() => onPress(bar.id)} />
+          <Bar
+            id={bar.id}
+            halfHours={bar.halfHours}
+            isNow={bar.isNow}
+            {...bar.byStatus}
+            {...wordsOf(bar)}
+            width={width}
+            height={heightOf(bar)}
+            onPress={onPress}
+          />
         )}
       />
     </View>

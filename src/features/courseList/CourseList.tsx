@@ -62,15 +62,15 @@ export function CourseList<Owner extends SectionOwner>({
     }),
     [listing, plan],
   );
-  // The library ends a drag without a word when its items change.
-  const [drag, setDrag] = useState<{ items: Item[]; from: number }>();
-  const carried = drag?.items === items ? items[drag.from] : undefined;
+  // A lifted heading's rows will follow it. It is forgotten with its items, as the drag is.
+  const [heading, setHeading] = useState<Item>();
+  const carried = heading && items.includes(heading) ? heading.owner : undefined;
 
   const { jumpTo, unpin, measure, listProps } = useListPlace(items, plan.preferences.hideTaken);
   useImperativeHandle(ref, () => ({ reveal: (id) => jumpTo(headingKey(id)) }));
 
   async function drop({ from, to }: DragEndParams<Item>) {
-    setDrag(undefined);
+    setHeading(undefined);
     const moved = items[from];
     if (!moved || from === to) return;
     const move = listing.drop(items, from, to);
@@ -131,19 +131,13 @@ export function CourseList<Owner extends SectionOwner>({
           <View
             collapsable={false}
             onLayout={(event) => measure(row.item.key, event)}
-            // The rows that will follow a lifted heading.
-            style={
-              carried?.kind === "heading" &&
-              carried.owner === row.item.owner &&
-              !row.isActive &&
-              FADED
-            }
+            style={row.item.owner === carried && !row.isActive && FADED}
           >
             {renderRow(row)}
           </View>
         )}
         onDragBegin={(from) => {
-          setDrag({ items, from });
+          if (items[from]?.kind === "heading") setHeading(items[from]);
           unpin();
           haptics.lift();
         }}

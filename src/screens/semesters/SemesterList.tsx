@@ -47,12 +47,11 @@ export function SemesterList() {
   const list = useListAtNow();
   useReveal(list);
 
+  const loads = termLoads(plan.semesters, statistics, now);
+  const goTo = useCallback((id: string | null) => list.current?.reveal(id), [list]);
   const chart = plan.semesters.length > 0 && (
     <View className="pb-1.5">
-      <LoadChart
-        {...termLoads(plan.semesters, statistics, now)}
-        onPress={(id) => list.current?.reveal(id)}
-      />
+      <LoadChart bars={loads} wordsOf={barWords} summary={spokenLoads(loads)} onPress={goTo} />
     </View>
   );
 

@@ -4,51 +4,48 @@ import { emptySemesterStatistics, type Statistics } from "../../domain/statistic
 import { hoursInWords, semesterName } from "../../features/wording/wording";
 import { t } from "../../translations";
 
-const tickOf = (semester: Semester | null) =>
-  semester
-    ? t("semesters.termTick", {
-        term: t(`shortTerm.${semester.term}`),
-        year: String(semester.year).slice(-2),
-      })
-    : t("semesters.unassignedTick");
+interface TermLoad extends LoadBar {
+  semester: Semester | null;
+}
 
-/** The load chart's bars, one for each term and one for Unassigned, and its spoken summary. */
-export function termLoads(semesters: readonly Semester[], statistics: Statistics, now?: Semester) {
-  const loads = [...semesters, null]
-    .map((semester) => ({
-      semester,
-      ...(statistics.semesters.get(semester?.id ?? null) ?? emptySemesterStatistics()),
-    }))
-    .filter(({ semester, courses }) => semester || courses > 0);
-  type Load = (typeof loads)[number];
-  const wordsOf = ({ semester, halfHours }: Load) => ({
-    name: semesterName(semester),
-    hours: hoursInWords(halfHours),
+/** One for each term, and one for Unassigned where it holds courses. */
+export const termLoads = (semesters: readonly Semester[], statistics: Statistics, now?: Semester) =>
+  [...semesters, null].flatMap((semester): TermLoad[] => {
+    const id = semester?.id ?? null;
+    const { courses, halfHours, byStatus } =
+      statistics.semesters.get(id) ?? emptySemesterStatistics();
+    return semester || courses
+      ? [{ id, semester, halfHours, byStatus, isNow: semester === now }]
+      : [];
   });
 
-  const terms = loads.filter(({ semester }) => semester);
-  const most = Math.max(...terms.map(({ halfHours }) => halfHours));
-  const fullest = terms.find(({ halfHours }) => halfHours === most && most > 0);
-  const current = terms.find(({ semester }) => semester === now);
-  const unassigned = loads[terms.length];
-  const summary = [
-    t("semesters.chart", { semesters: t("count.semesters", { count: terms.length }) }),
-    fullest && t("semesters.chartFullest", wordsOf(fullest)),
-    current && t("semesters.chartNow", wordsOf(current)),
-    unassigned && t("semesters.chartUnassigned", wordsOf(unassigned)),
-  ];
+const inWords = ({ semester, halfHours }: TermLoad) => ({
+  name: semesterName(semester),
+  hours: hoursInWords(halfHours),
+});
 
-  return {
-    summary: summary.filter(Boolean).join(" "),
-    bars: loads.map((load): LoadBar => ({
-      id: load.semester?.id ?? null,
-      halfHours: load.halfHours,
-      byStatus: load.byStatus,
-      isNow: load === current,
-      words: () => ({
-        tick: tickOf(load.semester),
-        spoken: t(load === current ? "semesters.barNow" : "semesters.bar", wordsOf(load)),
-      }),
-    })),
-  };
+export const barWords = (load: TermLoad) => ({
+  spoken: t(load.isNow ? "semesters.barNow" : "semesters.bar", inWords(load)),
+  tick: load.semester
+    ? t("semesters.termTick", {
+        term: t(`shortTerm.${load.semester.term}`),
+        year: String(load.semester.year).slice(-2),
+      })
+    : t("semesters.unassignedTick"),
+});
+
+export function spokenLoads(loads: TermLoad[]): string {
+  const terms = loads.filter(({ semester }) => semester);
+  const most = Math.max(1, ...terms.map(({ halfHours }) => halfHours));
+  const fullest = terms.find(({ halfHours }) => halfHours === most);
+  const now = terms.find(({ isNow }) => isNow);
+  const unassigned = loads[terms.length];
+  return [
+    t("semesters.chart", { semesters: t("count.semesters", { count: terms.length }) }),
+    fullest && t("semesters.chartFullest", inWords(fullest)),
+    now && t("semesters.chartNow", inWords(now)),
+    unassigned && t("semesters.chartUnassigned", inWords(unassigned)),
+  ]
+    .filter(Boolean)
+    .join(" ");
 }
