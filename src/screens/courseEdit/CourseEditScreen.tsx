@@ -1,13 +1,13 @@
 import { useEffect, useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { SideBySide } from "../../components/layout/SideBySide";
-import { LIMITS } from "../../domain/limits";
 import { courseAfter, NEW_COURSE } from "../../domain/newCourse";
 import type { CourseDraft } from "../../domain/records";
 import { courseForm } from "../../domain/validation/forms";
 import { askToDeleteCourse } from "../../features/editing/deleting";
 import { FormScreen } from "../../features/forms/FormScreen";
 import { FormText } from "../../features/forms/FormText";
+import { HOURS_STEPPING } from "../../features/forms/steppings";
 import { useChoice } from "../../features/forms/useChoice";
 import { useRecordForm } from "../../features/forms/useRecordForm";
 import { useStoredRecord } from "../../features/forms/useStoredRecord";
@@ -22,15 +22,6 @@ import { OtherGroups } from "./OtherGroups";
 import { PlacePickers } from "./PlacePickers";
 import { ResultPickers } from "./ResultPickers";
 import { usePlannedRetake } from "./usePlannedRetake";
-
-const HOURS = {
-  least: 0,
-  most: LIMITS.creditHours,
-  step: 0.5,
-  start: NEW_COURSE.creditHours,
-  down: t("course.fewerHours"),
-  up: t("course.moreHours"),
-};
 
 export function CourseEditScreen({ route, navigation }: ScreenProps<"CourseEdit">) {
   const { id, retakeOf, groupId = null, semesterId = null } = route.params;
@@ -105,7 +96,7 @@ export function CourseEditScreen({ route, navigation }: ScreenProps<"CourseEdit"
           name="creditHours"
           label={t("course.hours")}
           enterKeyHint="done"
-          stepping={HOURS}
+          stepping={HOURS_STEPPING}
         />
       </SideBySide>
       <PlacePickers form={form} proposed={retake?.proposedSemester} />

@@ -4,7 +4,6 @@ import { SideBySide } from "../../components/layout/SideBySide";
 import { Picker } from "../../components/fields/Picker";
 import { SemesterHeading } from "../../components/headings/SemesterHeading";
 import { saveSemester } from "../../domain/edits/semesters";
-import { LIMITS } from "../../domain/limits";
 import { TERMS } from "../../domain/records";
 import { findSemester, proposeSemester } from "../../domain/semesters";
 import { semesterForm } from "../../domain/validation/forms";
@@ -15,6 +14,7 @@ import { askToDeleteSemester } from "../../features/editing/deleting";
 import { FormScreen } from "../../features/forms/FormScreen";
 import { FormText } from "../../features/forms/FormText";
 import { Preview } from "../../features/forms/Preview";
+import { yearStepping } from "../../features/forms/steppings";
 import { useChoice } from "../../features/forms/useChoice";
 import { useRecordForm } from "../../features/forms/useRecordForm";
 import { useStoredRecord } from "../../features/forms/useStoredRecord";
@@ -79,14 +79,7 @@ export function SemesterEditScreen({ route, navigation }: ScreenProps<"SemesterE
           of={fields}
           name="year"
           label={t("semester.year")}
-          stepping={{
-            least: LIMITS.firstYear,
-            most: LIMITS.lastYear,
-            step: 1,
-            start: start.year,
-            down: t("semester.earlier"),
-            up: t("semester.later"),
-          }}
+          stepping={yearStepping(start.year)}
           next="label"
         />
       </SideBySide>
