@@ -1,3 +1,5 @@
+import { isRefusal, preview, type Refusal } from "../edits/edit";
+import { matchSchool } from "../edits/scale";
 import { letterKey } from "../grades";
 import { presetLetters, SCHOOL_CHOICES, schoolChoiceOf, type SchoolChoice } from "../presets";
 import type { GpaDigits, Plan, ScaleEntryDraft } from "../records";
@@ -16,14 +18,25 @@ export interface GpaCheck {
 }
 
 /** The GPA of the whole plan once imported, and that of the list's rows alone. */
-function talliesOf({ after, outcomes, statistics, refusal }: Review) {
-  if (refusal) return { plan: emptyTally(), rows: emptyTally() };
+type Tallies = Record<"plan" | "rows", Tally>;
+
+function talliesOf(after: Plan | Refusal, { outcomes }: Review): Tallies {
+  if (isRefusal(after)) return { plan: emptyTally(), rows: emptyTally() };
   const courses = [...outcomes.values()].map((outcome) => outcome.after);
-  return { plan: statistics.gpa, rows: computeStatistics({ ...after, courses }).gpa };
+  return { plan: computeStatistics(after).gpa, rows: computeStatistics({ ...after, courses }).gpa };
+}
+
+/** Another scale only reweighs the same courses, unless it can change what a mark means. */
+function talliesWith(school: SchoolChoice, { plan, list, answers, review }: Reviewed) {
+  if (review.counts.waiting === 0 && answers.marks.size === 0 && !answers.school) {
+    return talliesOf(preview(review.after, matchSchool(school)), review);
+  }
+  const again = reviewImport(plan, list, { ...answers, school });
+  return talliesOf(again.refusal ?? again.after, again);
 }
 
 function verdictOf(
-  tallies: ReturnType<typeof talliesOf>,
+  tallies: Tallies,
   digits: GpaDigits,
   { value }: PrintedGpa,
 ): GpaCheck["verdict"] {
@@ -64,22 +77,20 @@ function likelyChoices(plan: Plan, list: CourseList, { marks }: Review): SchoolC
 }
 
 /** Whether the rows give the cumulative GPA that the text prints, if it prints one. */
-export function checkGpa({ plan, list, answers, review }: Reviewed): GpaCheck | undefined {
+export function checkGpa(reviewed: Reviewed): GpaCheck | undefined {
+  const { plan, list, review } = reviewed;
   const gpa = list.printedGpa;
   if (!gpa || review.refusal) return undefined;
   const printed = gpa.value.toFixed(gpa.decimals);
-  const current = talliesOf(review);
-  const verdict = verdictOf(current, review.after.preferences, gpa);
+  const verdict = verdictOf(talliesOf(review.after, review), review.after.preferences, gpa);
   if (verdict !== "differs") return { printed, verdict };
 
-  // Decimals and rounding change no tally, so the import is tried once for each scale.
-  const scaleKey = (school: SchoolChoice | null) =>
-    school?.preset ? `${school.preset} ${school.aPlus}` : "";
-  const tried = new Map([[scaleKey(answers.school), current]]);
+  // Decimals and rounding change no tally, so each scale is tried once.
+  const tried = new Map<string, Tallies>();
   const offer = likelyChoices(plan, list, review).find((school) => {
-    const tallies =
-      tried.get(scaleKey(school)) ?? talliesOf(reviewImport(plan, list, { ...answers, school }));
-    tried.set(scaleKey(school), tallies);
+    const scale = `${school.preset} ${school.aPlus}`;
+    const tallies = tried.get(scale) ?? talliesWith(school, reviewed);
+    tried.set(scale, tallies);
     return verdictOf(tallies, school, gpa) !== "differs";
   });
   return { printed, verdict, offer };

@@ -136,6 +136,18 @@ test.each<[string, Partial<Course>[], string, Partial<Course>[]]>([
     [{ excludeFromGpa: false }],
   ],
   [
+    "a planned retake begins",
+    [{ semesterId: "s1", grade: "F", isReplaced: true }, { semesterId: "s2" }],
+    "Fall 2025 / BIO 101 Biology 3 IP",
+    [{ grade: "F" }, { status: "in_progress" }],
+  ],
+  [
+    "transfer credit leaves the term that was planned for it",
+    [{ semesterId: "s2" }],
+    "BIO 101 Biology 3 TR",
+    [{ status: "completed", isTransfer: true, semesterId: null }],
+  ],
+  [
     "a printed mark joins the notes",
     [{ notes: "Hard" }],
     "BIO 101 Biology 3 NC",

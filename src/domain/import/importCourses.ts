@@ -8,6 +8,7 @@ import type { SchoolChoice } from "../presets";
 import { TABLE_NAMES, type Course, type CourseDraft, type ScaleEntryDraft } from "../records";
 import { matchRows } from "./matching";
 import { mergedFields } from "./merging";
+import { semestersById } from "./passes";
 import { placesAfter, withGroups, withSemesters } from "./places";
 import type { ListedGroup } from "./reading/listedCourses";
 import { countingRepeats, type Counting, type Repeat } from "./repeats";
@@ -47,7 +48,7 @@ const takeCourses =
     );
 
     const matches = matchRows({ ...plan, semesters }, drafts);
-    const semesterById = new Map(semesters.map((one) => [one.id, one]));
+    const semesterById = semestersById({ semesters });
     const nextPlace = placesAfter(plan.courses);
     const saved = drafts.map((draft): Course => {
       const stored = matches.get(draft);

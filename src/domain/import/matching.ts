@@ -1,55 +1,11 @@
+import { revise } from "../edits/edit";
 import { gradeOf, gradeTable } from "../grades";
 import type { Course, CourseDraft, Plan } from "../records";
-import { codeKey, isPoor, titleKey } from "../retakes/attempts";
-
-type Test = (course: CourseDraft) => boolean;
-
-/** One way to pair rows with stored courses of the same name. */
-interface Pass {
-  row?: Test;
-  stored?: Test;
-  /** What the two must have in common. */
-  same?: (course: CourseDraft) => unknown;
-  /** Asked of the last stored course that passes the rest. */
-  fits?: (row: CourseDraft, stored: Course) => boolean;
-}
-
-const isUnfinished: Test = ({ status }) => status !== "completed";
-const isCompleted: Test = ({ status }) => status === "completed";
-const isPlaced: Test = ({ semesterId }) => semesterId !== null;
-const isCompletedNowhere: Test = (course) => isCompleted(course) && !isPlaced(course);
-
-function passesFor({ semesters, scale }: Plan): Pass[] {
-  const byId = new Map(semesters.map((one) => [one.id as string | null, one]));
-  const term = ({ semesterId }: CourseDraft) => byId.get(semesterId)?.sortKey ?? 0;
-  const isUnlabelled: Test = ({ semesterId }) => byId.get(semesterId)?.label === null;
-  const grade = (course: CourseDraft) => course.grade;
-  const mayBeRetakeOf = (row: CourseDraft, stored: Course) =>
-    isPlaced(row) && isPlaced(stored)
-      ? term(row) > term(stored)
-      : isPoor(stored, gradeTable(scale));
-
-  return [
-    // What an earlier import left comes first, so that rows of one name never change places.
-    { same: (one) => [one.semesterId, one.status, one.grade, one.creditHours, one.isTransfer] },
-    // The same semester, though only one of the two may name its session.
-    { row: isPlaced, same: (one) => [one.semesterId, one.status, one.grade] },
-    { row: isPlaced, same: (one) => one.semesterId },
-    { row: isUnlabelled, same: term },
-    { stored: isUnlabelled, same: term },
-    // The same grade, or none yet, where a semester is missing.
-    { row: isCompletedNowhere, stored: isCompleted, same: grade },
-    { row: isCompleted, stored: isCompletedNowhere, same: grade },
-    {
-      row: isCompleted,
-      stored: (one) => isCompletedNowhere(one) && one.grade === null,
-      same: (one) => one.isTransfer,
-    },
-    { stored: isUnfinished },
-    // A degree sheet, or an older transcript, lists a course that has since been taken.
-    { row: isUnfinished, fits: (row, one) => row.status === "planned" || !mayBeRetakeOf(row, one) },
-  ];
-}
+import { codeKey, titleKey } from "../retakes/attempts";
+import { mergedFields } from "./merging";
+import { pairAll } from "./pairAll";
+import { isUnfinished, passesFor, retakeTest, semestersById, type Pass } from "./passes";
+import { groupBy } from "./reading/counting";
 
 /** Titles are compared only where a code is missing. The surer name comes first. */
 function soughtNames(row: CourseDraft): string[] {
@@ -79,6 +35,21 @@ function inOrderTaken<T extends CourseDraft>(plan: Plan, named: Named<T>[]) {
       place(a) - place(b) ||
       points(a) - points(b),
   );
+}
+
+/**
+ * The passes may pair several rows of one name otherwise than the import that stored them did.
+ * Where the plan already holds every one of them, each keeps the course that holds it.
+ */
+function untangle(plan: Plan, matches: Map<CourseDraft, Course>): void {
+  const [semesters, isRetake] = [semestersById(plan), retakeTest(plan)];
+  const holds = (course: Course, row: CourseDraft) =>
+    !isRetake(row, course) && revise(course, mergedFields(course, row, semesters), 0) === course;
+  for (const pairs of groupBy([...matches], ([, course]) => givenNames(course)[0]).values()) {
+    if (pairs.length === 1 || pairs.every(([row, course]) => holds(course, row))) continue;
+    const [rows, courses] = [pairs.map(([row]) => row), pairs.map(([, course]) => course)];
+    pairAll(rows, courses, holds)?.forEach((row, course) => matches.set(row, course));
+  }
 }
 
 const ANY_GROUP = 0;
@@ -135,5 +106,6 @@ export function matchRows(plan: Plan, drafts: readonly CourseDraft[]): Map<Cours
   }
 
   passesFor(plan).forEach(run);
+  untangle(plan, matches);
   return matches;
 }

@@ -4,9 +4,19 @@ import { courseFields } from "../validation/fields";
 
 type Semesters = ReadonlyMap<string | null, Semester>;
 
-/** "Summer 2025" says nothing new about a course in its second session. */
-function isVaguer(row: Semester | undefined, stored: Semester | undefined): boolean {
-  return !row || (row.label === null && row.sortKey === stored?.sortKey);
+const isBehind = (row: CourseDraft, stored: Course) =>
+  STATUSES.indexOf(row.status) < STATUSES.indexOf(stored.status);
+
+function mergedSemester(stored: Course, row: CourseDraft, semesters: Semesters): string | null {
+  const [ahead, behind] = isBehind(row, stored) ? [stored, row] : [row, stored];
+  // Transfer credit wasn't earned in the term that a plan had in mind for it.
+  if (ahead.isTransfer && ahead.status !== "planned" && behind.status === "planned") {
+    return ahead.semesterId;
+  }
+  // "Summer 2025" says nothing new about a course in its second session.
+  const [newer, older] = [semesters.get(ahead.semesterId), semesters.get(behind.semesterId)];
+  const isVaguer = ahead === row && newer?.label === null && newer.sortKey === older?.sortKey;
+  return !newer || isVaguer ? behind.semesterId : ahead.semesterId;
 }
 
 /** A printed mark joins the student's own notes, where there is room. */
@@ -17,17 +27,14 @@ function withNote(notes: string | null, note: string | null): string | null {
 
 /** What a row changes in its stored course. It never clears a grade or moves a status back. */
 export function mergedFields(stored: Course, row: CourseDraft, semesters: Semesters) {
-  const isBehind = STATUSES.indexOf(row.status) < STATUSES.indexOf(stored.status);
-  const stays =
-    isBehind || isVaguer(semesters.get(row.semesterId), semesters.get(stored.semesterId));
   const grade = row.grade ?? stored.grade;
   // Whether transfer credit stays excluded is the student's choice.
   const excludes = row.excludeFromGpa && !(row.isTransfer && stored.isTransfer);
   return {
     ...inGroups([...groupsOf(stored), ...groupsOf(row)]),
-    ...(!isBehind && { status: row.status, creditHours: row.creditHours }),
+    ...(!isBehind(row, stored) && { status: row.status, creditHours: row.creditHours }),
     code: stored.code ?? row.code,
-    semesterId: stays ? (stored.semesterId ?? row.semesterId) : row.semesterId,
+    semesterId: mergedSemester(stored, row, semesters),
     grade,
     notes: grade === stored.grade ? stored.notes : withNote(stored.notes, row.notes),
     isTransfer: stored.isTransfer || row.isTransfer,

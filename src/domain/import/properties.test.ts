@@ -38,14 +38,21 @@ const listOf = (courses: ListedCourse[], more: Partial<CourseList> = {}): Course
   ...more,
 });
 
+/** It prints a term for every course that was taken at the school, or for none. */
 const anyTranscript = fc
-  .uniqueArray(
-    rowOf(one(...NAMES), one<Partial<ListedCourse>>(...TERMS, NO_TERM), anyHours, anyResult),
-    {
+  .tuple(
+    fc.uniqueArray(rowOf(one(...NAMES), one(...TERMS), anyHours, anyResult), {
       selector: ({ title, year }) => `${title} ${year}`,
-    },
+    }),
+    one<(row: ListedCourse) => boolean>(
+      () => true,
+      (row) => !row.isTransfer,
+      () => false,
+    ),
   )
-  .map((rows) => listOf(rows));
+  .map(([rows, hasTerm]) =>
+    listOf(rows.map((row) => (hasTerm(row) ? row : { ...row, ...NO_TERM }))),
+  );
 
 const anySheet = fc
   .uniqueArray(
@@ -64,7 +71,8 @@ const anyRow = rowOf(
   one<Partial<ListedCourse>>(...TERMS.slice(2), NO_TERM),
   anyHours,
   fc.oneof(anyResult, fc.record({ status: one(...STATUSES) })),
-  fc.record({ groups: anyGroups, isExcluded: one(false, false, false, true) }),
+  fc.record({ groups: anyGroups }),
+  one({}, {}, {}, { isExcluded: true }, { isTransfer: true }),
 );
 
 const anyList = fc.array(anyRow).map((rows) => listOf(rows, { groups: GROUPS }));

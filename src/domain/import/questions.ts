@@ -19,6 +19,7 @@ const doubtOf = ({ waitsFor, listed }: Row) =>
 /** What the student is asked to check. A question stays once it is answered, to be changed. */
 export function questionsOf({ plan, list, answers, review }: Reviewed) {
   const bringsHours = ![null, plan.preferences.degreeHours].includes(list.degreeHours);
+  const lacksHours = !review.refusal && !knowsItsLength(review.after);
   return {
     firstTerm: list.courses.some((course) => course.ordinal !== null),
     marks: review.marks.filter((mark) => mark.isAsked),
@@ -34,6 +35,6 @@ export function questionsOf({ plan, list, answers, review }: Reviewed) {
       return before ? { at, title: course.title, before, after: outcome.after.grade ?? "" } : [];
     }),
     repeats: review.repeats,
-    degreeHours: bringsHours || answers.degreeHours !== undefined || !knowsItsLength(review.after),
+    degreeHours: bringsHours || answers.degreeHours !== undefined || lacksHours,
   };
 }

@@ -19,6 +19,8 @@ export interface Row {
   /** As read, corrected and placed. */
   listed: ListedCourse;
   course: Arrival;
+  /** Its printed grade, where no answer makes a result of that. */
+  bareMark: string | null;
   /** What keeps it out of the import: a value to correct, or a question to answer. */
   waitsFor: Doubt | "mark" | "firstTerm" | null;
   isChecked: boolean;
@@ -56,29 +58,27 @@ function arrivalOf(listed: ListedCourse, mark: Mark | undefined): Arrival {
   };
 }
 
-/** The list's courses, corrected and placed, and the unread lines that the student has filled in. */
-export function listedCourses(
-  list: CourseList,
-  { corrections, firstTerm }: Pick<Answers, "corrections" | "firstTerm">,
-) {
-  const known = [...list.courses, ...list.unread.map(unreadCourse)].flatMap((listed, at) => {
+/** The list's courses as corrected, and the unread lines that the student has filled in. */
+export function listedCourses(list: CourseList, corrections: Answers["corrections"]) {
+  return [...list.courses, ...list.unread.map(unreadCourse)].flatMap((listed, at) => {
     const correction = corrections[at];
     if (correction) return { ...corrected(listed, correction), at };
     // Transfer credit starts excluded, as in the course's form.
     const isExcluded = listed.isExcluded || listed.isTransfer;
     return at < list.courses.length ? { ...listed, isExcluded, at } : [];
   });
-  return firstTerm && firstTerm !== "none" ? placeTerms(known, firstTerm) : known;
 }
 
 /** The list's rows with the student's answers, and the marks that they hold. */
 export function rowsOf(list: CourseList, letters: readonly string[], answers: Answers) {
-  const placed = listedCourses(list, answers);
+  const { corrections, firstTerm } = answers;
+  const known = listedCourses(list, corrections);
+  const placed = firstTerm && firstTerm !== "none" ? placeTerms(known, firstTerm) : known;
   const marks = marksOf(placed, letters, answers.marks);
 
   function questionFor(listed: ListedCourse, mark: Mark | undefined) {
     if (mark?.answer.kind === "unknown") return "mark";
-    return listed.ordinal !== null && answers.firstTerm === null ? "firstTerm" : null;
+    return listed.ordinal !== null && firstTerm === null ? "firstTerm" : null;
   }
 
   const rows = placed.map((listed): Row => {
@@ -91,6 +91,7 @@ export function rowsOf(list: CourseList, letters: readonly string[], answers: An
       at: listed.at,
       listed,
       course: arrivalOf(listed, mark),
+      bareMark: isLeftOut || mark?.answer.kind === "unknown" ? listed.grade : null,
       waitsFor: isLeftOut ? "mark" : (flawOf(listed) ?? questionFor(listed, mark)),
       isChecked,
     };

@@ -43,15 +43,15 @@ export function ImportReviewScreen({ route, navigation }: ScreenProps<"ImportRev
       if (saved.current) navigation.popTo("Tabs", { screen: "Me" });
     });
 
-  const { corrections, firstTerm, school } = answers;
+  const { corrections, school } = answers;
   const correct = useCallback(
     (at: number) => {
       const listed =
-        listedCourses(list, { corrections, firstTerm }).find((one) => one.at === at) ??
+        listedCourses(list, corrections).find((one) => one.at === at) ??
         unreadCourse(list.unread[at - list.courses.length] ?? "");
       navigation.navigate("ImportRow", { at, listed, school, corrections });
     },
-    [navigation, list, corrections, firstTerm, school],
+    [navigation, list, corrections, school],
   );
 
   const top = (

@@ -27,7 +27,7 @@ export const importing = {
     append: "Add to it",
     backupTitle: "This is a backup",
     toRestore: "Open it in Restore",
-    unreadable: "Nothing to import",
+    unreadable: "Can't import this",
     notPasted: "Nothing was pasted",
     emptyClipboard: "There is no text to paste. Select all of your transcript, and copy it first.",
     blockedClipboard:
@@ -61,6 +61,7 @@ export const importing = {
       added: "{{count}} new",
       updated: "{{count}} updated",
       unchanged: "{{count}} already in your plan",
+      waiting: "{{count}} waiting for you below",
     },
     verdict: {
       matches: "Matches your transcript's {{gpa}}",
@@ -68,11 +69,11 @@ export const importing = {
       differs: "Doesn't match your transcript's {{gpa}}",
     },
     cause: {
-      waiting: "Some grades aren't counted yet. See what needs a look below.",
+      waiting: "The courses that are waiting aren't counted yet.",
       repeats: "Check the rows. Your school may replace the old grade of a repeated course.",
       rows: "Check the rows. Your school may count other courses, or give other points.",
     },
-    offer: "It does with: {{settings}}",
+    offer: "Your school seems to count this way:\n{{settings}}",
     takeOffer: "Match {{gpa}}",
     school: "Match your school",
 
@@ -123,8 +124,8 @@ export const importing = {
     tooFull: "A plan holds at most {{most}}, and this import would make more. Leave some out.",
     waitingTitle_one: "Leave out 1 course?",
     waitingTitle_other: "Leave out {{count}} courses?",
-    waitingBody_one: "It still needs a look, so it won't be in your hours or your GPA.",
-    waitingBody_other: "They still need a look, so they won't be in your hours or your GPA.",
+    waitingBody_one: "It still needs a look, so it won't be imported.",
+    waitingBody_other: "They still need a look, so they won't be imported.",
     importTheRest: "Import the rest",
     keepReviewing: "Keep reviewing",
     done_zero: "Changes saved",
@@ -148,7 +149,7 @@ export const importing = {
     points: "{{points}} points",
     add: "Add {{mark}} to the scale",
     pointsTitle: "What is {{mark}} worth?",
-    pointsBody: "Your transcript's key says. At 0 points, it counts as an F.",
+    pointsBody: "Your school's grading key has its points. At 0 points, it counts as an F.",
     pointsAction: "Add to the scale",
   },
   termQuestion: {

@@ -30,7 +30,7 @@ export function CheckThese({ reviewing, onCorrect }: Props) {
   if (!answers.school && !Object.values(questions).some(isAsked)) return null;
 
   return (
-    <View className="gap-1 pt-2">
+    <View className="gap-1 pt-3">
       <SectionTitle title={t("review.checkThese")} />
       <Card testID="check-these">
         {/* Puts the first row's divider out of sight, whichever row that is. */}
@@ -40,7 +40,9 @@ export function CheckThese({ reviewing, onCorrect }: Props) {
               <TermQuestion {...reviewing} />
             </CardSlice>
           )}
-          <Few of={marks}>{(mark) => <MarkQuestion mark={mark} {...reviewing} />}</Few>
+          <Few of={marks} first={12}>
+            {(mark) => <MarkQuestion mark={mark} {...reviewing} />}
+          </Few>
           <Few of={doubtful}>
             {({ at, title, doubt }) => (
               <LookRow

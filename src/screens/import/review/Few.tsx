@@ -3,12 +3,17 @@ import { LinkButton } from "../../../components/buttons/LinkButton";
 import { CardSlice } from "../../../components/rows/CardSlice";
 import { t } from "../../../translations";
 
-const FIRST = 5;
 const PAGE = 20;
 
+interface Props<T> {
+  of: readonly T[];
+  first?: number;
+  children: (one: T) => ReactNode;
+}
+
 /** A card's rows of one kind: the first few, and more on request. */
-export function Few<T>({ of, children }: { of: readonly T[]; children: (one: T) => ReactNode }) {
-  const [shown, setShown] = useState(FIRST);
+export function Few<T>({ of, first = 5, children }: Props<T>) {
+  const [shown, setShown] = useState(first);
   return (
     <>
       {of.slice(0, shown).map((one, at) => (

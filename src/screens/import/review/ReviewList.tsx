@@ -49,16 +49,15 @@ export function ReviewList({ reviewing: { review, answer }, top, onCorrect }: Pr
   function drawRow(row: Row) {
     const outcome = review.outcomes.get(row);
     const course = outcome?.after ?? row.course;
-    const mark = row.waitsFor === "mark" ? row.listed.grade?.slice(0, MARK_LENGTH) : undefined;
     return (
       <ReviewRow
         at={row.at}
         title={row.course.title}
-        detail={rowDetail(row, outcome, review.after)}
+        detail={rowDetail(row, review)}
         need={rowNeed(row)}
         isChecked={row.isChecked}
         status={course.status}
-        grade={mark ?? course.grade}
+        grade={row.bareMark?.slice(0, MARK_LENGTH) ?? course.grade}
         standing={gradeOf(course, gradeTable(review.after.scale))?.standing ?? "low"}
         oldGrade={outcome ? replacedGrade(outcome) : null}
         onCheck={onCheck}
@@ -81,7 +80,7 @@ export function ReviewList({ reviewing: { review, answer }, top, onCorrect }: Pr
       </AppText>
     );
     return (
-      <View className="pb-1 pt-2">
+      <View className="pb-1 pt-3">
         <SectionTitle title={item.title} action={aside} />
       </View>
     );

@@ -6,14 +6,16 @@ import { Icon } from "../../../components/icons/Icon";
 import { AppText } from "../../../components/text/AppText";
 import { FittedText } from "../../../components/text/FittedText";
 import type { Review } from "../../../domain/import/review";
+import { presetLetters, type SchoolChoice } from "../../../domain/presets";
+import type { Plan } from "../../../domain/records";
 import { semesterIdentity } from "../../../domain/semesters";
 import { formatGpa } from "../../../domain/statistics/figures";
-import { schoolChoiceInWords } from "../../../features/scale/schoolChoiceInWords";
+import { lettersInWords } from "../../../features/scale/schoolChoiceInWords";
 import { dotted } from "../../../features/wording/wording";
 import { t } from "../../../translations";
 import type { Reviewing } from "./useReview";
 
-const KINDS = ["added", "updated", "unchanged"] as const;
+const KINDS = ["added", "updated", "unchanged", "waiting"] as const;
 
 function Figure({ value, caption, testID }: { value: string; caption: string; testID: string }) {
   return (
@@ -36,7 +38,20 @@ function likelyCause({ counts, repeats }: Review) {
   return mayReplace ? "repeats" : "rows";
 }
 
-function Verdict({ gpaCheck, review, answer }: Reviewing) {
+const LETTERS_NAMED = 2;
+
+/** What an offer changes, in points and digits: a preset's name means nothing to a newcomer. */
+function offerInWords({ preset, aPlus, gpaDecimals, gpaRounding }: SchoolChoice, { scale }: Plan) {
+  const changed = (preset ? presetLetters(preset, aPlus) : []).filter(
+    ({ letter, points }) => !scale.some((own) => own.letter === letter && own.points === points),
+  );
+  return dotted(
+    lettersInWords(changed.slice(0, LETTERS_NAMED)),
+    t(`school.digits.${gpaRounding}`, { decimals: gpaDecimals }),
+  );
+}
+
+function Verdict({ plan, gpaCheck, review, answer }: Reviewing) {
   if (!gpaCheck) return null;
   const { printed: gpa, verdict, offer } = gpaCheck;
   const differs = verdict === "differs";
@@ -61,7 +76,7 @@ function Verdict({ gpaCheck, review, answer }: Reviewing) {
           {differs && (
             <AppText variant="small" color="white">
               {offer
-                ? t("review.offer", { settings: schoolChoiceInWords(offer) })
+                ? t("review.offer", { settings: offerInWords(offer, plan) })
                 : t(`review.cause.${likelyCause(review)}`)}
             </AppText>
           )}
@@ -74,10 +89,11 @@ function Verdict({ gpaCheck, review, answer }: Reviewing) {
 
 /** The count and the GPA after importing, beside the transcript's own. */
 export function SummaryCard(reviewing: Reviewing) {
-  const { incoming, counts, statistics, after } = reviewing.review;
-  const count = incoming.courses.length;
+  const { rows, counts, statistics, after } = reviewing.review;
+  const courses = rows.flatMap((row) => (row.isChecked ? row.course : []));
+  const count = courses.length;
   const { size } = new Set(
-    incoming.courses.flatMap(({ semester }) => (semester ? semesterIdentity(semester) : [])),
+    courses.flatMap(({ semester }) => (semester ? semesterIdentity(semester) : [])),
   );
   const semesters = t("count.semesters", { count: size });
   return (
@@ -95,7 +111,7 @@ export function SummaryCard(reviewing: Reviewing) {
             caption={t("review.gpaAfter")}
           />
         </View>
-        {counts.updated + counts.unchanged > 0 && (
+        {counts.added < count && (
           <AppText testID="review-tally" variant="label" color="gold">
             {dotted(
               ...KINDS.map(

@@ -1,5 +1,5 @@
 import type { Review, ReviewedGroup } from "../../../domain/import/review";
-import { isReady, type Row } from "../../../domain/import/rows";
+import type { Row } from "../../../domain/import/rows";
 import { semesterIdentity, semesterSortKey } from "../../../domain/semesters";
 import { dotted, semesterName } from "../../../features/wording/wording";
 import { t } from "../../../translations";
@@ -45,11 +45,11 @@ function sectionsOf(rows: readonly Row[]): Section[] {
 }
 
 function loadInWords(rows: readonly Row[]): string {
-  const ready = rows.filter(isReady);
+  const checked = rows.filter((row) => row.isChecked);
   const courses = t("count.courses", { count: rows.length });
   return dotted(
-    ready.length < rows.length ? t("review.someOf", { some: ready.length, courses }) : courses,
-    hoursName(ready.reduce((hours, row) => hours + row.course.creditHours, 0)),
+    checked.length < rows.length ? t("review.someOf", { some: checked.length, courses }) : courses,
+    hoursName(checked.reduce((hours, row) => hours + row.course.creditHours, 0)),
   );
 }
 

@@ -1,5 +1,6 @@
+import { isReservedLetter } from "../../../domain/grades";
 import type { ListedTerm } from "../../../domain/import/reading/listedCourses";
-import type { Outcome } from "../../../domain/import/review";
+import type { Outcome, Review } from "../../../domain/import/review";
 import type { Row } from "../../../domain/import/rows";
 import { groupsOf } from "../../../domain/membership";
 import { findById, type CourseDraft, type Plan } from "../../../domain/records";
@@ -39,11 +40,15 @@ function changesInWords({ before, after }: Outcome, plan: Plan): string {
   );
 }
 
-/** A row's second line. `plan` is the plan once imported. */
-export function rowDetail({ course, listed }: Row, outcome: Outcome | undefined, plan: Plan) {
-  const { isReplaced, isTransfer, excludeFromGpa } = outcome?.after ?? course;
+/** A row's second line. */
+export function rowDetail(row: Row, { outcomes, incoming, after: plan }: Review) {
+  const { course, listed } = row;
+  const outcome = outcomes.get(row);
+  const { grade, isReplaced, isTransfer, excludeFromGpa } = outcome?.after ?? course;
   // Without a semester, a row stands under its first group.
-  const groups = outcome?.before ? [] : course.groups.slice(course.semester ? 0 : 1);
+  const groups = (outcome?.before ? [] : course.groups.slice(course.semester ? 0 : 1)).filter(
+    (name) => incoming.groups.some((group) => group.name === name),
+  );
   return dotted(
     course.code !== course.title && course.code,
     listed.hours !== null && hoursName(listed.hours),
@@ -51,7 +56,7 @@ export function rowDetail({ course, listed }: Row, outcome: Outcome | undefined,
       (course.semester ? groups.join(", ") : t("courseRow.alsoIn", { groups: groups.join(", ") })),
     isReplaced && t("courseRow.retaken"),
     isTransfer && t("courseRow.transfer"),
-    excludeFromGpa && t("courseRow.excluded"),
+    excludeFromGpa && grade !== null && !isReservedLetter(grade) && t("courseRow.excluded"),
     listed.isOpenSlot && t("review.outcome.openSlot"),
     outcome && changesInWords(outcome, plan),
   );
