@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+import { Tappable } from "../buttons/Tappable";
 import { Icon, type IconName } from "../icons/Icon";
 import { RowText } from "./RowText";
 
@@ -24,10 +25,10 @@ export function Row({ title, detail, icon, onPress, children }: Props) {
     </>
   );
   return onPress ? (
-    <Pressable role="button" onPress={onPress} className={`${SHAPE} active:bg-tint`}>
+    <Tappable role="button" onPress={onPress} className={`${SHAPE} active:bg-tint`}>
       {content}
       <Icon name="chevron-right" />
-    </Pressable>
+    </Tappable>
   ) : (
     <View accessible className={SHAPE}>
       {content}

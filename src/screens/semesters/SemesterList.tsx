@@ -12,7 +12,7 @@ import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { useTextScale } from "../../theme/useTextScale";
 import { BY_SEMESTER } from "./bySemester";
 import { SemesterRow } from "./SemesterRow";
-import { termLoads } from "./termLoads";
+import { barWords, spokenLoads, termLoads } from "./termLoads";
 
 /** On a screen lower than this, at the normal text size, the chart scrolls with the list. */
 const ROOM_FOR_CHART = 660;
