@@ -3,10 +3,10 @@ import { readFileSync } from "node:fs";
 import { anyPlan } from "../support/arbitraries";
 import { alteredCase, caseText, EXPECTED, fixturePath } from "../support/cases";
 import { exactFigures } from "../support/exactFigures";
-import { failNextBackupFile, failNextWrite } from "../support/mishaps";
+import { failNextBackupFile, failNextWrite, installDatabase } from "../support/mishaps";
 import { backupOf } from "../support/plans";
 import { seededPlan } from "../support/seededPlan";
-import { changeTheScale } from "../tour/safety";
+import type { Student } from "../support/Student";
 import { expect, test } from "./fixtures";
 
 /** A backup without the two times that making or restoring one sets. */
@@ -14,6 +14,25 @@ const timeless = (text: string) =>
   JSON.parse(text, (key, value) =>
     ["exportedAt", "lastBackupAt"].includes(key) ? undefined : value,
   );
+
+/** The quickest change to a plan from Settings. */
+async function changeTheScale(student: Student, pointsForA: string) {
+  await student.goTo("Settings");
+  await student.tap("A, 4.00 points");
+  await student.field("Points").fill(pointsForA);
+  await student.tap("Save");
+}
+
+test("the first release's database opens whole in a browser, with the plan that it kept", async ({
+  student,
+}) => {
+  await installDatabase(student.page, 1);
+  const frozen = readFileSync(fixturePath("released/backup-v1.json"), "utf8");
+  expect(timeless((await student.backUp()).text)).toEqual(timeless(frozen));
+  await student.tap(/^Undo restore/);
+  await student.tap("Go back to this plan");
+  await student.expectFigures(EXPECTED.retakes);
+});
 
 test("a backup restores in a fresh profile, field for field and in the same order", async ({
   student,

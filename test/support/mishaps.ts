@@ -1,4 +1,7 @@
 import { expect, type Page } from "@playwright/test";
+import { readFileSync } from "node:fs";
+import initSqlJs from "sql.js";
+import { fixturePath } from "./cases";
 
 /** The browser's SQLite keeps each database behind a header of this size, which starts with its path. */
 const HEADER = 4096;
@@ -54,6 +57,13 @@ export async function reopenAfter(page: Page, patches: Patch[], generation?: num
   const digest = await onDatabaseFile(page, patches, generation);
   await page.goto(new URL("/", page.url()).href);
   return digest;
+}
+
+/** Puts a released database in the place of a fresh install's, once `sql` has had its way with it. */
+export async function installDatabase(page: Page, version: number, sql = "") {
+  const { Database } = await initSqlJs();
+  const database = new Database(readFileSync(fixturePath(`released/database-v${version}.db`)));
+  await reopenAfter(page, [{ at: HEADER, bytes: [...database.run(sql).export()] }]);
 }
 
 export const damageDatabase = (page: Page, at = 0, generation?: number) =>

@@ -1,25 +1,16 @@
 import { expect } from "@playwright/test";
 import { alteredCase, caseText } from "../support/cases";
 import {
-  changeStoredText,
   crashAScreen,
   damageDatabase,
   failNextBackupFile,
+  installDatabase,
   makeDatabaseNewer,
   reopenAsSecondTab,
   reopenWithFullDisk,
   reopenWithout,
 } from "../support/mishaps";
-import type { Student } from "../support/Student";
 import type { Legs } from "./legs";
-
-/** The quickest change to a plan from Settings. */
-export async function changeTheScale(student: Student, pointsForA: string) {
-  await student.goTo("Settings");
-  await student.tap("A, 4.00 points");
-  await student.field("Points").fill(pointsForA);
-  await student.tap("Save");
-}
 
 export const safety: Legs = {
   async backup(student, stop) {
@@ -50,19 +41,22 @@ export const safety: Legs = {
   },
 
   async earlierPlans(student, stop) {
-    const lastYears = alteredCase("junior", (file) => (file.exportedAt = Date.UTC(2025, 4, 4)));
-    for (let plan = 0; plan <= 10; plan++) {
-      await student.restore(lastYears, "Settings");
-      await changeTheScale(student, `4.${10 + plan * 2}`);
-      if (plan !== 3) continue;
-      await student.tap(/^Earlier plans/);
-      await student.sheet().waitFor();
-      await stop("earlier-plans-sheet");
-      await student.tap("Close");
-    }
+    await installDatabase(
+      student.page,
+      3,
+      `INSERT INTO keptPlans SELECT value, replacedAt + value * 9000000, 0, backupText
+         FROM keptPlans AS kept, json_each('[3,4,5,6,7,8,9,10]') WHERE kept.id = 2 - value % 2;
+       UPDATE keptPlans SET inBackup = 0;
+       UPDATE preferences SET lastBackupAt = NULL`,
+    );
+    await student.goTo("Settings");
+    await student.tap(/^Earlier plans/);
+    await student.sheet().waitFor();
+    await stop("earlier-plans-sheet");
+    await student.tap("Close");
     await student.pickFile("Restore", caseText("retakes"));
     const leaving = student.page.getByTestId("leaving-plan");
-    await expect(leaving).toContainText(/will be deleted.*39 courses.*3\.68/s);
+    await expect(leaving).toContainText(/will be deleted.*12:00.*6 courses.*2\.40/s);
     await student.button("Cancel").scrollIntoViewIfNeeded();
     await stop("restore-names-the-plan-that-goes");
     await student.tap("Cancel");
@@ -72,8 +66,12 @@ export const safety: Legs = {
   },
 
   async mending(student, stop) {
-    await student.restore(caseText("junior"));
-    await changeStoredText(student.page, { "completedB\x03": "completedJ", "\x08e1A": "\x08e1P" });
+    await installDatabase(
+      student.page,
+      3,
+      `UPDATE courses SET grade = 'J' WHERE id = 'c4';
+       UPDATE courses SET creditHours = 67 WHERE id = 'c7'`,
+    );
     await student.tap("Mend my plan");
     await student.heading("Part of your plan is damaged").scrollIntoViewIfNeeded();
     await stop("mend");

@@ -2,7 +2,7 @@ import { readListText } from "../import/reading/bytes";
 import { UnreadableListError } from "../import/reading/listedCourses";
 import { readList } from "../import/reading/readList";
 import { LIMITS } from "../limits";
-import { refuse } from "./format";
+import { BACKUP_FORMAT, refuse } from "./format";
 
 function checkSize(size: number): void {
   if (size > LIMITS.backupMegabytes * 2 ** 20) refuse({ cause: "tooLarge" });
@@ -17,7 +17,9 @@ const NAMED_KINDS = ["pdf", "workbook", "picture"] as const;
 /** What the student picked in place of a backup, going by the importer's reader. */
 async function kindOf(bytes: Uint8Array) {
   try {
-    readList(await readListText(null, async () => bytes));
+    const text = await readListText(null, async () => bytes);
+    if (text.includes(BACKUP_FORMAT)) return "brokenJson";
+    readList(text);
     return "courseList";
   } catch (error) {
     const refusal = error instanceof UnreadableListError && error.refusal;

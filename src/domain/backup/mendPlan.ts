@@ -9,10 +9,12 @@ import { placeOf } from "./places";
 import { answered, MENDS, readableText, standIn, type FieldMend } from "./mends";
 
 export interface Damage extends Omit<FieldFlaw, "cause">, Pick<FieldMend, "asks"> {
-  /** "lost" is a group or semester that courses refer to and the plan lacks. */
-  cause: FieldFlaw["cause"] | "lost";
+  /** What is lost is what courses refer to and the plan lacks. */
+  cause: FieldFlaw["cause"] | `lost${"Group" | "Semester" | "Letter"}`;
   /** Names its answer. */
   key: string;
+  /** The student's, or else what its field starts with. */
+  answer?: unknown;
   /** How many records the answer mends. */
   count: number;
   /** Why it isn't mended yet: it has no answer, or the answer breaks this rule. */
@@ -40,8 +42,8 @@ function mendRecords(unchecked: UncheckedPlan, answers: Answers): Mended {
     seen.set(key, damage);
     if (asks) {
       const untouched = { text: readableText(flaw), number: "", choice: undefined }[asks];
-      const answer = key in answers ? answers[key] : untouched;
-      if (!known && answer !== undefined) return answered(flaw.field, answer);
+      damage.answer = key in answers ? answers[key] : untouched;
+      if (!known && damage.answer !== undefined) return answered(flaw.field, damage.answer);
       const repeated = flaw.field === "letter" ? "repeatedLetter" : "repeatedSemester";
       damage.open ??= known && asks !== "choice" ? (flaw.rule ?? repeated) : "unanswered";
     }
@@ -60,7 +62,8 @@ function mendReferences({ plan, damage }: Mended, answers: Answers): Mended {
       if (id === null || ids[field].has(id)) return id;
       const key = [field, id].join();
       const known: Damage = lost.get(key) ?? {
-        cause: "lost",
+        cause: field === "groupId" ? "lostGroup" : "lostSemester",
+        answer: answers[key],
         asks: "choice",
         field,
         found: id,
@@ -103,17 +106,33 @@ function lostLetters(damage: readonly Damage[]): string[] {
   return [...uses].filter(([, count]) => count >= SHARED_BY).map(([letter]) => letter);
 }
 
-/** Checks a stored plan by the backup's rules, and puts the student's answers where it fails them. */
-export function mendPlan(stored: UncheckedPlan, answers: Answers = {}): Mended {
-  const scale = withoutRepeats(stored.scale);
-  const first = mendRecords({ ...stored, scale }, answers);
-  const regained = lostLetters(first.damage)
-    .slice(0, LIMITS.scale - scale.length)
-    .map((letter) => ({ id: `letter ${letter}`, letter, points: null, sortIndex: scale.length }));
-  return mendReferences(
-    regained.length > 0
-      ? mendRecords({ ...stored, scale: [...scale, ...regained] }, answers)
-      : first,
+/** Mends the records, with the letters that courses have and the scale lost back on it. */
+function mendWithLetters(stored: UncheckedPlan, answers: Answers): Mended {
+  const first = mendRecords(stored, answers);
+  const { length } = stored.scale;
+  const lost = lostLetters(first.damage).slice(0, LIMITS.scale - length);
+  if (lost.length === 0) return first;
+
+  // One lost letter beside one damaged letter is that letter, until the student says otherwise.
+  const [damaged, another] = first.damage.filter(({ field }) => field === "letter");
+  if (damaged && !another && lost.length === 1 && !(damaged.key in answers)) {
+    return mendRecords(stored, { ...answers, [damaged.key]: lost[0] });
+  }
+  const regained = lost.map((letter) => ({ id: `letter ${letter}`, letter, sortIndex: length }));
+  const { plan, damage } = mendRecords(
+    { ...stored, scale: [...stored.scale, ...regained] },
     answers,
   );
+  const isRegained = ({ record }: Damage) => record?.table === "scale" && record.index >= length;
+  return {
+    plan,
+    damage: damage.map((one) => (isRegained(one) ? { ...one, cause: "lostLetter" } : one)),
+  };
 }
+
+/** Checks a stored plan by the backup's rules, and puts the student's answers where it fails them. */
+export const mendPlan = (stored: UncheckedPlan, answers: Answers = {}): Mended =>
+  mendReferences(
+    mendWithLetters({ ...stored, scale: withoutRepeats(stored.scale) }, answers),
+    answers,
+  );

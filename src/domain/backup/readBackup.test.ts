@@ -106,6 +106,7 @@ test.each<[string | Uint8Array, string]>(
     ["PK\x03\x04", "spreadsheet"],
     ["Fall 2025\nBIO 101 General Biology 4 A-", "a list of courses, not a backup. Import courses"],
     [JUNIOR.replace('"version": 1,', '"version": 1'), "look for a stray comma"],
+    [`My plan:\n${JUNIOR}`, "text is damaged"],
     [JUNIOR.slice(0, 5000), "cut short"],
     [Buffer.from(`\ufeff${JUNIOR}`, "utf16le"), "as UTF-8"],
     [Buffer.from(JUNIOR.replace("Spanish", "Español"), "latin1"), "as UTF-8"],

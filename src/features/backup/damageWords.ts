@@ -17,12 +17,10 @@ export function damageInWords({ cause, field, found, count }: Damage): string {
   switch (cause) {
     case "unknownGrade":
       return t("mend.unknownGrade", { grade: excerpt(String(found)) });
-    case "lost":
-      return t(field === "groupId" ? "mend.lostGroup" : "mend.lostSemester", { count });
     case "badValue":
     case "repeatedLetter":
       return t("mend.badValue", { field: t(`mend.field.${field}`) });
     default:
-      return t(`mend.${cause}`);
+      return t(`mend.${cause}`, { count });
   }
 }

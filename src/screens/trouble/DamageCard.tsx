@@ -4,11 +4,11 @@ import { Picker } from "../../components/fields/Picker";
 import { TextField } from "../../components/fields/TextField";
 import { AppText } from "../../components/text/AppText";
 import type { Damage } from "../../domain/backup/mendPlan";
-import { readableText } from "../../domain/backup/mends";
 import { gradeTable } from "../../domain/grades";
 import { STATUSES, TERMS, type Plan } from "../../domain/records";
 import { damagedRecord, damageInWords } from "../../features/backup/damageWords";
-import { gradeName, groupName, semesterName } from "../../features/wording/wording";
+import { gradeOption } from "../../features/forms/gradeOption";
+import { groupName, semesterName } from "../../features/wording/wording";
 import { t } from "../../translations";
 
 const named = <const T,>(values: readonly T[], nameOf: (value: T) => string) =>
@@ -22,9 +22,10 @@ const byId = <T extends { id: string }>(
 function choicesFor({ field }: Damage, plan: Plan): { value: unknown; label: string }[] {
   switch (field) {
     case "grade":
-      return named([...gradeTable(plan.scale).keys(), null], (letter) =>
-        letter === null ? t("grade.none") : gradeName(letter),
-      );
+      return [
+        ...Array.from(gradeTable(plan.scale).values(), gradeOption),
+        { value: null, label: t("grade.none") },
+      ];
     case "status":
       return named(STATUSES, (status) => t(`status.${status}`));
     case "term":
@@ -52,13 +53,12 @@ interface Props {
   damage: Damage;
   /** As far as it is mended. */
   plan: Plan;
-  answer: unknown;
   showsError: boolean;
   onAnswer: (answer: unknown) => void;
 }
 
-export function DamageCard({ damage, plan, answer, showsError, onAnswer }: Props) {
-  const { asks, field } = damage;
+export function DamageCard({ damage, plan, showsError, onAnswer }: Props) {
+  const { asks, field, answer } = damage;
   const words = {
     label: t(`mend.field.${field}`),
     error: showsError ? errorOf(damage) : undefined,
@@ -85,19 +85,13 @@ export function DamageCard({ damage, plan, answer, showsError, onAnswer }: Props
           onChange={onAnswer}
         />
       )}
-      {asks === "text" && (
+      {(asks === "text" || asks === "number") && (
         <TextField
           {...words}
-          value={String(answer ?? readableText(damage))}
-          onChangeText={onAnswer}
-        />
-      )}
-      {asks === "number" && (
-        <TextField
-          {...words}
-          inputMode="decimal"
+          inputMode={asks === "number" ? "decimal" : "text"}
           enterKeyHint="done"
-          value={String(answer ?? "")}
+          multiline={field === "notes"}
+          value={String(answer)}
           onChangeText={onAnswer}
         />
       )}

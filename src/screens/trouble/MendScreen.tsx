@@ -50,7 +50,6 @@ export function MendScreen({ stored, keeper }: { stored: Stored; keeper: PlanKee
               key={one.key}
               damage={one}
               plan={plan}
-              answer={answers[one.key]}
               showsError={tried}
               onAnswer={(answer) => setAnswers((given) => ({ ...given, [one.key]: answer }))}
             />

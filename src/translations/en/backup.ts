@@ -60,7 +60,7 @@ export const backup = {
     flawed: "Partly damaged",
     unreadable: "Too damaged to open",
     leaves:
-      "Only {{most}} earlier plans are kept, so this one will be deleted. To save it, cancel, go back to it and back it up.",
+      "Only {{most}} earlier plans are kept, so this one will be deleted. To save it first, open it from Earlier plans and make a backup.",
     goBack: "Go back to this plan?",
     replacedOn: "Replaced {{date}}",
     column: "Earlier",

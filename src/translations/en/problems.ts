@@ -60,6 +60,7 @@ export const problems = {
     menuHours: "“Choose from these” is on, with no hours. Leave them empty to turn it off.",
     repeatedId: "It got mixed up with another, and may show twice.",
     repeatedSemester: "Two semesters have this name. A label tells them apart.",
+    lostLetter: "Courses have this grade, but it is missing from your scale.",
     lostGroup_one: "Its group can't be found.",
     lostGroup_other: "Their group can't be found.",
     lostSemester_one: "Its semester can't be found.",
@@ -118,7 +119,8 @@ export const problems = {
     workbook: `This is a document, spreadsheet or zipped folder, not a backup. ${TO_IMPORT}`,
     courseList:
       "This looks like a list of courses, not a backup. Import courses, on the Plan tab, adds them to your plan.",
-    brokenJson: "The file's text is damaged. If you edited it, look for a stray comma or quote.",
+    brokenJson:
+      "The file's text is damaged. If you edited it, look for a stray comma, quote or line.",
     cutShort: "The file is cut short: it stops partway. Copy or download it again.",
     tooDeep: "The file's contents are nested far too deeply to be a backup.",
     otherFormat: "The file is in another format. It isn't a degree plan backup.",
