@@ -25,8 +25,9 @@ test("the junior's tried grades give 3.54, and change nothing that is real", asy
   await expect(student.text("Goal met · 3.64 now")).toBeVisible();
   await expect(answers).toHaveText(["2.86", "3.23"]);
 
-  await student.tap("Try one grade for all in Fall 2027");
-  await student.tap("C");
+  await student.doubleTap(student.button("Try one grade for all in Fall 2027"));
+  await student.doubleTap(student.button("C"));
+  await expect(student.sheet()).toHaveCount(0);
   await expect(gpa).toHaveText("3.36");
   await expect(gpa).toBeInViewport({ ratio: 1 });
   await student.tap("Clear the grades tried in Fall 2027");

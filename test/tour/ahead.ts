@@ -39,7 +39,9 @@ export const openWhatIf = (student: Student) => student.page.getByTestId("open-w
 
 export async function tryGrades(student: Student, letters: Record<string, string>) {
   for (const [title, letter] of Object.entries(letters)) {
-    await student.tap(new RegExp(`^Try a grade for ${title}`));
+    const row = student.button(new RegExp(`^Try a grade for ${title}`));
+    await row.scrollIntoViewIfNeeded();
+    await row.tap();
     await student.tap(letter);
   }
 }

@@ -1,7 +1,7 @@
 import { gradeTable, toThousandths } from "../grades";
 import { LIMITS } from "../limits";
 import type { GpaDigits, Plan } from "../records";
-import { formatGpa } from "../statistics/figures";
+import { formatAim, formatGpa } from "../statistics/figures";
 import { lastDigit, printedGpa, type Tally } from "../statistics/tally";
 
 // Goals, averages and points are all in thousandths here.
@@ -11,6 +11,8 @@ type School = Pick<Plan, "scale" | "preferences">;
 /** The scale is in order of points. */
 export const scaleTop = ({ scale }: School) => toThousandths(scale[0]?.points ?? 0);
 const scaleBottom = ({ scale }: School) => toThousandths(scale.at(-1)?.points ?? 0);
+
+export const formatScaleTop = (school: School) => formatAim(scaleTop(school), school.preferences);
 
 export const goalOf = ({ preferences: { goalGpa } }: School) =>
   goalGpa === null ? null : toThousandths(goalGpa);

@@ -4,8 +4,8 @@ import type { Tally } from "../../domain/statistics/tally";
 import {
   answerGoal,
   formatBesideGoal,
+  formatScaleTop,
   letterNear,
-  scaleTop,
   verdictOn,
 } from "../../domain/whatIf/goal";
 import type { StretchName, Stretches } from "../../domain/whatIf/stretches";
@@ -15,8 +15,7 @@ import { hoursInWords } from "../wording/wording";
 export const verdictInWords = (gpa: Tally, goal: number, digits: GpaDigits) =>
   t(`goal.verdict.${verdictOn(gpa, goal, digits)}`, { gpa: formatBesideGoal(gpa, goal, digits) });
 
-export const aboveTopInWords = (plan: Plan) =>
-  t("goal.aboveTop", { top: formatAim(scaleTop(plan), plan.preferences) });
+export const aboveTopInWords = (plan: Plan) => t("goal.aboveTop", { top: formatScaleTop(plan) });
 
 /** "About a B". It would add nothing on a scale whose grades are numbers. */
 function inLetters(average: number, plan: Plan) {

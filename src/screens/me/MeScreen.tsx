@@ -5,6 +5,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ScrollingColumn } from "../../components/layout/ScrollingColumn";
 import { BackupReminder } from "../../features/backup/BackupReminder";
 import { usePlan } from "../../provider/usePlan";
+import { useTextScale } from "../../theme/useTextScale";
 import { t } from "../../translations";
 import { CompletionCard } from "./CompletionCard";
 import { GpaPennant } from "./GpaPennant";
@@ -16,8 +17,8 @@ export function MeScreen() {
   const navigation = useNavigation();
   const statistics = usePlan((state) => state.statistics);
   const hasCourse = usePlan((state) => state.plan.courses.length > 0);
-  // On a short screen, the empty ring would push the first step out of view.
-  const short = useWindowDimensions().height < 780;
+  // On a short screen or with large text, the empty ring would push the first step out of view.
+  const short = useWindowDimensions().height < 780 * useTextScale();
 
   return (
     <Screen

@@ -19,7 +19,8 @@ interface Props {
 export function GoalStepper({ field, errorId }: Props) {
   const { white, mist } = usePalette();
   const [focused, setFocused] = useState(false);
-  const width = Math.max(LEAST_WIDTH, Math.min(6, field.value.length) * CHARACTER) * useTextScale();
+  // Sized for the highest goal, so that the buttons never move under a finger.
+  const width = Math.max(LEAST_WIDTH, field.top.length * CHARACTER) * useTextScale();
   const border = field.error ? "border-gold" : focused ? "border-white" : "border-shade";
 
   const button = (direction: 1 | -1) => (

@@ -7,7 +7,7 @@ import type { Plan } from "../../domain/records";
 import { formatAim } from "../../domain/statistics/figures";
 import { preferenceFields } from "../../domain/validation/fields";
 import { typed } from "../../domain/validation/forms";
-import { goalOf, scaleTop, steppedGoal } from "../../domain/whatIf/goal";
+import { formatScaleTop, goalOf, scaleTop, steppedGoal } from "../../domain/whatIf/goal";
 import { runEdit } from "../../features/editing/runEdit";
 import { aboveTopInWords } from "../../features/gpa/goalWording";
 import { usePlanStore } from "../../provider/usePlan";
@@ -17,12 +17,13 @@ const typedGoal = typed(preferenceFields.goalGpa);
 
 function readGoal(text: string, plan: Plan): { goalGpa?: number | null; error?: string } {
   const { success, data: goalGpa } = typedGoal.safeParse(text);
-  const top = scaleTop(plan);
   if (!success) {
-    const range = { least: LIMITS.leastGoalGpa, top: formatAim(top, plan.preferences) };
+    const range = { least: LIMITS.leastGoalGpa, top: formatScaleTop(plan) };
     return { error: t("goal.invalid", range) };
   }
-  return toThousandths(goalGpa ?? 0) > top ? { error: aboveTopInWords(plan) } : { goalGpa };
+  return toThousandths(goalGpa ?? 0) > scaleTop(plan)
+    ? { error: aboveTopInWords(plan) }
+    : { goalGpa };
 }
 
 function goalAsText(plan: Plan): string {
@@ -44,6 +45,7 @@ export function useGoalField(plan: Plan) {
   return {
     value,
     error,
+    top: formatScaleTop(plan),
 
     async type(text: string) {
       const before = typing ? typing.before : plan.preferences.goalGpa;
