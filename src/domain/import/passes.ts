@@ -51,6 +51,7 @@ export function passesFor(plan: Plan): Pass[] {
     { row: isUnlabelled, same: term },
     { stored: isUnlabelled, same: term },
     // The same grade, or none yet, where a semester is missing.
+    { row: isCompletedNowhere, stored: isCompleted, same: (one) => [one.grade, one.creditHours] },
     { row: isCompletedNowhere, stored: isCompleted, same: grade },
     { row: isCompleted, stored: isCompletedNowhere, same: grade },
     {
