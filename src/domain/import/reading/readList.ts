@@ -22,8 +22,11 @@ function refuseIf(isSo: boolean, refusal: ListRefusal): void {
   if (isSo) throw new UnreadableListError(refusal);
 }
 
+// A text this long takes a phone a moment to read.
+const SLOW_LENGTH = 50_000;
+
 /** Refuses at once, without reading it, a text that can be no list. */
-export function checkText(text: string): void {
+function checkText(text: string): void {
   refuseIf(/^\s*\{/.test(text) && text.includes(`"${BACKUP_FORMAT}"`), "backup");
   checkKind(text.slice(0, 16));
   checkSize(text.length);
@@ -31,6 +34,12 @@ export function checkText(text: string): void {
   // UTF-16 without its mark passes for UTF-8, with a NUL beside each letter.
   refuseIf(/(?:[^\0]\0){4}/.test(text), "notUtf8");
   refuseIf(!/[^\s\u200b-\u200f\u2060]/.test(text), "empty");
+  if (text.length < SLOW_LENGTH) return;
+  refuseIf(!/\d/.test(text) || !/[^\s\d.,;]{2}/.test(text), "noCourses");
+  refuseIf(
+    new Set(text.match(/^\W?[A-Z]{2,8}\W?\d{3}.*\D\d.*$/gm)).size > LIMITS.courses,
+    "tooManyCourses",
+  );
 }
 
 // Less than this is a term's total or a group's.

@@ -7,7 +7,7 @@ import { keysOf } from "./words/words";
 const hasGradeByHours = (tokens: readonly Token[]) =>
   tokens.some(
     (token, at) =>
-      at > 1 &&
+      at > 0 &&
       token.kind === "mark" &&
       /^[A-Z]/.test(token.text) &&
       tokens.slice(at - 1, at + 2).some(couldBeHours),

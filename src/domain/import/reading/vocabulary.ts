@@ -120,6 +120,7 @@ export const SECTIONS = {
     (?:under)?graduate (?:academic )?record, completed courses, courses (?:completed|taken)`),
 };
 
+export const PAGE_MARK = anywhere("page \\d+, https?, continued on");
 export const SUMMARY = anywhere(`(?:sub)?totals?, [a-z]?gpa, qpa, g.p.a, cum, cumulative, overall,
   average, attempt(?:ed)?, earned, ehrs, standing, page, dean's, applied:`);
 export const TERM_SUMMARY = beginning("(?:term|semester) (?:gpa|totals?)");

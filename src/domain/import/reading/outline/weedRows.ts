@@ -52,6 +52,7 @@ function isUncodedCourse(row: Row, setting: Setting): boolean {
 
   const isSlot = OPEN_SLOT.test(keys);
   const isLarge = (row.hours ?? 0) > LIMITS.creditHours;
+  if (!isSlot && row.tokens[0]?.text.endsWith(":")) return false;
   if (setting.isUnderTerm) return isSlot || !isLarge;
   const hoursBelow = below?.kind === "row" && below.code ? below.hours : null;
   const isHeading = hoursBelow !== null && (row.hours ?? Infinity) > hoursBelow + 1;

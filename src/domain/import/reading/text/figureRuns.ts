@@ -1,3 +1,4 @@
+import { isHeader } from "../tables/columns";
 import { GROUP, LINKS, MENTION, OPEN_SLOT, SUMMARY } from "../vocabulary";
 import { couldBeHours, isTerm, only, type Token } from "../words/tokens";
 import { Gap, keysOf, startsCell, startsLine } from "../words/words";
@@ -99,7 +100,7 @@ export function continuesRow(tokens: readonly Token[], at: number, hasTabs: bool
   if (first?.kind === "code") return /^(?:or|and|&)$/.test(tokens[at - 1]?.key ?? "");
   if (LINKS.has(first?.key ?? "") || line.every(isFigure))
     return first?.kind !== "period" || line.length > 2;
-  if (line[1]?.kind === "code") return false;
+  if (line[1]?.kind === "code" || (line.length > 2 && isHeader(line))) return false;
   const keys = keysOf(line);
   if (first?.kind === "term" || SUMMARY.test(keys) || MENTION.test(keys)) return false;
   if (tokens[at - 1]?.kind === "code" || startsLine(tokens[at - 1])) return true;

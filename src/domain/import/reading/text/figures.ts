@@ -2,11 +2,11 @@ import type { Row } from "../entries";
 import type { Doubt } from "../listedCourses";
 import { LAST_LETTERS, LINKS } from "../vocabulary";
 import { isYear } from "../words/terms";
-import { couldBeHours, only, termIn, type Token } from "../words/tokens";
+import { couldBeHours, only, termIn, type Token, type TokenOf } from "../words/tokens";
 import { startsCell, startsLine } from "../words/words";
 import { isAbbreviation } from "./figureRuns";
 import { couldEndTitle, type Habits } from "./habits";
-import { pickHours } from "./hours";
+import { likeliestHours, pointsAmong, unexplained } from "./hours";
 import type { Span } from "./spans";
 
 /** Whether the first of a row's figures is in truth the last word of its title. */
@@ -110,6 +110,33 @@ function numericGrade(figures: readonly Token[], habits: Habits): Token | undefi
   );
 }
 
+function pickHours(amounts: readonly TokenOf<"amount">[], grade: string | null, habits: Habits) {
+  const small = amounts.filter(couldBeHours);
+  const told =
+    small.find((amount) => amount.isHours) ??
+    (habits.hasContactHours && !grade ? small.at(-1) : undefined);
+  const usual =
+    grade && amounts.length === habits.amountCount ? amounts[habits.hoursColumn] : undefined;
+  const hours =
+    told ?? (usual?.value && couldBeHours(usual) ? usual : likeliestHours(amounts, grade));
+  if (!hours || Number.isNaN(hours.value)) return { hours: null, points: null, isSure: true };
+
+  const points = pointsAmong(amounts, hours, grade);
+  const isRepeated = small.some((amount) => amount !== hours && amount.value === hours.value);
+  // On a scale of its own, a school's points explain nothing. The other rows check them.
+  const isExplained = unexplained(amounts, hours, grade).every(
+    (amount) =>
+      amount === points &&
+      hours === usual &&
+      (amount.decimals > 0 || amount.value > 2 * hours.value + 2),
+  );
+  return {
+    hours: hours.value,
+    points: points?.value ?? null,
+    isSure: !!told || isRepeated || isExplained,
+  };
+}
+
 type Figures = Pick<Row, "hours" | "grade" | "points" | "when" | "flags" | "doubts">;
 
 export function readFigures(all: readonly Token[], habits: Habits): Figures {
@@ -123,8 +150,11 @@ export function readFigures(all: readonly Token[], habits: Habits): Figures {
 
   const marks = habits.areLettersMinimums ? [] : only(figures, "mark");
   const unknown = habits.hasGrades ? figures.find(isAbbreviation) : undefined;
+  // Beside an unknown mark, a known one is the class average.
+  const isUnknownFirst =
+    habits.hasSecondLetter && unknown && marks.length === 1 && figures.at(-1) === marks[0];
   const graded =
-    marks[0] ??
+    (isUnknownFirst ? unknown : marks[0]) ??
     numericGrade(figures, habits) ??
     unknown ??
     figures.find((token) => token.text.endsWith("%"));

@@ -2,6 +2,7 @@ import { commonest, shareOf } from "../counting";
 import { CONTACT_HOURS, MINIMUM_GRADE } from "../vocabulary";
 import { couldBeHours, only, type Token, type TokenOf } from "../words/tokens";
 import { startsCell, startsLine } from "../words/words";
+import { likeliestHours } from "./hours";
 import type { Span } from "./spans";
 
 /** How most rows of a text are printed. That settles the rows that could be read in two ways. */
@@ -18,6 +19,8 @@ export interface Habits {
   areLettersMinimums: boolean;
   haveHoursDecimals: boolean;
   amountCount: number;
+  /** Which of that many amounts is the hours, in a row with a letter. */
+  hoursColumn: number;
   /** Where grades are numbers, which of a row's amounts is the grade. */
   gradeColumn: number | null;
   /** A few capitals, such as a level, that stand before every title. */
@@ -69,6 +72,17 @@ function isGradeFirst(rows: readonly Token[][]): boolean {
         !hasLetter(figures.slice(figures.findIndex(({ kind }) => kind !== "mark"))),
     ) > 0.5
   );
+}
+
+function hoursColumnOf(rows: readonly Token[][], amountCount: number): number {
+  const columns = rows.flatMap((figures) => {
+    const amounts = only(figures, "amount");
+    const hours =
+      amounts.length === amountCount &&
+      likeliestHours(amounts, only(figures, "mark")[0]?.mark ?? null);
+    return hours ? amounts.indexOf(hours) : [];
+  });
+  return commonest(columns.sort((a, b) => a - b)) ?? -1;
 }
 
 function gradeColumnOf(rows: readonly Amounts[], lines: string): number | null {
@@ -123,9 +137,13 @@ export function habitsOf(spans: readonly Span[], lines: string): Habits {
   const counts = (lettered.length > unlettered.length / 2 ? lettered : rows).map(
     (row) => amountsOf(row).length,
   );
+  const amountCount = commonest(counts.sort((a, b) => a - b)) ?? 1;
   return {
-    areFiguresApart: most((figures) =>
-      startsCell(figures.find((token, at) => at > 0 || token.text !== "I")),
+    areFiguresApart: most(
+      ([first, second]) =>
+        startsCell(first) ||
+        (startsCell(second) &&
+          (first?.text === "I" || (/^\d$/.test(first?.text ?? "") && second?.kind === "amount"))),
     ),
     areFiguresOnOneLine: most((figures) => !figures.some(startsLine)),
     hasGrades: hasGrades(rows, lines),
@@ -136,7 +154,8 @@ export function habitsOf(spans: readonly Span[], lines: string): Habits {
       [...marks].every((mark) => /^[BCDP]-?$/.test(mark)),
     isGradeFirst: isGradeFirst(lettered),
     haveHoursDecimals: most((figures) => amountsOf(figures).find(couldBeHours)?.decimals),
-    amountCount: commonest(counts.sort((a, b) => a - b)) ?? 1,
+    amountCount,
+    hoursColumn: hoursColumnOf(lettered, amountCount),
     gradeColumn:
       unlettered.length > lettered.length / 2
         ? gradeColumnOf(unlettered.map(amountsOf), lines)

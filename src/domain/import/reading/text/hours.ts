@@ -1,54 +1,41 @@
-import type { Row } from "../entries";
 import { isAbout, roughPoints } from "../marks";
 import { couldBeHours, type TokenOf } from "../words/tokens";
-import type { Habits } from "./habits";
 
 type Amount = TokenOf<"amount">;
 
-function worthOf(grade: string | null): number | null {
-  if (grade === null) return null;
-  return Number(grade) < 5 ? Number(grade) : roughPoints(grade);
+function isWorthOf(grade: string | null, value: number): boolean {
+  const worth = grade === null ? null : Number(grade) < 5 ? Number(grade) : roughPoints(grade);
+  return worth !== null && isAbout(value, worth);
 }
 
-/**
- * Picks the hours attempted from a row's amounts: the one that best explains the others, as hours
- * earned, the grade's worth or the points.
- */
-export function pickHours(
+/** The amounts that, given the hours, are neither the hours earned, the grade's worth nor the points. */
+export function unexplained(amounts: readonly Amount[], hours: Amount, grade: string | null) {
+  const others = amounts.filter(
+    (amount) =>
+      couldBeHours(amount) &&
+      amount.value > 0 &&
+      amount.value !== hours.value &&
+      !isWorthOf(grade, amount.value / hours.value),
+  );
+  const worth = others.find(({ value }) => isWorthOf(grade, value));
+  return others.filter((amount) => amount !== worth);
+}
+
+/** The hours attempted: the amount that best explains the others. */
+export function likeliestHours(
   amounts: readonly Amount[],
   grade: string | null,
-  habits: Habits,
-): Pick<Row, "hours" | "points"> & { isSure: boolean } {
-  const worth = worthOf(grade);
-  const isWorth = (value: number) => worth !== null && isAbout(value, worth);
+): Amount | undefined {
   const small = amounts.filter(couldBeHours);
-  const unexplained = ({ value: hours }: Amount) =>
-    small.filter(
-      ({ value }) => value > 0 && value !== hours && !isWorth(value) && !isWorth(value / hours),
-    );
-
-  const told =
-    small.find((amount) => amount.isHours) ??
-    (habits.hasContactHours && !grade ? small.at(-1) : undefined);
   const positive = small.filter((amount) => amount.value !== 0);
-  // Attempted and earned
-  const twice = positive[0]?.value === positive[1]?.value ? positive[0] : undefined;
-  const best =
-    told ??
-    twice ??
-    positive.find((amount) => unexplained(amount).length === 0) ??
-    positive[0] ??
-    small[0];
-  if (!best || Number.isNaN(best.value)) return { hours: null, points: null, isSure: true };
+  const [attempted, earned] = positive;
+  if (!attempted || attempted.value === earned?.value) return attempted ?? small[0];
+  return positive.find((amount) => unexplained(small, amount, grade).length === 0) ?? attempted;
+}
 
-  const others = amounts.filter((amount) => amount !== best);
-  const last = amounts.at(-1) === best ? undefined : others.at(-1);
-  const points = others.findLast(({ value }) => isWorth(value / best.value)) ?? last;
-  // On a scale of its own, a school's points explain nothing. The other rows check them.
-  const isSure =
-    !!(told ?? twice) ||
-    unexplained(best).every(
-      (amount) => amount === points && worth !== null && habits.amountCount > 1,
-    );
-  return { hours: best.value, points: points?.value ?? null, isSure };
+export function pointsAmong(amounts: readonly Amount[], hours: Amount, grade: string | null) {
+  const fitting = amounts.findLast(
+    (amount) => amount !== hours && isWorthOf(grade, amount.value / hours.value),
+  );
+  return fitting ?? amounts.slice(amounts.indexOf(hours) + 1).at(-1);
 }

@@ -8,6 +8,7 @@ import { keysOf, splitBefore, startsCell, startsLine } from "../words/words";
 import { isAbbreviation } from "./figureRuns";
 import { partTitle, readFigures } from "./figures";
 import { habitsOf, type Habits } from "./habits";
+import { withoutPageHeaders } from "./pageHeaders";
 import { stackTerms } from "./sides";
 import { cutIntoSpans, type Span } from "./spans";
 import { titleOf } from "./titles";
@@ -158,7 +159,9 @@ function rowOf(span: Span, habits: Habits): Row {
 
 /** Reads text as a stream, in which a row may take several lines, or a line hold many rows. */
 export function readRunningText(tokens: readonly Token[]): Entry[] {
-  const pieces = withoutSlots(cutIntoSpans(stackTerms(tokens)));
+  const pieces = withoutSlots(
+    cutIntoSpans(stackTerms(withoutPageHeaders(splitBefore(tokens, startsLine)))),
+  );
   const spans = pieces.filter((piece) => piece.kind === "span");
   const between = pieces.map((piece) =>
     keysOf(piece.kind === "line" ? piece.tokens : [...piece.lead, ...piece.trail]),

@@ -2,7 +2,7 @@ import { lineOf } from "../entries";
 import { termsHeadedBy } from "../outline/termHeadings";
 import type { PrintedTerm } from "../words/terms";
 import { couldBeHours, isTerm, type Token } from "../words/tokens";
-import { Gap, splitBefore, startsLine } from "../words/words";
+import { Gap, splitBefore } from "../words/words";
 
 const onNewLine = (tokens: readonly Token[]) =>
   tokens.map((token, at) => (at === 0 ? { ...token, gap: Gap.line } : token));
@@ -44,10 +44,10 @@ function stack([heading = [], ...lines]: Token[][]): Token[] {
 }
 
 /** Puts terms that stand side by side, such as Fall and Spring, one below the other. */
-export function stackTerms(tokens: readonly Token[]): Token[] {
+export function stackTerms(lines: readonly Token[][]): Token[] {
   const isHeading = (line: Token[]) =>
     line.some(isTerm) && termsHeadedBy(lineOf(line), undefined).length > 0;
-  const lines = splitBefore(tokens, startsLine);
+
   const hasRow = (line: Token[] = []) => line.some((token) => token.kind === "code");
   return splitBefore(lines, isHeading).flatMap((band) =>
     hasRow(band[0]) ? band.flat() : stack(band),

@@ -26,7 +26,14 @@ function doTermsFollow(tokens: readonly Token[]): boolean {
   const codes = tokens.flatMap((token, at) => (token.kind === "code" ? at : []));
   const withHours = codes.flatMap((at, index) => {
     const row = tokens.slice(at, Math.min(at + NEAR, codes[index + 1] ?? Infinity));
-    return row.some(couldBeHours) ? { at, hasTerm: only(row, "term", "period").length > 0 } : [];
+    return row.some(couldBeHours)
+      ? {
+          at,
+          hasTerm: only(row, "term", "period").some(
+            ({ when, key }) => when.year ?? (when.term && key.includes(" ")),
+          ),
+        }
+      : [];
   });
   const dated = withHours.filter((row) => row.hasTerm);
   if (dated.length <= 0.6 * withHours.length) return false;

@@ -48,6 +48,12 @@ export function amountAt(words: readonly Word[], at: number): Found<Amount> {
     return labelled ? { ...labelled, isHours: true, length: label + 1 } : null;
   }
   const amount = amountOf(words[at]);
+  const credits =
+    amount &&
+    WITH_CONTACT.test(words[at]?.text ?? "") &&
+    !startsLine(words[at + 1]) &&
+    amountOf(words[at + 1]);
+  if (credits) return { ...credits, isHours: true, length: 2 };
   if (!amount || /^\d+\)/.test(words[at]?.text ?? "")) return null;
 
   const link = words[at + 1];

@@ -5,8 +5,8 @@ import { Gap, startsCell, startsLine, textOf, type Found, type Word } from "./wo
 
 /** BIO, MS&E, MATH_V, CSCI-UA, B3GE, CS/MATH */
 const SUBJECT = /^[A-Z](?:[A-Z&_/.-]{0,11}|[A-Z]?\d[A-Z]{2,4})$/;
-/** As a student types it: Math, bio */
-const TYPED_SUBJECT = /^[A-Za-z][a-z]{1,4}$/;
+/** As a student types it: Math, bio, CompSci */
+const TYPED_SUBJECT = /^[A-Za-z][a-z]{1,4}(?:[A-Z][a-z]{0,3})?$/;
 /** 101, 1010L, 220-1, 1151.01, 101/101L */
 const LONG = "\\d{3,6}[A-Z&]{0,5}\\d?(?:(?:[-*/]|\\.(?!0+$))[A-Z\\d]{1,5}){0,2}";
 /** 8A, 12, 1A03, 1XX, 4--- */
@@ -19,9 +19,9 @@ const JOINED = new RegExp(
 const TYPED = /^[a-z]{2,5}-?\d{3,4}[a-z]?$/;
 /** 15-112, 01:198:111, 234114 */
 const DIGITS =
-  /^(?:\d\d-\d{3}|\d{2,4}:\d{3}(?::\d{2,3}){0,2}|\d{2,4}[A-Z]{2,4}\d{2,4}[A-Z]?|\d{5,7})$/;
+  /^(?:\d\d-\d{3}|\d{2,4}:\d{3}(?::\d{2,3}){0,2}|\d{2,4}[A-Z]{2,4}\d{2,4}[A-Z]?|\d{5,8})$/;
 /** 6.006, 21W.755 */
-const DOTTED = /^\d\d?[A-Z]?\.[A-Z\d]{2,5}$/;
+const DOTTED = /^(?:\d\d?[A-Z]?\.[A-Z\d]{2,5}|[A-Z\d]{3,4}\.\d{3})$/;
 
 // These spare most words the tests below. Hours and points open no code.
 const OPENING = /^(?!\d\d?(?:\.0+)?$)|^0\d$/;
@@ -108,7 +108,11 @@ function isTwoWordCode(words: readonly Word[], at: number, place: Place): boolea
     return isLong(number) && !startsCell(second) && !/^(?:0..|100)$/.test(number);
   // A title in capitals, and then its hours, would look like a code with a short number.
   const isFollowed = isTitleWord(next) || next?.key === "" || /^\d\d?\.\d/.test(next?.key ?? "");
-  return isLong(number) || isFollowed || (place === "first" && number.length > 1);
+  return (
+    isLong(number) ||
+    (isFollowed && number !== "0" && (startsLine(subject) || !startsLine(next))) ||
+    (place === "first" && number.length > 1)
+  );
 }
 
 /** COMP SCI 300, COMP SCI300, E C E 252 */

@@ -15,9 +15,9 @@ export type Found<T> = (T & { length: number }) | null;
 export const tidyText = (text: string) =>
   text
     .replace(/\r\n?|[\v\f\x85\u2028\u2029]/g, "\n")
-    .replace(
-      /[\0-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u2060\ufeff\ud800-\udfff\ue000-\uf8ff]/gu,
-      "",
+    .replace(/[\0-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u2060\ufeff\ufffe\ue000-\uf8ff]/g, "")
+    .replace(/[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g, (pair) =>
+      pair.length === 2 ? pair : "",
     )
     .replace(/[^\S\n\t]/g, " ")
     .replace(/[\u2010-\u2015\u2212]/g, "-")
