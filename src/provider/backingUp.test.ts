@@ -3,6 +3,7 @@ import { onDisk, openStore } from "../../test/support/openStore";
 import { NOW, planOf } from "../../test/support/plans";
 import { deleteCourse } from "../domain/edits/courses";
 import { setHideTaken } from "../domain/edits/preferences";
+import { causeOf } from "../features/editing/causes";
 import { NEW_DEVICE } from "../interfaces/repository";
 import { isBackupDue, prepareBackup } from "./backingUp";
 import { ReadBackError } from "./errors";
@@ -47,6 +48,13 @@ test.each(["write", "read"] as const)("a failed %s stops the backup", async (ste
   const { store, files } = await openStore(JUNIOR);
   files.failing = step;
   await expect(prepareBackup(store)).rejects.toThrow(`Could not ${step}`);
+});
+
+test.each([
+  "java.io.IOException: write failed: ENOSPC (No space left on device)",
+  "The file couldn’t be saved because there isn’t enough space.",
+])("a backup that fails with “%s” is put down to full storage", (message) => {
+  expect(causeOf(new Error(message))).toMatch(/^This device's storage is full/);
 });
 
 test("a file that was silently cut short is caught, in the cache and in a folder", async () => {

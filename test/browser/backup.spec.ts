@@ -95,7 +95,7 @@ test("after two wrong restores and a restart, “Undo restore” works once, and
   async function goBack(now: string, next: string) {
     const name = `${EXPECTED[now].gpa} now, ${EXPECTED[next].gpa} after`;
     await expect(student.page.getByRole("group", { name })).toBeVisible();
-    await student.tap("Go back to this plan");
+    await student.doubleTap(student.button("Go back to this plan"));
     await student.expectFigures(EXPECTED[next]);
     await student.reopen();
     await student.goTo("Settings");
@@ -108,7 +108,7 @@ test("after two wrong restores and a restart, “Undo restore” works once, and
   await student.tap(/^Undo restore/);
   await goBack("exact-half", "retakes");
   await student.tap(/^Earlier plans/);
-  await student.tap(/4 groups, 9 semesters, 39 courses.*3\.64/);
+  await student.tap(/4\sgroups, 9\ssemesters, 39\scourses.*3\.64/);
   await goBack("retakes", "junior");
   await student.tap(/^Earlier plans/);
   await student.tap(new RegExp(EXPECTED["exact-half"].gpa));

@@ -47,7 +47,8 @@ export const safety: Legs = {
       `INSERT INTO keptPlans SELECT value, replacedAt + value * 9000000, 0, backupText
          FROM keptPlans AS kept, json_each('[3,4,5,6,7,8,9,10]') WHERE kept.id = 2 - value % 2;
        UPDATE keptPlans SET inBackup = 0;
-       UPDATE preferences SET lastBackupAt = NULL`,
+       UPDATE preferences SET lastBackupAt = NULL;
+       UPDATE device SET appearance = 'system'`,
     );
     await student.goTo("Settings");
     await student.tap(/^Earlier plans/);
@@ -56,7 +57,7 @@ export const safety: Legs = {
     await student.tap("Close");
     await student.pickFile("Restore", caseText("retakes"));
     const leaving = student.page.getByTestId("leaving-plan");
-    await expect(leaving).toContainText(/will be deleted.*12:00.*6 courses.*2\.40/s);
+    await expect(leaving).toContainText(/will be deleted.*12:00.*6\scourses.*2\.40/s);
     await student.button("Cancel").scrollIntoViewIfNeeded();
     await stop("restore-names-the-plan-that-goes");
     await student.tap("Cancel");
@@ -70,7 +71,8 @@ export const safety: Legs = {
       student.page,
       3,
       `UPDATE courses SET grade = 'J' WHERE id = 'c4';
-       UPDATE courses SET creditHours = 67 WHERE id = 'c7'`,
+       UPDATE courses SET creditHours = 67 WHERE id = 'c7';
+       UPDATE device SET appearance = 'system'`,
     );
     await student.tap("Mend my plan");
     await student.heading("Part of your plan is damaged").scrollIntoViewIfNeeded();

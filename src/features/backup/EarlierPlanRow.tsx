@@ -22,7 +22,9 @@ export async function summaryOf(keeper: PlanKeeper, entry: KeptEntry): Promise<K
   try {
     const { plan, damage } = await openKept(keeper, entry);
     const safety = entry.inBackup ? "inBackup" : "inNoBackup";
-    const detail = `${planContents(plan)}\n${t(`earlier.${damage.length > 0 ? "flawed" : safety}`)}`;
+    // The row is narrow, and a count must not wrap away from its noun.
+    const counts = planContents(plan).replace(/(\d) /g, "$1\u00a0");
+    const detail = `${counts}\n${t(`earlier.${damage.length > 0 ? "flawed" : safety}`)}`;
     return { entry, detail, gpa: figuresOf(plan).gpa };
   } catch (error) {
     if (error instanceof InvalidBackupError) return { entry, detail: t("earlier.unreadable") };

@@ -1,8 +1,11 @@
+import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { CauseCard } from "../../components/cards/CauseCard";
 import { CardSlice } from "../../components/rows/CardSlice";
 import { Row } from "../../components/rows/Row";
-import { ask } from "../../components/sheets/ask";
+import { present } from "../../components/sheets/present";
+import { Sheet } from "../../components/sheets/Sheet";
+import { AppText } from "../../components/text/AppText";
 import type { Damage } from "../../domain/backup/mendPlan";
 import type { KeptEntry } from "../../interfaces/repository";
 import { KEPT_PLANS, prepareReturn } from "../../provider/earlierPlans";
@@ -47,29 +50,34 @@ async function offerReturn(store: PlanStore, entry: KeptEntry, title: string) {
   });
 }
 
+const askWhich = (summaries: KeptSummary[]) =>
+  present<KeptEntry>((close) => (
+    <Sheet
+      title={t("earlier.title")}
+      onDismiss={() => close()}
+      footer={<Button look="second" label={t("common.close")} onPress={() => close()} />}
+    >
+      <AppText color="muted">{t("earlier.body", { most: KEPT_PLANS })}</AppText>
+      <Card testID="earlier-plans">
+        {summaries.map((summary, at) => (
+          <EarlierPlanRow
+            key={summary.entry.id}
+            summary={summary}
+            first={at === 0}
+            onPress={() => close(summary.entry)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  ));
+
 async function chooseEarlierPlan(store: PlanStore): Promise<void> {
   // One at a time, so that only one large plan is ever in memory.
   const summaries: KeptSummary[] = [];
   for (const entry of store.getState().kept) summaries.unshift(await summaryOf(store, entry));
 
   for (;;) {
-    const entry = await ask<KeptEntry>({
-      title: t("earlier.title"),
-      subject: (answer) => (
-        <Card testID="earlier-plans">
-          {summaries.map((summary, at) => (
-            <EarlierPlanRow
-              key={summary.entry.id}
-              summary={summary}
-              first={at === 0}
-              onPress={() => answer(summary.entry)}
-            />
-          ))}
-        </Card>
-      ),
-      body: t("earlier.body", { most: KEPT_PLANS }),
-      cancel: t("common.close"),
-    });
+    const entry = await askWhich(summaries);
     if (!entry || (await offerReturn(store, entry, t("earlier.goBack")))) return;
   }
 }

@@ -53,7 +53,7 @@ export const backup = {
     title: "Earlier plans",
     count_one: "1 plan is kept",
     count_other: "{{count}} plans are kept",
-    body: "Pennant keeps up to {{most}} replaced plans on this device. A new backup holds only your current plan.",
+    body: "Pennant keeps up to {{most}} replaced plans on this device. Tap one to compare it, or to go back.",
     dateAndTime: "MMM d, yyyy, h:mm\u00a0a",
     inBackup: "Also in a backup",
     inNoBackup: "Not in a backup",
