@@ -1,5 +1,4 @@
-import { Card } from "../../components/cards/Card";
-import { ChipCell, ChipGrid } from "../../components/chips/ChipGrid";
+import { ChipCell } from "../../components/chips/ChipGrid";
 import { ask } from "../../components/sheets/ask";
 import { AppText } from "../../components/text/AppText";
 import { setResult, type Result } from "../../domain/edits/courses";
@@ -8,7 +7,8 @@ import { STATUSES, type Course } from "../../domain/records";
 import type { PlanStore } from "../../provider/planStore";
 import { t } from "../../translations";
 import { runEdit } from "./runEdit";
-import { dotted, gradeCaption, gradeName } from "../wording/wording";
+import { GradeChoices } from "../gpa/GradeChoices";
+import { dotted, gradeName } from "../wording/wording";
 import { mayClearGrade } from "./mayClearGrade";
 
 interface Props {
@@ -18,43 +18,24 @@ interface Props {
 }
 
 function Results({ course, grades, onChoose }: Props) {
-  const choice = (result: Result) => ({
-    selected: result.status === course.status && result.grade === course.grade,
-    onPress: () => onChoose(result),
-  });
-  const graded = (hasPoints: boolean) =>
-    [...grades.values()]
-      .filter((grade) => hasPoints === (grade.thousandths !== null))
-      .map((grade) => (
-        <ChipCell
-          key={grade.letter}
-          {...choice({ status: "completed", grade: grade.letter })}
-          grade={grade}
-          caption={gradeCaption(grade)}
-          spoken={gradeName(grade.letter)}
-        />
-      ));
-  const ungraded = STATUSES.map((status) => (
-    <ChipCell
-      key={status}
-      {...choice({ status, grade: null })}
-      status={status}
-      caption={status === "completed" ? t("quickGrade.noGrade") : t(`status.${status}`)}
-    />
-  ));
-
   return (
     <>
       <AppText variant="strong">{dotted(course.title, course.code)}</AppText>
-      <Card className="p-2">
-        <ChipGrid cellWidth={100}>{graded(true)}</ChipGrid>
-      </Card>
-      <Card className="p-2">
-        <ChipGrid cellWidth={150}>
-          {graded(false)}
-          {ungraded}
-        </ChipGrid>
-      </Card>
+      <GradeChoices
+        grades={grades}
+        chosen={course.grade}
+        onChoose={(grade) => onChoose({ status: "completed", grade })}
+      >
+        {STATUSES.map((status) => (
+          <ChipCell
+            key={status}
+            status={status}
+            caption={status === "completed" ? t("quickGrade.noGrade") : t(`status.${status}`)}
+            selected={status === course.status && course.grade === null}
+            onPress={() => onChoose({ status, grade: null })}
+          />
+        ))}
+      </GradeChoices>
     </>
   );
 }
