@@ -12,6 +12,7 @@ import { deleteGroup, moveGroup } from "../domain/edits/groups";
 import { setHideTaken, setPreferences } from "../domain/edits/preferences";
 import { resetScale, saveLetter } from "../domain/edits/scale";
 import { deleteSemester } from "../domain/edits/semesters";
+import { settled } from "../domain/retakes/settled";
 import { computeStatistics } from "../domain/statistics/statistics";
 import { prepareReturn } from "./earlierPlans";
 import { RefusedError } from "./errors";
@@ -55,6 +56,8 @@ test("through random edits, undos and failed writes, the store equals SQLite and
   );
 });
 
+const raiseA = saveLetter({ letter: "A", points: 4.3 }, "e1");
+
 type Write = (store: PlanStore) => Promise<() => Promise<unknown>>;
 
 test.each<[string, Write]>([
@@ -62,18 +65,17 @@ test.each<[string, Write]>([
     "deleting a group with its courses": deleteGroup("major", "delete"),
     "moving a group's courses to Ungrouped": deleteGroup("major", "ungroup"),
     "deleting a semester": deleteSemester("f25"),
-    "deleting a retake": deleteCourse("c15"),
-    "saving a retake": saveCourse(courseDraft({ code: "MATH 152" }), undefined, true),
+    "deleting a retake": settled(deleteCourse("c15"), () => true),
+    "saving a retake": settled(saveCourse(courseDraft({ code: "MATH 152" })), () => true),
     "moving a course": moveCourse("c3", { groupId: "core", afterId: "c5" }),
     "moving a group": moveGroup("major", 2),
     "renaming a letter": saveLetter({ letter: "A+", points: 4.3 }, "e1"),
-    "resetting the scale": resetScale,
   }).map(([name, edit]): [string, Write] => [name, async (store) => () => store.edit(edit)]),
+  ["resetting the scale", (store) => store.edit(raiseA).then(() => () => store.edit(resetScale))],
   ["an undo", (store) => store.edit(deleteGroup("major", "delete"))],
   [
     "stamping a backup",
-    (store) =>
-      store.edit(resetScale).then(() => () => store.markBackedUp(store.getState().plan, 9)),
+    (store) => store.edit(raiseA).then(() => () => store.markBackedUp(store.getState().plan, 9)),
   ],
   ["a restore", async (store) => () => restore(store, casePlan("anderson-mechanical-engineering"))],
   [
