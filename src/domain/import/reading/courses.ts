@@ -74,9 +74,7 @@ export function coursesOf(
         known ?? (isTranscript && order !== null && order <= current ? "in_progress" : "planned"),
       isTransfer,
       groups,
-      points,
       isExcluded: isForgiven || flags.includes("excluded"),
-      isRepeat: flags.includes("repeat"),
       isOpenSlot:
         !code &&
         !grade &&

@@ -41,12 +41,8 @@ export interface ListedCourse extends ListedTerm {
   isTransfer: boolean;
   /** Names of the list's groups. More than one makes a shared course. */
   groups: string[];
-  /** The quality points printed beside it. */
-  points: number | null;
   /** A printed mark leaves it out of the GPA. */
   isExcluded: boolean;
-  /** A printed mark calls it one of several attempts. */
-  isRepeat: boolean;
   /** A place in a degree sheet that no course fills yet, such as "Free elective". */
   isOpenSlot: boolean;
   doubts: Doubt[];

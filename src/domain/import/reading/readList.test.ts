@@ -120,6 +120,12 @@ describe("a transcript", () => {
     expect(read(`BIO 101 Biology 3 A / ${totals}`).printedGpa).toEqual({ value, decimals });
   });
 
+  test("a page's header may cut into a row", () => {
+    const page = (number: number) => `Example College / Page ${number} of 2`;
+    const text = `${page(1)} / BIO 101 Biology A / 3.000 / ART 101 Art B / ${page(2)} / 4.000`;
+    expect(rows(text, "title", "hours", "grade")).toEqual(["Biology|3|A", "Art|4|B"]);
+  });
+
   test("the student's own letters are grades", () => {
     expect(show(read("LAW 101 Torts HD 6", ["HD"]).courses, "title", "grade")).toEqual([
       "Torts|HD",
@@ -135,6 +141,8 @@ describe("what is unsure is marked", () => {
     ["BIO 101 Biology 15 A", "15|hoursOutsideLimits"],
     ["BIO 101 Biology 0.00 F", "0|unsureHours"],
     ["BIO 101 Biology 3.0 2.0 4.0", "3|unsureHours"],
+    ["1. BIO 101 Biology / 2. ART 101 Art", "-|noHours"],
+    ["Fall 2019 / ART 101 Art 3 A LAW 201 Law 3 B / Spring 2020", "3|unsureTerm"],
     ["202409 BIO 101 Biology 3 A", "3|unsureTerm"],
     [`BIO 101 ${"Biology ".repeat(13)} 3 A`, "3|titleTooLong"],
     ["Fall 2023 / BIO 101 Biology 3 / Fall 2024 / ART 101 Art 3 A", "3|unsureGrade"],

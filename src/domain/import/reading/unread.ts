@@ -4,6 +4,8 @@ import { MENTION, PROSE, SUMMARY } from "./vocabulary";
 import { couldBeHours, type Token } from "./words/tokens";
 import { keysOf } from "./words/words";
 
+const LONGEST_TITLE = 8;
+
 const hasGradeByHours = (tokens: readonly Token[]) =>
   tokens.some(
     (token, at) =>
@@ -13,13 +15,18 @@ const hasGradeByHours = (tokens: readonly Token[]) =>
       tokens.slice(at - 1, at + 2).some(couldBeHours),
   );
 
-/** The lines that start with a code, or hold hours and a grade, and gave no row. */
+/** The lines that start or end with a code, or hold hours and a grade, and gave no row. */
 export function unreadIn(entries: readonly Entry[]): string[] {
   return entries.flatMap((entry) => {
     if (entry.kind === "row" || entry.isMention) return [];
     const { tokens } = entry;
     const first = tokens.find((token) => token.kind !== "filler" && token.kind !== "term");
-    if (!(first?.kind === "code" && /\D/.test(first.code)) && !hasGradeByHours(tokens)) return [];
+    const last =
+      tokens.length > LONGEST_TITLE || tokens.some(({ text }) => text.endsWith(":"))
+        ? undefined
+        : tokens.at(-1);
+    const hasCode = [first, last].some((token) => token?.kind === "code" && /\D/.test(token.code));
+    if (!hasCode && !hasGradeByHours(tokens)) return [];
     return [MENTION, SUMMARY, PROSE].some((words) => words.test(keysOf(tokens)))
       ? []
       : excerptOf(tokens);

@@ -3,7 +3,7 @@ import { shareOf } from "../counting";
 import { lineOf, rowsOf, type Entry, type Row } from "../entries";
 import { isMark } from "../marks";
 import { isHeader } from "../tables/columns";
-import { GROUP, INCOMING, LINKS, MENTION, OPEN_SLOT, PROSE } from "../vocabulary";
+import { GROUP, INCOMING, LINKS, MENTION, OPEN_SLOT, PROSE, SUMMARY } from "../vocabulary";
 import { only } from "../words/tokens";
 import { keysOf } from "../words/words";
 import { requiredHoursIn } from "./groupHeadings";
@@ -28,7 +28,11 @@ function isSentence({ tokens, title }: Row): boolean {
 
 function isCodedCourse(row: Row, { hasHours, isInMention }: Setting): boolean {
   if (row.isTabular || (row.grade && row.hours !== null)) return true;
-  if (isSentence(row)) return false;
+  if (
+    isSentence(row) ||
+    row.tokens.some(({ key, text }) => text.endsWith(":") && SUMMARY.test(key))
+  )
+    return false;
   if (row.hours !== null || only(row.tokens, "amount").some(({ value }) => Number.isNaN(value)))
     return true;
   // A student's number and name look like a code and its title.

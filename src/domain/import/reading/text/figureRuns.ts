@@ -100,7 +100,11 @@ export function continuesRow(tokens: readonly Token[], at: number, hasTabs: bool
   if (first?.kind === "code") return /^(?:or|and|&)$/.test(tokens[at - 1]?.key ?? "");
   if (LINKS.has(first?.key ?? "") || line.every(isFigure))
     return first?.kind !== "period" || line.length > 2;
-  if (line[1]?.kind === "code" || (line.length > 2 && isHeader(line))) return false;
+  const hasOwnCode = line.some(
+    (token, index) =>
+      token.kind === "code" && !LINKS.has(line[index - 1]?.key ?? "") && !/[()]/.test(token.text),
+  );
+  if (hasOwnCode || (line.length > 2 && isHeader(line))) return false;
   const keys = keysOf(line);
   if (first?.kind === "term" || SUMMARY.test(keys) || MENTION.test(keys)) return false;
   if (tokens[at - 1]?.kind === "code" || startsLine(tokens[at - 1])) return true;

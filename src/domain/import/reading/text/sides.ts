@@ -1,8 +1,10 @@
+import { shareOf } from "../counting";
 import { lineOf } from "../entries";
 import { termsHeadedBy } from "../outline/termHeadings";
 import type { PrintedTerm } from "../words/terms";
-import { couldBeHours, isTerm, type Token } from "../words/tokens";
+import { couldBeHours, isTerm, only, type Token } from "../words/tokens";
 import { Gap, splitBefore } from "../words/words";
+import type { Span } from "./spans";
 
 const onNewLine = (tokens: readonly Token[]) =>
   tokens.map((token, at) => (at === 0 ? { ...token, gap: Gap.line } : token));
@@ -52,4 +54,14 @@ export function stackTerms(lines: readonly Token[][]): Token[] {
   return splitBefore(lines, isHeading).flatMap((band) =>
     hasRow(band[0]) ? band.flat() : stack(band),
   );
+}
+
+/** Whether a page's two columns were copied line by line across both, which mixes their terms. */
+export function hasMixedColumns(spans: readonly Span[]): boolean {
+  const paired = shareOf(spans, (span) => span.side > 0 && span.figures.some(couldBeHours));
+  const dated = shareOf(
+    spans,
+    (span) => only([...span.lead, ...span.figures, ...span.trail], "term").length,
+  );
+  return dated <= 0.5 && paired > (dated > 0 ? 0 : 0.1);
 }

@@ -119,7 +119,13 @@ function isTwoWordCode(words: readonly Word[], at: number, place: Place): boolea
 function lengthWithSubjects(words: readonly Word[], at: number): number {
   for (let extra = 1; extra <= 2; extra++) {
     const [word, next, number] = words.slice(at + extra - 1, at + extra + 2);
-    if (!word || next?.gap !== Gap.space || !isSubject(word) || word.text.length > 7) break;
+    if (
+      !word ||
+      next?.gap !== Gap.space ||
+      !isSubject(word) ||
+      word.text.length > (isTitleWord(words[at + extra + 2]) && extra === 1 ? 7 : 5)
+    )
+      break;
     if (
       isThreeNumbers(words, at + extra + 1) ||
       FLAGS.has(word.key) ||

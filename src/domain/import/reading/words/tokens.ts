@@ -39,6 +39,7 @@ export const couldBeHours = (token: Token) =>
 export const isTerm = (token: Token | undefined) =>
   token?.kind === "term" || token?.kind === "period";
 
+const LIST_NUMBER = /^\d\d?[.)]$/;
 const FILLER =
   /^(?:[^a-z\d&\xc0-\u1fff\u3040-\ud7ff]*|n\/a|>[a-z]|(?:\d{1,4}[/.-]\w{1,3}[/.-]\d{2,4}-?){1,2})$/;
 
@@ -99,6 +100,8 @@ function meaningAt(
   }
   const code = codeAt(words, at, place);
   if (code && !(code.length === 2 && isYearOfTerm(words, at + 1))) return { kind: "code", ...code };
+  if (startsLine(words[at]) && LIST_NUMBER.test(words[at]?.text ?? ""))
+    return { kind: "filler", length: 1 };
   const amount = amountAt(words, at);
   if (amount) return { kind: "amount", ...amount };
   // "(WF)" after a title is one of the course's attributes.

@@ -15,10 +15,12 @@ export type Found<T> = (T & { length: number }) | null;
 export const tidyText = (text: string) =>
   text
     .replace(/\r\n?|[\v\f\x85\u2028\u2029]/g, "\n")
-    .replace(/[\0-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u2060\ufeff\ufffe\ue000-\uf8ff]/g, "")
+    .replace(/[\0-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u2060\ufeff\ue000-\uf8ff]/g, "")
     .replace(/[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g, (pair) =>
       pair.length === 2 ? pair : "",
     )
+    // What some PDF viewers give for a hyphen at a line's end
+    .replace(/\ufffe/g, "-\n")
     .replace(/[^\S\n\t]/g, " ")
     .replace(/[\u2010-\u2015\u2212]/g, "-")
     .replace(/[\ufb00-\ufb06\uff01-\uff5e]/g, (wide) => wide.normalize("NFKC"));
@@ -38,11 +40,14 @@ function gapOf(space: string): number {
   return /[\t|]/.test(space) ? Gap.tab : Gap.wide;
 }
 
-export function splitWords(text: string): Word[] {
-  // The slash between two codes is a word of its own.
-  const parts = `\n${text}`
+/** Parts "BIO 101/CHM 101", "HIS 110Western" and "RhetoricA 3.000". */
+const unglue = (text: string) =>
+  text
     .replace(/(\d{3}[A-Z]?)\/(?=[A-Z]{2,8} ?\d{3})/g, "$1 / ")
-    .split(/([\s|]+)/);
+    .replace(/\d{3}(?=[A-Z][a-z]{2})|[a-z]{3}(?=[A-F][+-]? \d\.\d)/g, "$& ");
+
+export function splitWords(text: string): Word[] {
+  const parts = unglue(`\n${text}`).split(/([\s|]+)/);
   const words: Word[] = [];
   for (let at = 2; at < parts.length; at += 2) {
     const word = parts[at];

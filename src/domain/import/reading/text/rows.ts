@@ -1,0 +1,60 @@
+import type { Row } from "../entries";
+import { couldBeHours, only, termIn, type Token } from "../words/tokens";
+import { startsCell, startsLine } from "../words/words";
+import { partTitle, readFigures } from "./figures";
+import type { Habits } from "./habits";
+import type { Span } from "./spans";
+import { titleOf } from "./titles";
+
+/** A grade, a term or a flag that has a cell to itself, apart from the row's other figures. */
+function strayCells({ lead, title, figures, trail, isTitleApart }: Span): Token[] {
+  const lacks = (token: Token) =>
+    token.kind === "amount"
+      ? couldBeHours(token) && !figures.some(couldBeHours)
+      : (isTitleApart && token.kind === "mark") || !figures.some(({ kind }) => kind === token.kind);
+  // A checklist has its grades in front.
+  const isChecklist = only(lead, "word").length === 0;
+  const cells = [title.slice(1), trail, lead].flatMap((part) =>
+    part.filter(
+      (token, at) =>
+        (startsCell(token) &&
+          !(startsLine(token) && token.kind === "flag" && part !== lead) &&
+          startsCell(
+            part[at + 1] ?? (title.includes(token) && !isTitleApart ? figures[0] : undefined),
+          )) ||
+        (part === lead && isChecklist && token.kind !== "amount"),
+    ),
+  );
+  const isOwn = (token: Token) => token.kind !== "term" || !lead.includes(token) || !isChecklist;
+  return cells.filter(
+    (token) =>
+      ["mark", "term", "flag", "amount"].includes(token.kind) &&
+      lacks(token) &&
+      isOwn(token) &&
+      !token.text.endsWith("."),
+  );
+}
+
+export function rowOf(span: Span, habits: Habits): Row {
+  const parted = span.isTitleApart ? span : partTitle(span, habits);
+  const strays = strayCells({ ...span, ...parted });
+  const figures = readFigures([...strays, ...parted.figures], habits);
+  const title = parted.title.filter(
+    (token, at) => !strays.includes(token) && (at > 0 || token.text !== habits.titlePrefix),
+  );
+  const ownTerm =
+    span.trail.length < 6 && span.side === 0 ? termIn(only(span.trail, "term")) : null;
+  if (habits.hasGrades && !figures.grade && /^[ABDFW]$/.test(title.at(-1)?.text ?? ""))
+    figures.doubts.push("unsureGrade");
+  return {
+    kind: "row",
+    code: span.code?.code ?? null,
+    title: titleOf(title),
+    ...figures,
+    when: figures.when ?? ownTerm,
+    groups: [],
+    tokens: [...(span.code ? [span.code] : []), ...span.title, ...span.figures],
+
+    isTabular: false,
+  };
+}
