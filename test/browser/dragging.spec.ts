@@ -154,10 +154,38 @@ test.describe("in a short plan", () => {
   });
 });
 
+test("courses that were typed on a fresh install drag after a scroll", async ({ student }) => {
+  await student.goTo("Plan");
+  for (const group of ["A", "B"]) {
+    await student.tap("Add group");
+    await student.field("Name").fill(`Group ${group}`);
+    await student.tap("Save");
+  }
+  for (const group of ["B", "A"]) {
+    await student.tap(`Add course to Group ${group}`);
+    for (const number of [1, 2, 3, 4, 5]) {
+      await expect(student.field("Title")).toHaveValue("");
+      await student.field("Title").fill(`${group}${number}`);
+      await student.tap(number < 5 ? "Save and add another" : "Save");
+    }
+  }
+  await student.row("A5").waitFor();
+  await rowsInView(student.planList());
+  await student.drag("A1", "A2");
+  await (await Finger.on(student.page)).slide({ x: 150, y: 600 }, 0, -400);
+  await student.drag("B4", "B2");
+  await student.expectRows([
+    "Group A",
+    ..."A2 A1 A3 A4 A5".split(" "),
+    "Group B",
+    ..."B1 B4 B2 B3 B5".split(" "),
+  ]);
+});
+
 test.describe("in a long plan", () => {
   test.beforeEach(async ({ student }) => {
     await student.restore(LONG, "Plan");
-    await student.row("Course 20").waitFor();
+    await student.row("Course 12").waitFor();
     await (await Finger.on(student.page)).slide({ x: 150, y: 680 }, 0, -480);
     expect(await scrollTop(student)).toBeGreaterThan(400);
   });

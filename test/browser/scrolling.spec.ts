@@ -1,4 +1,5 @@
 import type { Locator } from "@playwright/test";
+import { groupsOf } from "../../src/domain/membership";
 import { rowsInView } from "../support/listView";
 import { planOf } from "../support/plans";
 import { seededPlan } from "../support/seededPlan";
@@ -37,16 +38,17 @@ test("a long plan shows every course, with no blank stretch, after rows come and
   test.slow();
   const plan = seededPlan(120, 11);
   const list = student.planList();
+  // A shared course has a row in each of its groups.
+  const rowCount = (hidden: boolean) =>
+    plan.courses.filter(({ status }) => !hidden || status !== "completed").flatMap(groupsOf).length;
   await student.restore(plan, "Plan");
-  expect(await coursesSeen(list, 1)).toBe(120);
+  expect(await coursesSeen(list, 1)).toBe(rowCount(false));
 
   for (const hidden of [true, false]) {
     await student.toggle("Hide taken courses").tap();
     await expect(student.toggle("Hide taken courses")).toBeChecked({ checked: hidden });
     await coursesSeen(list, -1);
-    expect(await coursesSeen(list, 1)).toBe(
-      plan.courses.filter(({ status }) => !hidden || status !== "completed").length,
-    );
+    expect(await coursesSeen(list, 1)).toBe(rowCount(hidden));
   }
 });
 

@@ -134,3 +134,26 @@ test("a course changes semester by a drop, and by a screen reader's action", asy
   await screen.findByText("Change undone");
   expect(await stored("Civics")).toMatchObject({ semesterId: "s2" });
 });
+
+test("an edit redraws only the rows that it changes", async () => {
+  await launch(PLAN);
+  await goTo("Plan");
+  // A row makes its actions anew each time that it is drawn.
+  const actions = () =>
+    Promise.all(
+      ["Art", "Core", "Biology", "Major"].map(
+        async (name) => (await rowsOf(name))[0].props.accessibilityActions,
+      ),
+    );
+  const before = await actions();
+  await tap(/^Grade Art/);
+  await tap("A");
+  await screen.findByText("Art graded A");
+  await wait(1000);
+  expect((await actions()).map((now, at) => now !== before[at])).toEqual([
+    true,
+    true,
+    false,
+    false,
+  ]);
+});

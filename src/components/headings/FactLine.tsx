@@ -8,6 +8,8 @@ export interface Fact {
   stress?: ColorName;
 }
 
+const withNumberJoined = (text: string) => text.replace(/^([\d.]+) /, "$1\u00a0");
+
 /** A heading's second line: short facts with dots between them. */
 export function FactLine({ facts }: { facts: Fact[] }) {
   return (
@@ -17,10 +19,10 @@ export function FactLine({ facts }: { facts: Fact[] }) {
           {at > 0 && "\u00a0· "}
           {stress ? (
             <AppText variant="label" color={stress}>
-              {text}
+              {withNumberJoined(text)}
             </AppText>
           ) : (
-            text
+            withNumberJoined(text)
           )}
         </Fragment>
       ))}
