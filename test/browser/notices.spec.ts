@@ -3,7 +3,7 @@ import { planOf } from "../support/plans";
 import type { Student } from "../support/Student";
 import { expect, test } from "./fixtures";
 
-const TITLE = "Ethics, Law and Society in the Modern World of Work";
+const TITLE = "Entrepreneurship and Society in the Modern World";
 const PLAN = planOf({ groups: [{ name: "Core" }], courses: [{ title: TITLE, groupId: "g1" }] });
 
 async function gradeByChip(student: Student) {
@@ -47,7 +47,7 @@ for (const size of [100, 200]) {
   test(`a notice covers no last row or field with text at ${size}%`, async ({ student }) => {
     const { page } = student;
     async function expectClear(part: Locator) {
-      const gap = async () => (await student.notice().boundingBox())!.y - (await footOfPage(part));
+      const gap = async () => (await student.notice().locator("> *").boundingBox())!.y - (await footOfPage(part));
       await expect.poll(gap).toBeGreaterThanOrEqual(0);
     }
     await page.setViewportSize({ width: 320, height: 640 });
@@ -56,6 +56,7 @@ for (const size of [100, 200]) {
     await student.reopen();
 
     await gradeByChip(student);
+    await expect(student.button("Dismiss")).toBeInViewport({ ratio: 1 });
     await expectClear(student.row(TITLE));
     await student.goTo("Me");
     await expectClear(page.getByTestId("stat-gpa"));
