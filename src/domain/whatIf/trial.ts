@@ -6,6 +6,14 @@ import type { Plan } from "../records";
 import { settled } from "../retakes/settled";
 import { excludeOldGrades } from "./replacing";
 
+/** The tried letters that still apply. An Undo can complete or remove a course, or change the scale. */
+export function stillTried(plan: Plan, letters: ReadonlyMap<string, string>) {
+  const grades = gradeTable(plan.scale);
+  const unfinished = plan.courses.filter(({ status }) => status !== "completed");
+  const ids = new Set(unfinished.map(({ id }) => id));
+  return new Map([...letters].filter(([id, letter]) => ids.has(id) && grades.has(letter)));
+}
+
 /**
  * A copy of the plan with `letters` entered, by course id. Each retake in `replacing` replaces its
  * old grade, once it has a letter of the scale.

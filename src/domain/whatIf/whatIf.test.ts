@@ -12,7 +12,7 @@ import { computeStatistics } from "../statistics/statistics";
 import { answerGoal, formatBesideGoal, scaleTop, steppedGoal, verdictOn } from "./goal";
 import { replaceableAttempts } from "./replacing";
 import { stretchesOf } from "./stretches";
-import { withTriedGrades } from "./trial";
+import { stillTried, withTriedGrades } from "./trial";
 
 const stretches = (plan: Plan, ...replacing: string[]) =>
   stretchesOf(plan, computeStatistics(plan), new Set(replacing));
@@ -166,6 +166,12 @@ describe("a goal's answers", () => {
 describe("tried grades", () => {
   test("a 3-hour A, with a 3-hour course tried as A-, shows 3.84", () => {
     expect(triedGpa(planOf({ courses: [{ grade: "A" }, UNDERWAY] }), { c2: "A-" })).toBe("3.84");
+  });
+
+  test("one lapses once its course is completed or gone, or its letter has left the scale", () => {
+    const plan = planOf({ courses: [{ grade: "A" }, UNDERWAY, UNDERWAY] });
+    const letters = new Map(Object.entries({ c1: "F", c2: "B", c3: "AB", gone: "C" }));
+    expect([...stillTried(plan, letters)]).toEqual([["c2", "B"]]);
   });
 
   test("they give the GPA that entering them does, and leave the plan as it was", () => {

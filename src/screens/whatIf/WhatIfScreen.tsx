@@ -23,7 +23,7 @@ export function WhatIfScreen({ navigation }: ScreenProps<"WhatIf">) {
   const plan = usePlan((state) => state.plan);
   const statistics = usePlan((state) => state.statistics);
   const grades = gradeTable(plan.scale);
-  const { letters, replacing, actions } = useTrial(grades);
+  const { letters, replacing, actions } = useTrial(plan);
 
   const rows = useMemo(() => trialRows(plan), [plan]);
   const oldAttempts = useMemo(() => replaceableAttempts(plan), [plan]);

@@ -1,16 +1,19 @@
 import { useMemo, useState } from "react";
-import type { GradeTable } from "../../domain/grades";
-import type { Course } from "../../domain/records";
+import { gradeTable } from "../../domain/grades";
+import type { Course, Plan } from "../../domain/records";
+import { stillTried } from "../../domain/whatIf/trial";
 import { askForTriedGrade } from "./askForTriedGrade";
 
 /** What the student is trying. It lives and dies with the screen. */
-export function useTrial(grades: GradeTable) {
-  const [letters, setLetters] = useState<ReadonlyMap<string, string>>(new Map());
+export function useTrial(plan: Plan) {
+  const grades = gradeTable(plan.scale);
+  const [chosen, setChosen] = useState<ReadonlyMap<string, string>>(new Map());
   const [replacing, setReplacing] = useState<ReadonlySet<string>>(new Set());
+  const letters = useMemo(() => stillTried(plan, chosen), [plan, chosen]);
 
   const actions = useMemo(() => {
     const setLetter = (courses: readonly Course[], letter: string | null) =>
-      setLetters((before) => {
+      setChosen((before) => {
         const next = new Map(before);
         for (const { id } of courses) {
           if (letter === null) next.delete(id);
