@@ -47,7 +47,8 @@ for (const size of [100, 200]) {
   test(`a notice covers no last row or field with text at ${size}%`, async ({ student }) => {
     const { page } = student;
     async function expectClear(part: Locator) {
-      const gap = async () => (await student.notice().locator("> *").boundingBox())!.y - (await footOfPage(part));
+      const gap = async () =>
+        (await student.notice().locator("> *").boundingBox())!.y - (await footOfPage(part));
       await expect.poll(gap).toBeGreaterThanOrEqual(0);
     }
     await page.setViewportSize({ width: 320, height: 640 });

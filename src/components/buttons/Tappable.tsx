@@ -15,6 +15,8 @@ interface Props extends ComponentProps<typeof Pressable> {
  */
 export function Tappable({ onPress, repeats, ...rest }: Props) {
   function press(event: GestureResponderEvent) {
+    // A press by keyboard or screen reader has no place. A browser's Enter has no native event either.
+    if (!event.nativeEvent?.pageX) return onPress?.(event);
     const { pageX, pageY } = event.nativeEvent;
     const tap = { pageX, pageY, timeStamp: event.timeStamp };
     if (isSecondTap(tap)) return;

@@ -1,5 +1,5 @@
 /** Where a finger lifted, and when by the event's own clock, which a busy thread doesn't delay. */
-export interface Tap {
+interface Tap {
   pageX: number;
   pageY: number;
   timeStamp: number;
@@ -11,8 +11,7 @@ export const DOUBLE_TAP = { ms: 500, points: 32 };
 let firstTap: Tap | undefined;
 
 export function noteFirstTap(tap: Tap): void {
-  // A press by keyboard or screen reader has no place.
-  firstTap = tap.pageX ? tap : undefined;
+  firstTap = tap;
 }
 
 export const isSecondTap = ({ pageX, pageY, timeStamp }: Tap) =>
