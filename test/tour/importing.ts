@@ -24,6 +24,8 @@ export const importing: Legs = {
     await student.goTo("Plan");
     await review(student, NEXT_TRANSCRIPT);
     await stop("review-next-term");
+    await student.button(/^Edit Calculus I/).scrollIntoViewIfNeeded();
+    await stop("review-changed-grade");
     await student.tap("Import 4 courses");
     await student.goTo("Plan");
     await review(student, DEGREE_SHEET);

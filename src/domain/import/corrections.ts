@@ -11,7 +11,7 @@ export const correctionForm = z
   .object({
     title,
     code,
-    hours: creditHours,
+    creditHours,
     term: z.nullable(z.enum(TERMS)),
     year: typed(z.nullable(semesterFields.year)),
     status: z.enum(STATUSES),
@@ -32,6 +32,7 @@ export type Correction = z.output<typeof correctionForm>;
 export const corrected = (listed: ListedCourse, correction: Correction): ListedCourse => ({
   ...listed,
   ...correction,
+  hours: correction.creditHours,
   ordinal: correction.term === null ? listed.ordinal : null,
   doubts: [],
 });

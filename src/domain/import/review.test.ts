@@ -56,7 +56,7 @@ test("a row without hours, and a line that wasn't read, come in once they are co
 
   const typed = (title: string) =>
     correctionForm.parse({
-      ...{ title, code: "", hours: "1,5", term: "fall", year: "2025" },
+      ...{ title, code: "", creditHours: "1,5", term: "fall", year: "2025" },
       ...{ status: "completed", grade: "B", isTransfer: false, isExcluded: false },
     });
   const corrections = { 4: typed("Thesis"), 6: typed("Pottery") };

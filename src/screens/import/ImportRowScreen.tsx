@@ -9,11 +9,12 @@ import { gradeSpeller, gradeTable } from "../../domain/grades";
 import { correctionForm } from "../../domain/import/corrections";
 import { scaleWith } from "../../domain/import/review";
 import { STATUSES, TERMS } from "../../domain/records";
+import { CourseTexts } from "../../features/forms/CourseTexts";
 import { FormScreen } from "../../features/forms/FormScreen";
 import { FormText } from "../../features/forms/FormText";
 import { gradeOption } from "../../features/forms/gradeOption";
 import { Preview } from "../../features/forms/Preview";
-import { HOURS_STEPPING, yearStepping } from "../../features/forms/steppings";
+import { yearStepping } from "../../features/forms/steppings";
 import { useChoice } from "../../features/forms/useChoice";
 import { useRecordForm } from "../../features/forms/useRecordForm";
 import { usePlanStore } from "../../provider/usePlan";
@@ -34,7 +35,7 @@ export function ImportRowScreen({ route, navigation }: ScreenProps<"ImportRow">)
     initial: {
       title: listed.title ?? listed.code ?? "",
       code: listed.code ?? "",
-      hours: String(listed.hours ?? ""),
+      creditHours: String(listed.hours ?? ""),
       term: listed.year === null ? null : listed.term,
       year: String(listed.year ?? ""),
       status: listed.status,
@@ -81,24 +82,7 @@ export function ImportRowScreen({ route, navigation }: ScreenProps<"ImportRow">)
           </AppText>
         ))}
       </Preview>
-      <FormText of={fields} name="title" label={t("course.title")} next="code" />
-      <SideBySide>
-        <FormText
-          of={fields}
-          name="code"
-          label={t("course.code")}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          next="hours"
-        />
-        <FormText
-          of={fields}
-          name="hours"
-          label={t("course.hours")}
-          enterKeyHint="done"
-          stepping={HOURS_STEPPING}
-        />
-      </SideBySide>
+      <CourseTexts of={fields} />
       <Picker
         label={t("course.grade")}
         options={results}

@@ -27,7 +27,9 @@ export function ChoiceRow({ title, detail, answer, onPress }: Props) {
       onPress={onPress}
       className="min-h-row flex-row flex-wrap items-center gap-x-3 gap-y-1 px-gutter py-2 active:bg-tint"
     >
-      <RowText title={title} detail={detail} />
+      <View className={`flex-row ${beside ? "flex-1" : "w-full"}`}>
+        <RowText title={title} detail={detail} />
+      </View>
       <View
         className={`min-h-touch flex-row items-center rounded-field py-1 pl-3.5 pr-2 ${beside ? "w-1/2" : "w-full"} ${answer ? "border border-steel" : "border-2 border-accent"}`}
       >

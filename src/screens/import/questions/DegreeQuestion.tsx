@@ -54,7 +54,9 @@ export function DegreeQuestion({ plan, list, answers, review, answer }: Reviewin
   if (given === null && answers.degreeHours === undefined) {
     return (
       <View className="min-h-row flex-row flex-wrap items-center gap-x-3 gap-y-1 px-gutter py-2">
-        <RowText title={t("degreeQuestion.row")} detail={t("degreeQuestion.detail")} />
+        <View className={`flex-row ${beside ? "flex-1" : "w-full"}`}>
+          <RowText title={t("degreeQuestion.row")} detail={t("degreeQuestion.detail")} />
+        </View>
         <View className={`flex-row gap-2 ${beside ? "" : "w-full"}`}>
           <Suggestion
             label={String(USUAL_HOURS)}

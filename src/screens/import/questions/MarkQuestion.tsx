@@ -1,3 +1,4 @@
+import { Button } from "../../../components/buttons/Button";
 import { Card } from "../../../components/cards/Card";
 import { ChipCell, ChipGrid } from "../../../components/chips/ChipGrid";
 import type { GradeChipProps } from "../../../components/chips/GradeChip";
@@ -105,14 +106,21 @@ export function MarkQuestion({ mark, list, review, answer }: Reviewing & { mark:
   const { scale } = review;
 
   async function change() {
-    const toScale = { label: t("markQuestion.add", { mark: printed }), value: "add" } as const;
     const chosen = await ask<MarkAnswer | "add">({
       title: t("markQuestion.title", { mark: printed }),
-      subject: (choose) => <Meanings mark={mark} grades={gradeTable(scale)} onChoose={choose} />,
-      choices: [
-        ...(canJoinScale(mark) ? [{ ...toScale, look: "gold" } as const] : []),
-        { label: t("markQuestion.leaveOut"), value: { kind: "leftOut" }, look: "second" },
-      ],
+      subject: (choose) => (
+        <>
+          {canJoinScale(mark) && (
+            <Button
+              label={t("markQuestion.add", { mark: printed })}
+              look={mark.answer.kind === "unknown" ? "gold" : "second"}
+              onPress={() => choose("add")}
+            />
+          )}
+          <Meanings mark={mark} grades={gradeTable(scale)} onChoose={choose} />
+        </>
+      ),
+      choices: [{ label: t("markQuestion.leaveOut"), value: { kind: "leftOut" }, look: "second" }],
     });
     const meaning =
       chosen === "add"
