@@ -72,6 +72,12 @@ describe("a transcript", () => {
     ]);
   });
 
+  test("transfer credit inside a term ends with its total", () => {
+    const text = `Fall 2024 / Major: Biology / Test Credits / MATH 221 Calculus 5.000 T / Transfer Totals: 5.000 /
+      CHEM 103 Chemistry 4.000 C`;
+    expect(rows(text, "year", "isTransfer")).toEqual(["2024|true", "2024|false"]);
+  });
+
   test("the second letter is the class average, and a year-long course is listed once", () => {
     const text = `2023 Fall / ANT100Y1 Anthropology 1.00 IPR / GGR101H1 Maps 0.50 81 A- C+ /
       2024 Winter / ANT100Y1 Anthropology 1.00 74 B A-`;
@@ -114,6 +120,7 @@ describe("a transcript", () => {
 
   test.each([
     ["Cum GPA 4.000 / Term GPA 3.000 / Cum GPA 3.500 / Transfer Cum GPA 2.000", 3.5, 3],
+    ["Total Institution: 69 215.01 3.11 / Overall: 200 570.01 2.85", 3.11, 2],
     ["Overall: / 48.000 / 48.000 / 164.50 / 3.42", 3.42, 2],
     ["Cumulative GPA: 3.10 / A cumulative GPA of 2.00 is required", 3.1, 2],
   ])("%s gives the printed GPA", (totals, value, decimals) => {

@@ -123,6 +123,7 @@ export const SECTIONS = {
 export const PAGE_MARK = anywhere("page \\d+, https?, continued on");
 export const SUMMARY = anywhere(`(?:sub)?totals?, [a-z]?gpa, qpa, g.p.a, cum, cumulative, overall,
   average, attempt(?:ed)?, earned, ehrs, standing, page, dean's, applied:`);
+export const TRANSFER_SUMMARY = anywhere("transfer (?:\\w+ )?totals?");
 export const TERM_SUMMARY = beginning("(?:term|semester) (?:gpa|totals?)");
 /** Found in sentences, and not in headings. */
 export const PROSE = anywhere(
@@ -131,6 +132,7 @@ export const PROSE = anywhere(
 export const CUMULATIVE = anywhere(
   "cum, cumul, cumulative, overall, cgpa, career, institution(?:al)?",
 );
+export const WITHOUT_TRANSFER = whole("institution(?:al)?");
 export const GPA = anywhere("c?gpa, qpa, g.p.a, average");
 export const OTHER_GPA = anywhere(`transfer, trans, major, combined, comb, minimum, min, least,
   required, requires?, maintain, must, goal, target`);

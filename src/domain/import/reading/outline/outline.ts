@@ -2,7 +2,14 @@ import { LIMITS } from "../../../limits";
 import { rowsOf, type Entry, type Line, type Row } from "../entries";
 import type { ListedTerm } from "../listedCourses";
 import { isHeader } from "../tables/columns";
-import { DEGREE, EXCLUSION, OUTSIDE_GPA, REPEAT_REMARK, TRANSFER_REMARK } from "../vocabulary";
+import {
+  DEGREE,
+  EXCLUSION,
+  OUTSIDE_GPA,
+  REPEAT_REMARK,
+  TRANSFER_REMARK,
+  TRANSFER_SUMMARY,
+} from "../vocabulary";
 import type { PrintedTerm } from "../words/terms";
 import { only, type Flag } from "../words/tokens";
 import { cutTo, keysOf } from "../words/words";
@@ -119,7 +126,8 @@ export function outlineOf(entries: readonly Entry[]): Outline {
   function startSection(next: Section, line: Line, at: number) {
     // "In progress" below a requirement's name is its verdict.
     if (group?.sign === "verdict" && isPartEmpty && only(line.tokens, "word").length === 0) return;
-    const isInTerm = posts[at]?.isInsideTerm || posts[at - 1]?.term;
+    const isTermEmpty = outline.rows.at(-1)?.placed !== term?.placed && !posts[at]?.isOwnAhead;
+    const isInTerm = posts[at]?.isInsideTerm || posts[at - 1]?.term || isTermEmpty;
     if (next !== section && [next, section].includes("transfer") && !isInTerm) term = undefined;
     [section, group, termAtSection] = [next, null, term?.placed ?? NO_TERM];
     startPart();
@@ -127,6 +135,9 @@ export function outlineOf(entries: readonly Entry[]): Outline {
 
   function readLine(line: Line, post: Signpost, at: number) {
     const remark = remarkIn(line);
+    const isLastTotal =
+      TRANSFER_SUMMARY.test(keysOf(line.tokens)) ||
+      (post.isInsideTerm && !posts[at + 1]?.isInsideTerm);
     if (post.term) {
       term = place(post.term);
       if (!isTermPerRow && group?.sign !== "verdict") group = null;
@@ -134,13 +145,7 @@ export function outlineOf(entries: readonly Entry[]): Outline {
       const isBelowRow = rowsOf(entries.slice(Math.max(0, at - 2), at)).length > 0;
       if (isBelowRow) outline.rows.at(-1)?.flags.push(...remark);
     } else if (post.section) startSection(post.section, line, at);
-    else if (
-      section === "transfer" &&
-      !post.isOwnAhead &&
-      post.isInsideTerm &&
-      !posts[at + 1]?.isInsideTerm
-    )
-      section = "own";
+    else if (section === "transfer" && !post.isOwnAhead && isLastTotal) section = "own";
     else readGroupLine(line, at);
   }
 

@@ -1,6 +1,6 @@
 import type { Entry } from "../entries";
 import type { PrintedGpa } from "../listedCourses";
-import { CUMULATIVE, GPA, OTHER_GPA } from "../vocabulary";
+import { CUMULATIVE, GPA, OTHER_GPA, WITHOUT_TRANSFER } from "../vocabulary";
 import { only, type Token, type TokenOf } from "../words/tokens";
 import { keysOf, startsLine } from "../words/words";
 
@@ -59,9 +59,15 @@ function gpaAfter(tokens: readonly Token[], at: number) {
 /** The cumulative GPAs that a text prints, in its order. */
 export function printedGpas(entries: readonly Entry[]): PrintedGpa[] {
   const tokens = entries.flatMap((entry) => (entry.kind === "line" ? entry.tokens : []));
-  return tokens.flatMap((token, at) => {
+  const found = tokens.flatMap((token, at) => {
     const gpa =
       token.kind === "word" && CUMULATIVE.test(token.key) ? gpaAfter(tokens, at) : undefined;
-    return gpa && gpa.value > 0 ? { value: gpa.value, decimals: gpa.decimals } : [];
+    return gpa && gpa.value > 0 ? { gpa, label: token.key } : [];
   });
+  // Beside the school's own, the overall one counts transfer grades, which an import leaves out.
+  const own = found.filter(({ label }) => WITHOUT_TRANSFER.test(label));
+  return (own.length > 0 ? own : found).map(({ gpa: { value, decimals } }) => ({
+    value,
+    decimals,
+  }));
 }

@@ -162,7 +162,14 @@ export function readFigures(all: readonly Token[], habits: Habits): Figures {
   const amounts = only(figures, "amount").filter(
     (amount) => amount !== graded && !isYear(amount.value),
   );
-  const { hours, points, isSure } = pickHours(amounts, grade, habits);
+  // A campus's number or a class's, beside hours that have decimals
+  const from = habits.haveHoursDecimals ? amounts.findIndex((amount) => amount.decimals > 0) : 0;
+  const isStray = from > 0 && (amounts[from]?.decimals ?? 0) > 1 && !grade;
+  const { hours, points, isSure } = pickHours(
+    isStray ? amounts.slice(from) : amounts,
+    grade,
+    habits,
+  );
 
   const doubts: Doubt[] = isSure ? [] : ["unsureHours"];
   const couldBeTitle = grade === "I" && graded === figures[0] && !startsCell(graded);
