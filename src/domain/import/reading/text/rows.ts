@@ -1,9 +1,10 @@
 import type { Row } from "../entries";
 import { couldBeHours, only, termIn, type Token } from "../words/tokens";
 import { startsCell, startsLine } from "../words/words";
-import { partTitle, readFigures } from "./figures";
+import { readFigures } from "./figures";
 import type { Habits } from "./habits";
 import type { Span } from "./spans";
+import { partTitle } from "./titleEnd";
 import { titleOf } from "./titles";
 
 /** A grade, a term or a flag that has a cell to itself, apart from the row's other figures. */
