@@ -1,13 +1,12 @@
 import { useEffect, useState } from "react";
 import { Button } from "../../components/buttons/Button";
-import { SideBySide } from "../../components/layout/SideBySide";
 import { courseAfter, NEW_COURSE } from "../../domain/newCourse";
 import type { CourseDraft } from "../../domain/records";
 import { courseForm } from "../../domain/validation/forms";
 import { askToDeleteCourse } from "../../features/editing/deleting";
+import { CourseTexts } from "../../features/forms/CourseTexts";
 import { FormScreen } from "../../features/forms/FormScreen";
 import { FormText } from "../../features/forms/FormText";
-import { HOURS_STEPPING } from "../../features/forms/steppings";
 import { useChoice } from "../../features/forms/useChoice";
 import { useRecordForm } from "../../features/forms/useRecordForm";
 import { useStoredRecord } from "../../features/forms/useStoredRecord";
@@ -74,31 +73,7 @@ export function CourseEditScreen({ route, navigation }: ScreenProps<"CourseEdit"
       onSaveAndAdd={retake ? undefined : onSaveAndAdd}
       onDelete={stored && (async () => (await askToDeleteCourse(store, stored)) && finish())}
     >
-      <FormText
-        of={fields}
-        name="title"
-        label={t("course.title")}
-        autoFocus={!stored && !retake}
-        autoCapitalize="words"
-        next="code"
-      />
-      <SideBySide>
-        <FormText
-          of={fields}
-          name="code"
-          label={t("course.code")}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          next="creditHours"
-        />
-        <FormText
-          of={fields}
-          name="creditHours"
-          label={t("course.hours")}
-          enterKeyHint="done"
-          stepping={HOURS_STEPPING}
-        />
-      </SideBySide>
+      <CourseTexts of={fields} autoFocus={!stored && !retake} />
       <PlacePickers form={form} proposed={retake?.proposedSemester} />
       <OtherGroups form={form} />
       <ResultPickers form={form} />
