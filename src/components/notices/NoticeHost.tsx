@@ -29,7 +29,12 @@ const NoticeBar = memo(function NoticeBar({ text, onUndo }: Notice) {
     <Animated.View style={rising}>
       <View className="min-h-control flex-row items-center gap-2 rounded-button border-2 border-shade bg-deep pl-3 pr-1">
         <Icon name="check-circle" color="gold" size={20} />
-        <FittedText color="white" most={MOST_TEXT} numberOfLines={3} className="my-2 min-w-0 flex-1">
+        <FittedText
+          color="white"
+          most={MOST_TEXT}
+          numberOfLines={3}
+          className="my-2 min-w-0 flex-1"
+        >
           {text}
         </FittedText>
         {onUndo && (
