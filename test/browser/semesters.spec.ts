@@ -27,7 +27,7 @@ test("Semesters opens at Now, under a chart that speaks, scrolls and leads to ea
   await student.tap("Go to Unassigned, 3 hours");
   await expect(student.row("Unassigned")).toBeInViewport({ ratio: 1 });
   const finger = await Finger.on(student.page);
-  await finger.slide(await middleOf(student.page.getByTestId("load-chart")), 150, 0);
+  await finger.slide(await middleOf(student.page.getByTestId("load-chart")), 180, 0);
   await expect(student.button(/^Go to Summer 2024/)).toBeInViewport({ ratio: 1 });
   await student.tap("Go to Fall 2024, 15 hours");
   await expectAtTop(student, "Fall 2024");

@@ -71,6 +71,12 @@ const Bar = memo(function Bar(props: BarProps) {
   );
 });
 
+/** Where they don't all fit, half a bar at the edge shows that there are more. */
+function barWidth(room: number, count: number, least: number): number {
+  if (count * least <= room) return room / count;
+  return (room + EDGE) / (Math.floor((room + EDGE) / least - 0.5) + 0.5);
+}
+
 interface Props<Load> {
   bars: Load[];
   wordsOf: (bar: Load) => Words;
@@ -83,7 +89,7 @@ export function LoadChart<Load extends LoadBar>({ bars, wordsOf, summary, onPres
   const list = useRef<FlatList<Load>>(null);
   const room = useColumnWidth() - 2 * EDGE;
   const textScale = Math.max(1, Math.min(useTextScale(), MOST_TEXT));
-  const width = Math.max(SIZES.touch * textScale, room / bars.length);
+  const width = barWidth(room, bars.length, SIZES.touch * textScale);
   // A whole degree that is still unassigned must not flatten the terms.
   const most = Math.max(1, ...bars.map(({ id, halfHours }) => (id === null ? 0 : halfHours)));
   const heightOf = ({ halfHours }: LoadBar) =>
