@@ -35,6 +35,8 @@ test.each<[string, Partial<Course>, Partial<Course>, boolean]>([
   ["the semesters differ", { semesterId: "s1" }, { semesterId: "s2" }, false],
   ["the grades differ", { grade: "A" }, { grade: "B" }, false],
   ["the stored grade is poor", { grade: "D" }, {}, false],
+  ["a weak pass is typed in another group", { grade: "C+" }, { groupId: "g2" }, true],
+  ["an F is typed in another group", { grade: "F" }, { groupId: "g2" }, false],
   ["there is no code", { code: null }, { code: null }, false],
 ])("offering “It's the same course” when %s", (_, stored, typed, offers) => {
   const plan = planOf({ semesters: [{}, {}], courses: [{ code: "ECS 3390", ...stored }] });
@@ -48,8 +50,14 @@ test("the same course takes what was typed and the group, and loses nothing", ()
     semesters: [{}],
     courses: [{ ...stored, notes: "Online" }],
   });
-  const typed = courseDraft({ title: "Rhet", groupId: "g2", grade: "B", notes: "Ask Ana" });
-  expect(edited(plan, fillInCourse("c1", typed)).courses).toMatchObject([
+  const typed = courseDraft({
+    title: "Rhet",
+    creditHours: 5,
+    groupId: "g2",
+    grade: "B",
+    notes: "Ask Ana",
+  });
+  expect(edited(plan, fillInCourse("c1", typed, 5)).courses).toMatchObject([
     { ...stored, alsoGroupIds: ["g2"], status: "completed", grade: "B", notes: "Online\nAsk Ana" },
   ]);
 });

@@ -2,7 +2,8 @@ import { AWKWARD_TEXTS } from "../../../test/support/arbitraries";
 import { imported, reviewing } from "../../../test/support/importing";
 import { onDisk, openStore } from "../../../test/support/openStore";
 import { DEGREE_SHEET, TRANSCRIPT } from "../../../test/support/pastedTexts";
-import { attempt, backupOf, planOf } from "../../../test/support/plans";
+import { attempt, backupOf, edited, planOf } from "../../../test/support/plans";
+import { saveGroup } from "../edits/groups";
 import type { Course, Plan } from "../records";
 import { formatGpa } from "../statistics/figures";
 import { computeStatistics } from "../statistics/statistics";
@@ -245,4 +246,59 @@ test("pasted text stays text", async () => {
   const { review } = reviewing(EMPTY, ["Code,Title,Credits,Grade", ...rows].join("\n"));
   await store.edit(importCourses(review.incoming));
   expect((await onDisk()).plan.courses.map(({ title }) => title)).toEqual(titles);
+});
+
+describe("a paste onto what is stored", () => {
+  test("an earlier W doesn't take the place of its retake in progress", () => {
+    const plan = imported(
+      withBiology({ status: "in_progress", semesterId: "s2" }),
+      "Fall 2024 / BIO 101 Biology 3 W",
+    );
+    expect(plan.courses).toMatchObject([
+      { status: "in_progress", semesterId: "s2" },
+      { grade: "W", isReplaced: true },
+    ]);
+  });
+
+  test("a lecture and its lab under one code keep their own grades, and both their hours", () => {
+    const term = (lecture: string, lab: string) =>
+      `Fall 2024 / BIO 101 Biology 3 ${lecture} / BIO 101 Biology Lab 1 ${lab}`;
+    for (const grades of [
+      ["A", "B"],
+      ["C+", "A"],
+    ] as const) {
+      const plan = imported(imported(EMPTY, term("IP", "IP")), term(...grades));
+      expect(plan.courses).toMatchObject([
+        { title: "Biology", creditHours: 3, grade: grades[0] },
+        { creditHours: 1, grade: grades[1] },
+      ]);
+      expect(figuresOf(plan).completedHours).toBe(4);
+    }
+  });
+
+  test("an exclusion that is printed next term counts the hours once", () => {
+    const page = (first: string, second: string) =>
+      `Fall 2024 / BIO 101 Biology ${first} / Fall 2025 / BIO 101 Biology ${second}`;
+    const next = page("B 3.000 9.00 E", "A 3.000 12.00 I");
+    const plan = imported(imported(EMPTY, page("B 3.000 9.00", "IP 3.000 0.00")), next);
+    expect(figuresOf(plan)).toEqual({
+      gpa: "4.00",
+      completedHours: 3,
+      plannedHours: 3,
+      toRetake: 0,
+    });
+    expect(figuresOf(imported(EMPTY, next))).toEqual(figuresOf(plan));
+  });
+
+  test("a group that the student has renamed is not added again", () => {
+    const sheet = "Major Requirements (18 hours) / CS 110 Programming 4 / CS 210 Data Structures 4";
+    const first = imported(EMPTY, sheet);
+    const [{ id, requiredHours }] = first.groups;
+    const plan = imported(
+      edited(first, saveGroup({ name: "Mine", requiredHours, isMenu: false }, id)),
+      sheet,
+    );
+    expect(plan.groups).toMatchObject([{ name: "Mine" }]);
+    expect(figuresOf(plan).plannedHours).toBe(18);
+  });
 });

@@ -36,7 +36,7 @@ export const noFindings = (): Findings => ({ courseIds: [], repeats: [] });
 const takeCourses =
   (incoming: Incoming, findings: Findings): Edit =>
   (plan, context) => {
-    const { groups, groupId } = withGroups(plan, incoming.groups, context);
+    const { groups, groupId } = withGroups(plan, incoming, context);
     const named = incoming.courses.map((course) => course.semester);
     const { semesters, semesterIds } = withSemesters(plan, named, context);
     const drafts = incoming.courses.map(

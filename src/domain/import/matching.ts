@@ -7,15 +7,17 @@ import { pairAll } from "./pairAll";
 import { isUnfinished, passesFor, retakeTest, semestersById, type Pass } from "./passes";
 import { groupBy } from "./reading/counting";
 
-/** Titles are compared only where a code is missing. The surer name comes first. */
+/** The surest name first. A title tells a lecture from its lab, and stands in for a missing code. */
 function soughtNames(row: CourseDraft): string[] {
   const [code, title] = [codeKey(row.code), titleKey(row.title)];
-  return code ? [`code ${code}`, `bare ${title}`] : [`bare ${title}`, `coded ${title}`];
+  return code
+    ? [`code ${code} ${title}`, `code ${code}`, `bare ${title}`]
+    : [`bare ${title}`, `coded ${title}`];
 }
 
 function givenNames(stored: Course): string[] {
   const [code, title] = [codeKey(stored.code), titleKey(stored.title)];
-  return code ? [`code ${code}`, `coded ${title}`] : [`bare ${title}`];
+  return code ? [`code ${code}`, `code ${code} ${title}`, `coded ${title}`] : [`bare ${title}`];
 }
 
 interface Named<T> {
@@ -95,7 +97,7 @@ export function matchRows(plan: Plan, drafts: readonly CourseDraft[]): Map<Cours
     }
 
     // Every row tries its surer name, and its own group, before any row settles for less.
-    for (const rank of [0, 1]) {
+    for (const rank of [0, 1, 2]) {
       for (const inOwnGroup of [true, false]) {
         for (const { course, names } of lastRowsFirst) {
           if (matches.has(course) || !isDue(course)) continue;

@@ -28,7 +28,7 @@ export const semestersById = ({ semesters }: Pick<Plan, "semesters">) =>
 /** Tells whether a row is in progress as a further attempt at a course that is completed. */
 export function retakeTest(plan: Plan) {
   const semesters = semestersById(plan);
-  return (row: CourseDraft, stored: Course): boolean => {
+  return (row: CourseDraft, stored: CourseDraft): boolean => {
     if (row.status !== "in_progress" || isUnfinished(stored)) return false;
     const [now, then] = [semesters.get(row.semesterId), semesters.get(stored.semesterId)];
     return now && then ? byCalendar(now, then) > 0 : isPoor(stored, gradeTable(plan.scale));
@@ -40,6 +40,8 @@ export function passesFor(plan: Plan): Pass[] {
   const [semesters, isRetake] = [semestersById(plan), retakeTest(plan)];
   const term = ({ semesterId }: CourseDraft) => semesters.get(semesterId)?.sortKey;
   const isUnlabelled: Test = ({ semesterId }) => semesters.get(semesterId)?.label === null;
+  const isBeingRetaken = (row: CourseDraft, stored: Course) =>
+    isPoor(row, gradeTable(plan.scale)) && [row, stored].every(isPlaced) && isRetake(stored, row);
   const grade = (course: CourseDraft) => course.grade;
 
   return [
@@ -59,7 +61,7 @@ export function passesFor(plan: Plan): Pass[] {
       stored: (one) => isCompletedNowhere(one) && one.grade === null,
       same: (one) => one.isTransfer,
     },
-    { stored: isUnfinished },
+    { stored: isUnfinished, fits: (row, one) => !isBeingRetaken(row, one) },
     // An older transcript, or a degree sheet, lists a course that has since been taken.
     { row: (one) => one.status === "in_progress", fits: (row, one) => !isRetake(row, one) },
     { row: (one) => one.status === "planned" },

@@ -2,7 +2,7 @@ import { withCourses } from "../edits/courses";
 import { inTurn, revise, type Edit } from "../edits/edit";
 import { gradeOf, gradeTable, type GradeTable } from "../grades";
 import type { Course } from "../records";
-import { codeKey, isPoor, titleKey } from "../retakes/attempts";
+import { attemptSets, codeKey, isPass, isPoor, titleKey } from "../retakes/attempts";
 import type { RetakeQuestion } from "../retakes/questions";
 import { settled } from "../retakes/settled";
 
@@ -20,12 +20,22 @@ export interface Repeat {
   choices: Counting[];
 }
 
+const keyOf = ({ code, title }: Course) => codeKey(code) || titleKey(title);
+
 const isStruckOut = (attempt: Course) => attempt.excludeFromGpa && !attempt.isTransfer;
 
 /** The attempts before the last that still count, and those of them that call for a retake. */
 function earlierAttempts(attempts: readonly Course[], grades: GradeTable) {
   const all = attempts.slice(0, -1).filter((one) => one.status === "completed" && !one.isReplaced);
-  return { all, retaken: all.filter((one) => isPoor(one, grades) || isStruckOut(one)) };
+  // A pass in the last attempt's own term is rather its lecture or its lab.
+  const isAlongside = (one: Course) =>
+    isPass(one, grades) &&
+    one.semesterId !== null &&
+    one.semesterId === attempts.at(-1)?.semesterId;
+  return {
+    all,
+    retaken: all.filter((one) => (isPoor(one, grades) && !isAlongside(one)) || isStruckOut(one)),
+  };
 }
 
 function usualCounting({ kind, attempts }: RetakeQuestion, grades: GradeTable): Counting {
@@ -83,13 +93,27 @@ export const countingRepeats =
     function answer(question: RetakeQuestion): boolean {
       const [first] = question.attempts;
       if (!first || question.kind === "restoreGrade") return false;
-      const key = codeKey(first.code) || titleKey(first.title);
+      const key = keyOf(first);
       const counting = countings.get(key) ?? decide(key, question);
       return counting === "replace" || (counting === "once" && question.kind === "countOnce");
     }
 
+    // An exclusion that is printed only once the retake is graded overrules an earlier "both".
+    const markRetaken: Edit = (next) => {
+      const counted = new Set(
+        plan.courses.filter((one) => !one.excludeFromGpa).map(({ id }) => id),
+      );
+      const newlyStruckOut = attemptSets(next)
+        .flatMap((attempts) => earlierAttempts(attempts, grades).all)
+        .filter((one) => isStruckOut(one) && counted.has(one.id) && !countings.has(keyOf(one)));
+      return markAll(new Set([...retakenAmongOthers, ...newlyStruckOut.map(({ id }) => id)]))(
+        next,
+        context,
+      );
+    };
+
     return inTurn(
       settled(edit, answer),
-      settled(markAll(retakenAmongOthers), () => false),
+      settled(markRetaken, () => false),
     )(plan, context);
   };

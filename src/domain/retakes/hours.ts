@@ -13,6 +13,10 @@ export function carrierOf(attempts: readonly Course[], grades: GradeTable): Cour
 
 export const unmarked = (attempts: readonly Course[]) => attempts.filter((one) => !one.isReplaced);
 
+/** The marked attempts that no counting one follows. */
+const unfollowed = (attempts: readonly Course[]) =>
+  attempts.slice(attempts.map((one) => one.isReplaced).lastIndexOf(false) + 1);
+
 /** The attempts that are marked where the course is counted once. */
 function superseded(attempts: readonly Course[], grades: GradeTable): Course[] {
   const carrier = carrierOf(attempts, grades);
@@ -42,14 +46,13 @@ function countsTwoPasses(attempts: readonly Course[], grades: GradeTable): boole
 export function settleHours(attempts: readonly Course[], settling: Settling): readonly Course[] {
   const { before, earlier, grades, gradesBefore, answer, now } = settling;
   const carrier = carrierOf(attempts, grades);
-  if (!carrier) return attempts;
+  if (!carrier || settling.isMarkedByHand) return attempts;
 
   const due = new Set(superseded(attempts, grades));
   const doubled = unmarked([...due]);
   const countedOnce = attempts.map((one) => revise(one, { isReplaced: due.has(one) }, now));
-  const withCarrierCounted = attempts.map((one) =>
-    one === carrier ? revise(one, { isReplaced: false }, now) : one,
-  );
+  const counting = (chosen?: Course) =>
+    attempts.map((one) => (one === chosen ? revise(one, { isReplaced: false }, now) : one));
   const agreesToOnce = () => answer({ kind: "countOnce", attempts, affected: doubled });
 
   const isNewlyDoubled =
@@ -59,17 +62,19 @@ export function settleHours(attempts: readonly Course[], settling: Settling): re
     return !countsTwoPasses(before, gradesBefore) && agreesToOnce() ? countedOnce : attempts;
   }
 
-  const isMarkedByHand = attempts.some((one) => one.isReplaced && !earlier(one)?.isReplaced);
-  if (isMarkedByHand) return attempts;
-
   if (isCountedOnce(before, gradesBefore)) {
     const movesBetweenPasses =
       isPass(carrier, grades) && doubled.some((one) => isPass(one, grades));
-    return !movesBetweenPasses || agreesToOnce() ? countedOnce : withCarrierCounted;
+    return !movesBetweenPasses || agreesToOnce() ? countedOnce : counting(carrier);
   }
 
   // A mark falls with its reason: the retake has gone, or a course that wasn't owed is now a pass.
-  const isNowPassed = isPass(carrier, grades) && !before.some((one) => isPass(one, gradesBefore));
-  const hasLostItsReason = unmarked(before).length > 0 || isNowPassed;
-  return unmarked(attempts).length === 0 && hasLostItsReason ? withCarrierCounted : attempts;
+  const wereUnfollowed = new Set(unfollowed(before));
+  const stranded = unfollowed(attempts).filter((attempt) => {
+    const was = earlier(attempt);
+    return (
+      !was || !wereUnfollowed.has(was) || (isPass(attempt, grades) && !isPass(was, gradesBefore))
+    );
+  });
+  return counting(carrierOf(stranded, grades));
 }

@@ -1,7 +1,7 @@
 import { revise } from "../edits/edit";
 import { gradeOf, type GradeTable } from "../grades";
 import type { Course } from "../records";
-import { carrierOf, unmarked } from "./hours";
+import { carrierOf } from "./hours";
 import type { Settling } from "./questions";
 
 const idsOf = (attempts: readonly Course[]) => new Set(attempts.map((attempt) => attempt.id));
@@ -11,8 +11,7 @@ const isForgiven = (attempt: Course) => attempt.excludeFromGpa && !attempt.isTra
 
 /** The letters of the attempts that are counted once, the earliest first. */
 function lettersOf(attempts: readonly Course[], grades: GradeTable) {
-  const completed = attempts.filter((one) => one.status === "completed");
-  const carrier = carrierOf(unmarked(completed), grades);
+  const carrier = carrierOf(attempts, grades);
   const all = attempts.filter(
     (one) => (one.isReplaced || one === carrier) && gradeOf(one, grades)?.thousandths != null,
   );
@@ -48,7 +47,10 @@ export function replaceOldGrades(given: readonly Course[], settling: Settling): 
 
   const wereKept = idsOf(wereOld.filter((one) => !one.excludeFromGpa));
   const affected = lettersOf(attempts, grades).old.filter((one) => !one.excludeFromGpa);
-  const isOpen = affected.some(({ id }) => !wereKept.has(id));
+  // Letting a later failure go puts no question over an earlier pass.
+  const isOpen = affected.some(
+    (one) => !wereKept.has(one.id) && (one.isReplaced || !settling.isMarkedByHand),
+  );
   return isOpen && answer({ kind: "replaceGrade", attempts, affected })
     ? excluding(attempts, affected, true, now)
     : attempts;

@@ -18,6 +18,8 @@ export interface Settling {
   /** The attempts as they were before the edit. */
   before: readonly Course[];
   earlier: (attempt: Course) => Course | undefined;
+  /** Whether the edit itself set a mark, which says all that a question would ask. */
+  isMarkedByHand: boolean;
   grades: GradeTable;
   gradesBefore: GradeTable;
   answer: Answerer;

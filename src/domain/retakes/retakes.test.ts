@@ -8,7 +8,7 @@ import { addToGroup, addToSemester, takeOutOfGroup } from "../picking";
 import type { Course } from "../records";
 import { computeStatistics } from "../statistics/statistics";
 import { notOwed } from "./attempts";
-import { planRetake } from "./planRetake";
+import { planRetake, retakeUnderway } from "./planRetake";
 
 const MATH = { title: "Calculus", code: "MATH 101", creditHours: 4 };
 const { code } = MATH;
@@ -312,5 +312,37 @@ describe("a course that is owed", () => {
     const student = inCore([{ grade: "F" }]);
     student.does(planRetake("c2", courseDraft({ code: "ART 1" })));
     expect(student.marked()).toEqual([]);
+  });
+});
+
+describe("beside an A that counts too", () => {
+  test.each(["D", "F", "W"])(
+    "planning a %s's retake asks nothing, and deleting it brings all back",
+    (letter) => {
+      const student = inCore([
+        { grade: "A", semesterId: "s1" },
+        { grade: letter, semesterId: "s2" },
+      ]);
+      const before = student.figures();
+      expect(student.does(planRetake("c3", courseDraft({ ...MATH, semesterId: "s3" })))).toEqual(
+        [],
+      );
+      expect(student.marked()).toEqual([letter]);
+      expect(retakeUnderway(student.plan, student.plan.courses[2])).toBe(student.newest());
+      expect(student.does(deleteCourse(student.newest().id))).toEqual([]);
+      expect(student.figures()).toEqual(before);
+    },
+  );
+
+  test("letting an F go asks nothing, and changes no GPA", () => {
+    const student = inCore(
+      [
+        { grade: "A", semesterId: "s1" },
+        { grade: "F", semesterId: "s2" },
+      ],
+      { replaceGrade: true },
+    );
+    expect(student.does(markReplaced("c3"), grade("c1", "A"))).toEqual([]);
+    expect(student.figures()).toMatchObject({ ...DONE, gpa: "2.55" });
   });
 });

@@ -39,6 +39,9 @@ export const settled =
       const settling: Settling = {
         before,
         earlier: (attempt) => beforeById.get(attempt.id),
+        isMarkedByHand: attempts.some(
+          (one) => one.isReplaced && !beforeById.get(one.id)?.isReplaced,
+        ),
         grades: gradeTable(next.scale),
         gradesBefore: gradeTable(plan.scale),
         answer,

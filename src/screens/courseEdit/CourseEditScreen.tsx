@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { Button } from "../../components/buttons/Button";
+import { saveCourse } from "../../domain/edits/courses";
 import { courseAfter, NEW_COURSE } from "../../domain/newCourse";
 import type { CourseDraft } from "../../domain/records";
 import { courseForm } from "../../domain/validation/forms";
@@ -43,7 +44,9 @@ export function CourseEditScreen({ route, navigation }: ScreenProps<"CourseEdit"
 
   async function saveDraft(draft: CourseDraft): Promise<boolean> {
     if (retake) return save(retake.editFor(draft), draft.title);
-    const saving = await askHowToSave(store.getState().plan, draft, id);
+    if (id) return save(saveCourse(draft, id), draft.title);
+    const offeredHours = Number(form.formState.defaultValues?.creditHours);
+    const saving = await askHowToSave(store.getState().plan, draft, offeredHours);
     return !!saving && save(saving.edit, draft.title, saving.answers);
   }
 
@@ -53,10 +56,10 @@ export function CourseEditScreen({ route, navigation }: ScreenProps<"CourseEdit"
 
   // The form clears before the write, so that the next course can be typed during a slow one.
   const onSaveAndAdd = submit(async (draft) => {
-    const typed = form.getValues();
+    const [typed, saved] = [form.getValues(), saveDraft(draft)];
     form.reset(toValues(courseAfter(draft)), { keepFieldsRef: true });
     fields.inputs.get("title")?.focus();
-    if (await saveDraft(draft)) setBase(store.getState());
+    if (await saved) setBase(store.getState());
     else form.reset(typed, { keepFieldsRef: true, keepDefaultValues: true });
   });
 

@@ -1,7 +1,9 @@
 import { ask } from "../../components/sheets/ask";
 import { saveCourse } from "../../domain/edits/courses";
 import { preview, type Edit } from "../../domain/edits/edit";
+import { gradeTable } from "../../domain/grades";
 import type { CourseDraft, Plan } from "../../domain/records";
+import { isPoor } from "../../domain/retakes/attempts";
 import { settled } from "../../domain/retakes/settled";
 import { fillInCourse, findSameCourse } from "../../domain/sameCourse";
 import { CoursesCard } from "../../features/editing/CoursesCard";
@@ -26,26 +28,34 @@ function asksAboutRetake(plan: Plan, edit: Edit): boolean {
 export async function askHowToSave(
   plan: Plan,
   draft: CourseDraft,
-  id?: string,
+  offeredHours: number,
 ): Promise<Saving | undefined> {
-  const edit = saveCourse(draft, id);
-  const same = id === undefined && findSameCourse(plan, draft);
+  const edit = saveCourse(draft);
+  const same = findSameCourse(plan, draft);
   if (!same) return { edit };
 
-  const another = (label: string, answers?: boolean[]) => ({
-    label,
-    value: { edit, answers },
-    look: "second" as const,
-  });
+  const asOne = {
+    label: t("sameCourse.yes"),
+    value: { edit: fillInCourse(same.id, draft, offeredHours) },
+  };
+  const asTwo = (label: string, answers?: boolean[]) => ({ label, value: { edit, answers } });
+  const asRetake = [
+    asTwo(t("retake.countOnce.yes"), [true]),
+    asTwo(t("retake.countOnce.no"), [false]),
+  ];
+  const likeliestFirst = !asksAboutRetake(plan, edit)
+    ? [asOne, asTwo(t("sameCourse.no"))]
+    : isPoor(same, gradeTable(plan.scale))
+      ? [...asRetake, asOne]
+      : [asOne, ...asRetake];
+
   return ask<Saving>({
-    title: t("sameCourse.title"),
+    title: t(likeliestFirst[0] === asOne ? "sameCourse.title" : "retake.countOnce.title"),
     subject: () => <CoursesCard courses={[same]} />,
-    body: t("sameCourse.body"),
-    choices: [
-      { label: t("sameCourse.yes"), value: { edit: fillInCourse(same.id, draft) } },
-      ...(asksAboutRetake(plan, edit)
-        ? [another(t("retake.countOnce.yes"), [true]), another(t("retake.countOnce.no"), [false])]
-        : [another(t("sameCourse.no"))]),
-    ],
+    body: t(likeliestFirst.length > 2 ? "sameCourse.orRetake" : "sameCourse.body"),
+    choices: likeliestFirst.map((choice, at) => ({
+      ...choice,
+      look: at === 0 ? "main" : "second",
+    })),
   });
 }

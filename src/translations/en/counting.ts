@@ -36,6 +36,8 @@ export const counting = {
   sameCourse: {
     title: "Is this the same course?",
     body: "Your plan already has this code. One course can fill several groups, and counts once in your degree and your GPA.",
+    orRetake:
+      "Your plan already has this code. The same course can fill several groups. A retake earns its hours once, and an ensemble counts both.",
     yes: "It's the same course",
     no: "Add it as another course",
   },
