@@ -278,13 +278,13 @@ describe("a paste onto what is stored", () => {
 
   test("an exclusion that is printed next term counts the hours once", () => {
     const page = (first: string, second: string) =>
-      `Fall 2024 / BIO 101 Biology ${first} / Fall 2025 / BIO 101 Biology ${second}`;
+      `Fall 2024 / ART 101 Drawing A 3.000 12.00 / ART 102 Painting A 3.000 12.00 / ART 103 Clay A 3.000 12.00 / BIO 101 Biology ${first} / Fall 2025 / BIO 101 Biology ${second}`;
     const next = page("B 3.000 9.00 E", "A 3.000 12.00 I");
     const plan = imported(imported(EMPTY, page("B 3.000 9.00", "IP 3.000 0.00")), next);
     expect(figuresOf(plan)).toEqual({
       gpa: "4.00",
-      completedHours: 3,
-      plannedHours: 3,
+      completedHours: 12,
+      plannedHours: 12,
       toRetake: 0,
     });
     expect(figuresOf(imported(EMPTY, next))).toEqual(figuresOf(plan));
