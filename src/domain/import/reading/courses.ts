@@ -32,8 +32,13 @@ export function coursesOf(
   withOddPoints: ReadonlySet<Row>,
   letters: readonly string[],
 ): ListedCourse[] {
-  const isFinished = ({ grade }: PlacedRow) =>
-    !!grade && meaningOfMark(grade, letters).kind !== "inProgress";
+  const isFinished = ({ grade, flags }: PlacedRow) => {
+    if (!grade) return false;
+    const { kind } = meaningOfMark(grade, letters);
+    const isStandIn =
+      kind === "unknown" && flags.includes("in_progress") && !/^[A-F\d]/i.test(grade);
+    return kind !== "inProgress" && !isStandIn;
+  };
   const finished = new Set(rows.filter(isFinished));
   const ordersOf = (some: readonly PlacedRow[]) =>
     some.flatMap((row) => termOrder(row.placed) ?? []);

@@ -16,11 +16,11 @@ export function meaningOfMark(mark: string, letters: readonly string[]): MarkMea
   if (letter) return { kind: "letter", letter };
   const kind = MARKS.get(key);
   if (kind) return kind === "transfer" ? { kind, letter: null } : { kind };
-  const transferred = key.startsWith("T") && own(key.slice(1));
+  const transferred = key.startsWith("T") && own(key.replace(/^TR?/, ""));
   return transferred ? { kind: "transfer", letter: transferred } : { kind: "unknown" };
 }
 
-const LETTER = /^T?(?:[A-F][+-]?|AB|BC|CD)$/;
+const LETTER = /^(?:TR?)?(?:[A-F][+-]?|AB|BC|CD)$/;
 
 /** Whether some school prints this as a grade. */
 export const isMark = (key: string) => LETTER.test(key) || MARKS.has(key);

@@ -21,20 +21,20 @@ function remembering(tokenize: Tokenizer): Tokenizer {
 
 /** Reads a text with the reader that suits it. */
 export function readEntries(text: string, tokenize: Tokenizer): Entry[] {
-  const table = findTable(text);
-  const isSaved = table?.isSaved;
   const tokenizeCell = remembering(tokenize);
+  const table = findTable(text, tokenizeCell);
+  const isSaved = table?.isSaved;
   const stacked = table && stackSides(table.rows, tokenizeCell);
   const rows = stacked ?? table?.rows ?? [];
   const asRunningText = () => {
     const lines = isSaved || stacked ? rows.map((cells) => cells.join("\t")).join("\n") : text;
-    return weedRows(readRunningText(tokenize(lines)));
+    return weedRows(readRunningText(tokenize(lines)), isSaved);
   };
   if (!table?.hasHeader) return asRunningText();
 
   const byColumns = weedRows(readTable(rows, tokenizeCell));
   const [read, whole] = [rowsOf(byColumns).length, countWhole(byColumns)];
-  if (read > 0 && (isSaved || (whole === read && unreadIn(byColumns).length === 0)))
+  if (read > 0 && ((isSaved && whole > 0) || (whole === read && unreadIn(byColumns).length === 0)))
     return byColumns;
   // A table that is copied from a page may keep its header and lose its cells.
   const running = asRunningText();

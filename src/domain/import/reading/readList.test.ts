@@ -1,19 +1,10 @@
+import { read, rows, show } from "../../../../test/support/readRows";
 import { LIMITS } from "../../limits";
 import { readListText } from "./bytes";
 import type { ListedCourse } from "./listedCourses";
 import { meaningOfMark } from "./marks";
 import { placeTerms } from "./placeTerms";
 import { readList } from "./readList";
-
-/** " / " is a line break, and "→" a tab. */
-const read = (text: string, letters?: string[]) =>
-  readList(text.replace(/ \/\s+/g, "\n").replaceAll("→", "\t"), letters);
-
-/** Each course as its values for the keys, with "-" for none. */
-const show = (courses: ListedCourse[], ...keys: (keyof ListedCourse)[]) =>
-  courses.map((course) => keys.map((key) => String(course[key] ?? "") || "-").join("|"));
-
-const rows = (text: string, ...keys: (keyof ListedCourse)[]) => show(read(text).courses, ...keys);
 
 describe("a transcript", () => {
   test("hours are those attempted, and the I of Calculus I is no grade", () => {
@@ -287,6 +278,7 @@ test.each([
   ["CR", { kind: "pass" }],
   ["TR", { kind: "transfer", letter: null }],
   ["TA-", { kind: "transfer", letter: "A-" }],
+  ["TRA-", { kind: "transfer", letter: "A-" }],
   ["RG", { kind: "inProgress" }],
   ["NP", { kind: "withdrawn" }],
   ["AU", { kind: "leftOut" }],

@@ -22,7 +22,7 @@ export const MARKS = meanings({
   inProgress: "IP, IPR, RG, I, INC, INP, WIP, CIP, REG, ENR",
   withdrawn: "W, WD, U, NC, NP, WP, WDN, WDR, NCR, WITHDRAWN, WITHDREW, WITHDRAWAL, UNSATISFACTORY",
   leftOut: "AU, AUD, AUDIT",
-  unknown: "WF, WU, FN, FX, XF, NR, NG, N, Q, X, Z, FAIL, FAILED",
+  unknown: "WF, WU, FN, FX, XF, NR, NG, N, Q, X, Z, EX, ABS, AEG, DEF, DNW, SDF, FAIL, FAILED",
 });
 
 /** What is printed beside a row's figures. */
@@ -35,6 +35,12 @@ export const FLAGS = meanings({
   excluded: "excluded, exclude, excl, ext, xtr, forgiven, replaced, >x, >d",
   repeat: "repeat, repeated, retake, retaken, included, rep, rpt, rp, >r",
 });
+
+/** How a course is graded, printed after its hours. */
+export const GRADING_BASIS = whole(`.*grading(?: basis| option)?, (?:\\w+ )?letter(?: grade)?,
+  (?:pass|credit|satisfactory) ?/.+, student option, numeric`);
+/** Beside another mark, this too is how the course is graded, and neither is its grade. */
+export const REGULAR_GRADING = "REG";
 
 /** Letters that are flags after the points, and grades anywhere else. */
 export const LAST_LETTERS = meanings({ excluded: "E", repeat: "I, R" });
@@ -59,6 +65,8 @@ export const STARTING_MONTHS = meanings({
   summer: "may, jun, jul",
 });
 export const TERM_NOUN = either("semester, trimester, quarter, session, term, sem, qtr, sess, ses");
+export const TERM_LENGTH = either("full, long, short, mini, regular, extended");
+export const TERM_LABEL = new RegExp(`^${TERM_NOUN}:$`, "i");
 export const YEARS_OF_STUDY = list("freshman, sophomore, junior, senior");
 export const ORDINALS = list(
   "first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth",
@@ -68,7 +76,8 @@ export const NUMERALS = list("i, ii, iii, iv, v, vi, vii, viii, ix, x");
 
 /** May stand before the term in its heading. */
 export const TERM_LEADS = set(`term, semester, quarter, session, period, academic, year, ay,
-  undergraduate, graduate, ugrd, ug, regular, current, planned, transferred, to, courses, grades, min, minimum`);
+  undergraduate, graduate, ugrd, ug, regular, current, planned, transferred, to, courses, classes, grades,
+  min, minimum, sequence, schedule, block, suggested, recommended`);
 
 /** Make a remark of a term beside them. */
 export const TERM_REMARK = anywhere(`admit\\w*, admission, matric\\w*, catalog\\w*, bulletin,
@@ -82,7 +91,7 @@ export const NOT_SUBJECTS = set(`gpa, cgpa, qpa, page, of, to, since, from, befo
   and, or, the, in, for, at, by, on, total, totals, term, year, level, box, room, suite, id, no,
   ssn, ug, top, class, grade, credit, credits, hours, hrs, units, points, least, minimum, min,
   maximum, max, select, choose, take, complete, any, need, needs, attempted, passed, earned, cum, cumulative, overall, date, rev,
-  about, over, only, all, area, group, part, step, section, phone, fax, tel, catalog, copyright,
+  about, over, only, all, area, goal, tier, block, group, part, step, section, phone, fax, tel, catalog, copyright,
   jan, feb, apr, may, jun, jul, aug, sep, sept, oct, nov, dec, january, february, march, april,
   june, july, august, september, october, november, december, fall, spring, summer, winter, ay`);
 
@@ -97,26 +106,28 @@ export const LEVELS = set("ug, gr, ugrd, grad, undergraduate, graduate, lec, lec
 /** Begins a line, or the rest of one, whose codes are not rows. */
 export const MENTION = anywhere(`still needed, needs?, ^from$, select from, choose from, not from,
   satisfied by, pre-?req\\w*, co-?req\\w*, equivalent, same as, cross-?listed, formerly,
-  class(?:es)? in, credits? in, course list(?= )`);
+  ^take, class(?:es)? in, credits? (?:in|from), course list(?= )`);
 
 // Amounts
 
 export const HOUR_UNITS = set(`credit, credits, credit(s, cr, crs, cred, hour, hours, hour(s, hr,
   hrs, unit, units, unit(s, ch, sh, s.h, sch, ects`);
+/** Before "Hours:", these name hours that are not the credit hours. */
+export const OTHER_HOURS = set("lecture, lab, laboratory, class, clinical, contact, studio");
 export const VALUE_LABELS = set("grade, mark, term, semester, status, points, earned, attempted");
 
 // Lines between the rows
 
 export const SECTIONS = {
-  transfer: beginning(`transfer(?:red)?(?:\\W\\w+)?(?: \\w+)? (?:credits?|course\\w*|work),
+  transfer: beginning(`transfer(?:red)?(?:\\W\\w+)?(?: \\w+)? (?:credits?|units|course\\w*|work),
     transfers?$, (?:test|exam\\w*|ap|ib|clep|other|external) credits?, credit by exam\\w*,
     advanced (?:placement|standing)`),
   inProgress: beginning(`(?:course\\S*|work|classes) in.progress, in.progress,
-    current(?:ly)? (?:courses|enroll\\w*|registration|schedule), registered courses`),
+    current(?:ly)? (?:course\\w*|enroll\\w*|registration|schedule), registered courses`),
   planned: beginning("(?:planned|future|remaining) courses, planned$, pre-?registered"),
   unused: beginning(`(?:courses )?not (?:used|counted|applied), unused, insufficient,
     fall.?through, over the limit`),
-  own: beginning(`institution(?:al)? (?:credit|course\\w*), beginning of,
+  own: beginning(`institution(?:al)? (?:credit|course\\w*), (?:beginning|start) of,
     (?:under)?graduate (?:academic )?record, completed courses, courses (?:completed|taken)`),
 };
 
@@ -206,8 +217,28 @@ export const COLUMNS = [
   ["notes", whole("r, repeat(?:ed)?, notes?, remarks?, comments?")],
 ] as const;
 
+/** A name that none of those match is known by the first of these words that it holds. */
+export const COLUMN_WORDS = [
+  [
+    null,
+    anywhere(`student, instructor, professor, teacher, school, institution, college, room, avg,
+    average, median, mid\\w*, min\\w*, max\\w*, expected, target, goal, basis, mode, option, type, level,
+    scale, value, gpa, points?, pts, offered, pre\\w*req\\w*, co\\w*req\\w*, req, lec\\w*, lab, contact,
+    cum\\w*, needed, remaining, equiv\\w*, originating, transfer, date`),
+  ],
+  ["hours", anywhere("credits?, hours?, hrs, units")],
+  ["grade", anywhere("grades?")],
+  ["term", anywhere(TERM_NOUN)],
+  ["subject", anywhere("prefix, dept, subj")],
+  ["title", anywhere("title, name")],
+  ["course", anywhere("courses?, class(?:es)?")],
+] as const;
+
 export const YES = set("yes, y, true, x, 1, ✓, ✔");
 /** In a header, these say that the hours come last, after those spent in class. */
 export const CONTACT_HOURS =
-  /\b(?:lec\w*|class|theory|l) (?:\w+ )?(?:lab\w*|practical|p) (?:\w+ ){0,3}(?:cr\w*|c)\b/;
+  /\b(?:lec\w*|class|theory|l) (?:\S+ )?(?:lab\w*|practical|p) (?:\S+ ){0,3}(?:cr\w*|c)\b/;
+export const GRADES = anywhere("grades?, gpa");
+export const GRADE_AFTER_HOURS = anywhere(`(?:${HOURS}|attempted|earned) grade(?! points)`);
+export const GRADE_BEFORE_HOURS = anywhere(`grade (?:${HOURS}|attempted|earned)`);
 export const MINIMUM_GRADE = anywhere("min(?:imum)? grade");

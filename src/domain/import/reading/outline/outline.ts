@@ -59,7 +59,9 @@ export function outlineOf(entries: readonly Entry[]): Outline {
     (entry, at) => entry.kind === "row" && (entry.when || posts[at - 1]?.term),
   );
   // As in an audit, where terms then say nothing of the list's parts.
-  const isTermPerRow = rows.length > 1 && dated.length > 0.8 * rows.length;
+  const isTermPerRow =
+    rows.length > 1 &&
+    dated.length > 0.8 * rows.filter((row) => row.grade || !hasGrades || row.hours !== null).length;
 
   let term: ReturnType<typeof place> | undefined;
   let section: Section = "own";
@@ -126,7 +128,10 @@ export function outlineOf(entries: readonly Entry[]): Outline {
   function startSection(next: Section, line: Line, at: number) {
     // "In progress" below a requirement's name is its verdict.
     if (group?.sign === "verdict" && isPartEmpty && only(line.tokens, "word").length === 0) return;
-    const isTermEmpty = outline.rows.at(-1)?.placed !== term?.placed && !posts[at]?.isOwnAhead;
+    const last = outline.rows.at(-1);
+    const isTermEmpty =
+      (last?.placed !== term?.placed || (next === "transfer" && last?.flags.includes(next))) &&
+      !posts[at]?.isOwnAhead;
     const isInTerm = posts[at]?.isInsideTerm || posts[at - 1]?.term || isTermEmpty;
     if (next !== section && [next, section].includes("transfer") && !isInTerm) term = undefined;
     [section, group, termAtSection] = [next, null, term?.placed ?? NO_TERM];
@@ -139,7 +144,11 @@ export function outlineOf(entries: readonly Entry[]): Outline {
       TRANSFER_SUMMARY.test(keysOf(line.tokens)) ||
       (post.isInsideTerm && !posts[at + 1]?.isInsideTerm);
     if (post.term) {
-      term = place(post.term);
+      const named = place(post.term);
+      // On a transcript, "Freshman" below a term is the student's standing.
+      const isInTerm =
+        hasGrades && term?.placed.year && outline.rows.at(-1)?.placed !== term.placed;
+      if (named.placed.year || !isInTerm) term = named;
       if (!isTermPerRow && group?.sign !== "verdict") group = null;
     } else if (remark.length > 0) {
       const isBelowRow = rowsOf(entries.slice(Math.max(0, at - 2), at)).length > 0;

@@ -2,45 +2,48 @@ import { TERMS, type Term } from "../../../records";
 import type { Entry, Line } from "../entries";
 import type { ListedTerm } from "../listedCourses";
 import { isColumnName } from "../tables/columns";
-import { LINKS, PROSE, TERM_LEADS, TERM_REMARK } from "../vocabulary";
-import type { PrintedTerm } from "../words/terms";
-import { isTerm, only, termIn } from "../words/tokens";
+import {
+  HOUR_UNITS,
+  LINKS,
+  NUMERALS,
+  PROSE,
+  SECTIONS,
+  TERM_LABEL,
+  TERM_LEADS,
+  TERM_REMARK,
+} from "../vocabulary";
+import { numberedTerm, type PrintedTerm } from "../words/terms";
+import { isTerm, only, termIn, type Token } from "../words/tokens";
 import { keysOf, splitBefore } from "../words/words";
+
+const isBesideTerm = ({ key }: Token) =>
+  TERM_LEADS.has(key) || HOUR_UNITS.has(key) || NUMERALS.includes(key) || isColumnName(key);
+
+/** Such as "Admit Term", with its value on the next line. */
+function isRemarkLabel(entry: Entry | undefined): boolean {
+  if (entry?.kind !== "line" || entry.tokens.length > 3 || entry.tokens.some(isTerm)) return false;
+  const keys = keysOf(entry.tokens);
+  return TERM_REMARK.test(keys) && !/\d/.test(keys) && !SECTIONS.own.test(keys);
+}
+
+/** "Term: 202409" and "Term: Block C 2024" at least end the term before them. */
+function unknownTermIn([label, ...rest]: readonly Token[]): PrintedTerm[] {
+  const dated =
+    TERM_LABEL.test(label?.text ?? "") && rest.find(({ key }) => /^(?:19|20)\d\d/.test(key));
+  return dated ? [{ ...numberedTerm(dated.key), isUnsure: true }] : [];
+}
 
 /** The terms that a line is the heading of: several where they stand side by side. */
 export function termsHeadedBy({ tokens }: Line, above: Entry | undefined): PrintedTerm[] {
   const at = tokens.findIndex(isTerm);
-  if (at < 0 || tokens[0]?.kind === "code" || PROSE.test(keysOf(only(tokens, "word")))) return [];
-  if (
-    !only(tokens.slice(0, at), "word", "code").every(
-      ({ key }) => TERM_LEADS.has(key) || isColumnName(key),
-    )
-  )
-    return [];
-  const label =
-    above?.kind === "line" && above.tokens.length < 4 && !above.tokens.some(isTerm)
-      ? above.tokens
-      : [];
+  if (at < 0) return unknownTermIn(tokens);
+  if (tokens[0]?.kind === "code" || PROSE.test(keysOf(only(tokens, "word")))) return [];
+  if (!only(tokens.slice(0, at), "word", "code").every(isBesideTerm)) return [];
   const after = tokens.slice(at + 1);
-  if (
-    TERM_REMARK.test(
-      keysOf([
-        ...label.filter(
-          () => label.every(({ kind }) => kind !== "amount") && !/\d/.test(keysOf(label)),
-        ),
-        ...after.slice(0, 1),
-      ]),
-    )
-  )
-    return [];
+  if (isRemarkLabel(above) || TERM_REMARK.test(after[0]?.key ?? "")) return [];
   const isDated = only(tokens, "term").length > 0;
   const isTitled = tokens[at]?.text.endsWith(":") || after[0]?.text === "-";
-  if (
-    !isDated &&
-    !isTitled &&
-    !only(after, "word", "code").every(({ key }) => isColumnName(key) || TERM_LEADS.has(key))
-  )
-    return [];
+  if (!isDated && !isTitled && !only(after, "word", "code").every(isBesideTerm)) return [];
   // From one term to another
   if (
     after[1]?.kind === "term" &&

@@ -18,8 +18,13 @@ interface Setting {
   hasCodes: boolean;
   hasHours: boolean;
   isTranscript: boolean;
+  /** A student's own spreadsheet has open slots beside its grades. */
+  isSheet: boolean;
   isMostlyRows: boolean;
 }
+
+// With more hours, "Fall Courses" is a heading.
+const MOST_IN_A_SLOT = 6;
 
 function isSentence({ tokens, title }: Row): boolean {
   const isLong = tokens.length > 9 || /[a-z]{4}[.?!]$/.test(tokens.at(-1)?.text ?? "");
@@ -32,6 +37,8 @@ function isCodedCourse(row: Row, { hasHours, isInMention }: Setting): boolean {
     isSentence(row) ||
     row.tokens.some(({ key, text }) => text.endsWith(":") && SUMMARY.test(key))
   )
+    return false;
+  if (row.tokens[1]?.kind === "code" && (isInMention || (hasHours && row.hours === null)))
     return false;
   if (row.hours !== null || only(row.tokens, "amount").some(({ value }) => Number.isNaN(value)))
     return true;
@@ -52,11 +59,14 @@ function isUncodedCourse(row: Row, setting: Setting): boolean {
   const isAmongCourses = above?.kind === "row" || (below?.kind === "row" && !!below.code);
   if (row.grade && row.hours === null) return false;
   if (row.grade) return !isTranscript || (isAmongCourses && isMark(row.grade.toUpperCase()));
-  if ((isTranscript && !row.isTabular) || requiredHoursIn(row.tokens)) return false;
+  if ((isTranscript && !row.isTabular && !setting.isSheet) || requiredHoursIn(row.tokens))
+    return false;
 
   const isSlot = OPEN_SLOT.test(keys);
   const isLarge = (row.hours ?? 0) > LIMITS.creditHours;
   if (!isSlot && row.tokens[0]?.text.endsWith(":")) return false;
+  if ((row.hours ?? 0) > MOST_IN_A_SLOT && termsHeadedBy(lineOf(row.tokens), above).length > 0)
+    return false;
   if (setting.isUnderTerm) return isSlot || !isLarge;
   const hoursBelow = below?.kind === "row" && below.code ? below.hours : null;
   const isHeading = hoursBelow !== null && (row.hours ?? Infinity) > hoursBelow + 1;
@@ -66,14 +76,19 @@ function isUncodedCourse(row: Row, setting: Setting): boolean {
 }
 
 /** Turns back into lines the rows that, beside the others, are headings, totals or remarks. */
-export function weedRows(entries: readonly Entry[]): Entry[] {
+export function weedRows(entries: readonly Entry[], isSheet = false): Entry[] {
   const rows = rowsOf(entries);
   const coded = rows.filter((row) => row.code);
   const list = {
     hasCodes: coded.length > 0,
     hasHours: coded.some((row) => row.hours !== null),
-    isTranscript: shareOf(coded, (row) => row.grade) > 0.3,
+    isTranscript:
+      shareOf(
+        coded.filter((row) => row.hours !== null || row.grade),
+        (row) => row.grade,
+      ) > 0.3,
     isMostlyRows: rows.length > entries.length / 2,
+    isSheet,
     isUnderTerm: false,
     isInMention: false,
   };

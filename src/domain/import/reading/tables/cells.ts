@@ -1,7 +1,7 @@
 import { lineOf, type Entry, type Row } from "../entries";
 import type { Doubt } from "../listedCourses";
 import { trimTitle } from "../text/titles";
-import { EXCLUSION, LAST_LETTERS, MENTION, SUMMARY, YES } from "../vocabulary";
+import { EXCLUSION, LAST_LETTERS, MENTION, OPEN_SLOT, SUMMARY, YES } from "../vocabulary";
 import { isYear, numberedTerm, type PrintedTerm } from "../words/terms";
 import { only, termIn, type Flag, type Tokenizer } from "../words/tokens";
 import { keysOf, textOf } from "../words/words";
@@ -14,7 +14,7 @@ type Cell = (column: Column) => string;
 function codeAndTitle(cell: Cell, tokenize: Tokenizer): Pick<Row, "code" | "title"> {
   const [subject, code, course] = [cell("subject"), cell("code"), cell("course")];
   const number = [cell("number"), code, course].find((text) =>
-    /^[A-Z]{0,2}\d[\w*-]{0,6}(?:\.(?!00)\d\d)?$/.test(text),
+    /^[A-Z]{0,2}\d[\w*-]{0,9}(?:\.(?!00)\d\d)?$/.test(text),
   );
   const prefix = [subject, code].find((text) => /^\D{1,10}$/.test(text));
   const title = cell("title") || (course === number ? "" : course);
@@ -33,7 +33,9 @@ function codeAndTitle(cell: Cell, tokenize: Tokenizer): Pick<Row, "code" | "titl
   }
   const otherCode =
     code ||
-    (cell("title") && /\d/.test(course) ? course : "") ||
+    (cell("title") && /\d/.test(course) && !OPEN_SLOT.test(course.toLowerCase().replace(/\d/g, ""))
+      ? course
+      : "") ||
     (/\d{3}|\d\.\d/.test(cell("number")) ? cell("number") : "");
   return {
     code: /[^\s\d-]|\d{3}/.test(otherCode) ? otherCode : null,
@@ -45,6 +47,9 @@ function termOf(cell: Cell, tokenize: Tokenizer): PrintedTerm | null {
   const [term, year] = [cell("term"), cell("year")];
   const named = (noun: string, text: string) =>
     termIn(tokenize(text)) ?? termIn(tokenize(`${noun} ${text}`));
+  // "Spr" and "22" say nothing apart.
+  const joined = /^\D+$/.test(term) ? termIn(only(tokenize(term + year), "term")) : null;
+  if (joined) return joined;
   const fromTerm = term ? (numberedTerm(term) ?? named("term", term)) : null;
   const fromYear = isYear(Number(year))
     ? { year: Number(year) }
@@ -91,7 +96,18 @@ export function readCells(cells: readonly string[], header: Header, tokenize: To
     : mark.kind === "mark" && more.length === 0 && !/ [+-]$/.test(cell("grade"))
       ? mark.mark
       : cell("grade");
-  const when = termOf(cell, tokenize);
+  // Without a column of terms, another cell may name the row's.
+  const unnamed = header.term
+    ? []
+    : cells.filter((text) => text !== cell("title") && text !== cell("notes"));
+  const when =
+    termOf(cell, tokenize) ??
+    termIn(
+      only(
+        unnamed.flatMap((text) => tokenize(text)),
+        "term",
+      ),
+    );
 
   const hasCode =
     /\d/.test(code ?? "") && (only(tokens, "code").length > 0 || !!title || hours !== null);

@@ -1,5 +1,5 @@
 import { groupBy, shareOf } from "../counting";
-import { COLUMNS } from "../vocabulary";
+import { COLUMN_WORDS, COLUMNS } from "../vocabulary";
 import type { Word } from "../words/words";
 
 export type Column = (typeof COLUMNS)[number][0];
@@ -9,8 +9,10 @@ export type Header = Partial<Record<Column, number[]>>;
 
 const LONGEST_NAME = 40;
 
-/** The entry of COLUMNS that a header's cell matches, or -1. */
-function rankOf(cell: string): number {
+const ALL_COLUMNS = [...COLUMNS, ...COLUMN_WORDS];
+
+/** The entry of a list that a header's cell matches, or -1. */
+function rankOf(cell: string, columns: readonly (typeof ALL_COLUMNS)[number][]): number {
   if (cell.length > LONGEST_NAME || /\d\d/.test(cell)) return -1;
   const name = cell
     .replace(/([a-z])([A-Z][a-z])/g, "$1 $2")
@@ -19,10 +21,10 @@ function rankOf(cell: string): number {
     .replace(/(.)#/, "$1 number")
     .replace(/[^a-z\d]+/g, " ")
     .trim();
-  return name ? COLUMNS.findIndex(([, names]) => names.test(name)) : -1;
+  return name ? columns.findIndex(([, names]) => names.test(name)) : -1;
 }
 
-export const isColumnName = (text: string) => rankOf(text) >= 0;
+export const isColumnName = (text: string) => rankOf(text, COLUMNS) >= 0;
 
 /** Whether a line of running text is mostly the names of columns. */
 export const isHeader = (words: readonly Word[]) =>
@@ -33,12 +35,16 @@ const NAMING: readonly Column[] = ["code", "course", "title", "subject", "number
 function columnsNamedBy(cells: readonly string[]) {
   if (cells.length < 2 || cells.some((cell) => /^[\d.,]+$/.test(cell))) return [];
   const named = cells.flatMap((cell, at) => {
-    const rank = rankOf(cell);
-    const column = COLUMNS[rank]?.[0];
+    const rank = rankOf(cell, ALL_COLUMNS);
+    const column = ALL_COLUMNS[rank]?.[0];
     return column ? { at, rank, column } : [];
   });
+  // A course's row may hold a column's word or two.
+  const isMostlyNamed = named.length > Math.max(2, cells.filter(Boolean).length / 2);
   const has = (...columns: readonly Column[]) =>
-    named.some(({ column }) => columns.includes(column));
+    named.some(
+      ({ column, rank }) => columns.includes(column) && (isMostlyNamed || rank < COLUMNS.length),
+    );
   return has(...NAMING) && has("hours", "grade", "term") ? named : [];
 }
 
@@ -52,7 +58,11 @@ export function headerOf(cells: readonly string[]): Header | null {
 
 /** Where each run of a header's columns begins. */
 export function repeatsInHeader(cells: readonly string[]): number[] {
-  const alike = [...groupBy(columnsNamedBy(cells), ({ rank }) => rank).values()];
+  const alike = [
+    ...groupBy(columnsNamedBy(cells), ({ rank, at }) =>
+      rank < COLUMNS.length ? rank : cells[at],
+    ).values(),
+  ];
   const repeated = alike.find(
     (places, at) => places.length > 1 && places.length === alike[at + 1]?.length,
   );

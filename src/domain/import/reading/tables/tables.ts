@@ -5,6 +5,7 @@ import type { Tokenizer } from "../words/tokens";
 import { splitBefore } from "../words/words";
 import { readCells } from "./cells";
 import { headerOf } from "./columns";
+import { stackSides } from "./sideBySide";
 
 export interface Table {
   /** As a spreadsheet saves it, and not as a page is copied. */
@@ -15,6 +16,7 @@ export interface Table {
 
 const DELIMITERS = ["\t", ";", "|", ","];
 const SAVED_WITH = [";", ","];
+const TOP_ROWS = 5;
 const MOST_COLUMNS = 100;
 
 function parse(text: string, delimiter: string): Table {
@@ -57,14 +59,20 @@ function isRegular({ rows }: Table): boolean {
   return width > 1 && shareOf(rows, isRow) >= 0.5 && shareOf(rows, isCutFigure) < 0.3;
 }
 
-/** The text as a table, if it has a header or else rows of one shape. */
-export function findTable(text: string): Table | null {
+/** The text as a table, if it has a header, rows of one shape, or terms across its top. */
+export function findTable(text: string, tokenize: Tokenizer): Table | null {
   const lines = text.split("\n").filter((line) => line.trim());
   // A page's table is only a part of it, but a saved one fills its file.
   const isFrequent = (one: string) =>
     shareOf(lines, (line) => line.includes(one)) > (SAVED_WITH.includes(one) ? 0.3 : 0);
   const tables = DELIMITERS.filter(isFrequent).map((one) => parse(text, one));
-  return tables.find((table) => table.hasHeader) ?? tables.find(isRegular) ?? null;
+  return (
+    tables.find((table) => table.hasHeader) ??
+    tables.find(
+      (table) => isRegular(table) || stackSides(table.rows.slice(0, TOP_ROWS), tokenize),
+    ) ??
+    null
+  );
 }
 
 /** Merged cells are saved with their text in the first row only. */

@@ -8,6 +8,8 @@ export interface Stream {
   tokens: readonly Token[];
   /** A term after a row's hours is that row's, and no heading for the next. */
   termsFollow: boolean;
+  /** Most codes stand after words, as on a form or where titles come first. */
+  doWordsLead: boolean;
 }
 
 /** Tokens in a row: hours, grade, points, term and flags, in any order. */
@@ -19,7 +21,7 @@ export interface Run {
 // Looking no further than this keeps the time in step with the text.
 const MOST_TOKENS = 40;
 const MOST_FIGURES = 14;
-const MOST_TITLE_LINES = 4;
+const MOST_TITLE_LINES = 7;
 const LONGEST_TITLE_END = 8;
 
 /** A run of this weight ends the search. */
@@ -55,7 +57,7 @@ function runEnd({ tokens, termsFollow }: Stream, from: number): number {
     const isAmongFigures =
       isAbbreviation(token) &&
       (hasHours ? !startsLine(token) || startsLine(next) : startsCell(token)) &&
-      (isFigure(next) || startsLine(next) || next?.kind === "code");
+      (isFigure(next) || startsLine(next) || next?.kind === "code" || next?.text === "Y");
     if (!isFigure(token) && !isAmongFigures) break;
 
     if (at > from && (startsLine(token) || (isTerm(token) && !termsFollow))) {
@@ -67,7 +69,8 @@ function runEnd({ tokens, termsFollow }: Stream, from: number): number {
     // Below a whole row, "In progress" is a heading.
     if (token.kind === "flag" && at > from && startsLine(token) && !startsLine(tokens[at - 1]))
       break;
-    if (isTerm(token) && startsLine(token) && (hasTerm || !termsFollow)) break;
+    const opensTerm = isTerm(token.kind === "filler" && !startsLine(next) ? next : token);
+    if (opensTerm && startsLine(token) && (hasTerm || !termsFollow)) break;
     hasHours ||= couldBeHours(token);
     hasTerm ||= token.kind === "term";
   }
@@ -119,12 +122,22 @@ function isInTitle(tokens: readonly Token[], at: number): boolean {
   return /[()]/.test(tokens[at]?.text ?? "") || after?.kind !== "word" || startsLine(after);
 }
 
+/** Where the search for figures begins: past the title's cell, if the hours have the next to themselves. */
+function pastTitleCell(tokens: readonly Token[], start: number): number {
+  const line = startsLine(tokens[start]) ? [] : restOfLine(tokens, start);
+  const at = line.findIndex((token, index) => index > 0 && token.gap === Gap.tab);
+  const [last, hours, next] = at > 0 ? line.slice(at - 1) : [];
+  if (!hours || !couldBeHours(hours) || !startsCell(next) || line[0]?.kind !== "word") return start;
+  const endsOnFigure = last?.kind === "amount" ? last.decimals > 1 || last.isHours : isFigure(last);
+  return endsOnFigure ? start : start + at;
+}
+
 /** The figures of the row whose title starts at a token. */
 export function findFigures(stream: Stream, start: number, mayWrap: boolean): Run | null {
   const { tokens } = stream;
   let best: Run | null = null;
   let [bestWeight, lines, hasTabs] = [0, 0, false];
-  let at = start;
+  let at = pastTitleCell(tokens, start);
   for (let token = tokens[at]; token && at < start + MOST_TOKENS; token = tokens[at]) {
     if (startsLine(token)) {
       if (!LINKS.has(token.key)) lines++;

@@ -1,8 +1,9 @@
 import { commonest, shareOf } from "../counting";
-import { CONTACT_HOURS, MINIMUM_GRADE } from "../vocabulary";
-import { couldBeHours, only, type Token, type TokenOf } from "../words/tokens";
+import { CONTACT_HOURS, GPA, MINIMUM_GRADE, SHORT_SEASONS } from "../vocabulary";
+import { couldBeHours, only, type Token } from "../words/tokens";
 import { startsCell, startsLine } from "../words/words";
 import { likeliestHours } from "./hours";
+import { gradeColumnsOf } from "./numericGrades";
 import type { Span } from "./spans";
 
 /** How most rows of a text are printed. That settles the rows that could be read in two ways. */
@@ -15,21 +16,21 @@ export interface Habits {
   /** The grade is the first thing after the title. */
   isGradeFirst: boolean;
   hasSecondLetter: boolean;
-  /** The letters are the least that a degree sheet asks for, and no one's grades. */
-  areLettersMinimums: boolean;
+  /** A column says Y or N, such as whether the course is a retake. */
+  hasYesOrNo: boolean;
+  areLettersNoGrades: boolean;
   haveHoursDecimals: boolean;
   amountCount: number;
   /** Which of that many amounts is the hours, in a row with a letter. */
   hoursColumn: number;
   /** Where grades are numbers, which of a row's amounts is the grade. */
   gradeColumn: number | null;
+  isGradeColumnUnsure: boolean;
   /** A few capitals, such as a level, that stand before every title. */
   titlePrefix: string | null;
   /** Hours in class and in the lab come before the credit hours. */
   hasContactHours: boolean;
 }
-
-type Amounts = TokenOf<"amount">[];
 
 /** "Calculus I", "Programming in C", "Physics 2", "Europe since 1945" */
 export const couldEndTitle = (token: Token) =>
@@ -48,6 +49,29 @@ function hasGrades(rows: readonly Token[][], lines: string): boolean {
   const share = shareOf(rows, hasLetter);
   return (
     share > (/\bgpa\b/.test(lines) ? 0.1 : 1 / 3) || rows.some((figures) => figures.some(isSure))
+  );
+}
+
+export const isYesOrNo = ({ text }: Token) => text === "Y" || text === "N";
+
+/** A degree sheet's letters may be the least grades that it asks for, or the seasons of its courses. */
+function areLettersNoGrades(rows: readonly Token[][], lines: string): boolean {
+  const tokens = rows
+    .flat()
+    .filter((token) => (token.kind === "mark" ? token.mark !== "I" : SHORT_SEASONS.has(token.key)));
+  const letters = [...new Set(tokens.map(({ key }) => key))];
+  if (
+    MINIMUM_GRADE.test(lines) &&
+    letters.length <= 3 &&
+    letters.every((key) => /^[bcdp]$/.test(key))
+  )
+    return true;
+  const seasons = letters.map((key) => SHORT_SEASONS.get(key));
+  return (
+    seasons.every(Boolean) &&
+    seasons.includes("fall") &&
+    seasons.includes("spring") &&
+    !GPA.test(lines)
   );
 }
 
@@ -85,31 +109,6 @@ function hoursColumnOf(rows: readonly Token[][], amountCount: number): number {
   return commonest(columns.sort((a, b) => a - b)) ?? -1;
 }
 
-function gradeColumnOf(rows: readonly Amounts[], lines: string): number | null {
-  const count = commonest(rows.map((row) => row.length).filter((length) => length > 1)) ?? 0;
-  const full = rows
-    .filter((row) => row.length === count)
-    .map((row) => row.map(({ value }) => value));
-  const columns = Array.from({ length: count }, (_, at) => at);
-  const share = (at: number, test: (value: number, row: number[]) => boolean) =>
-    shareOf(full, (row) => test(row[at] ?? 0, row));
-
-  const percent = columns.find((at) => share(at, (value) => value >= 45 && value <= 100) > 0.5);
-  if (percent !== undefined) return percent;
-  if (!/\b(?:grades?|gpa)\b/.test(lines) || CONTACT_HOURS.test(lines)) return null;
-  const onScale = columns.filter(
-    (at) =>
-      share(at, (value) => value <= 4.33) === 1 &&
-      rows.some((row) => row[at]?.decimals) &&
-      share(at, (value, row) => value > 0 && row.indexOf(value) === row.lastIndexOf(value)) > 0.3,
-  );
-  return (
-    onScale.find((at) => share(at, (value) => value % 0.25 !== 0) > 0) ??
-    onScale.find((at) => at > 0) ??
-    null
-  );
-}
-
 function titlePrefixOf(spans: readonly Span[]): string | null {
   const firsts = spans.map((span) => span.title[0]?.text ?? "");
   const prefix = commonest(firsts) ?? "";
@@ -128,16 +127,14 @@ export function habitsOf(spans: readonly Span[], lines: string): Habits {
   const most = (test: (figures: Token[]) => unknown) => shareOf(rows, test) > 0.5;
   const lettered = rows.filter(hasLetter);
   const unlettered = rows.filter((figures) => !hasLetter(figures));
-  const marks = new Set(
-    only(rows.flat(), "mark")
-      .filter((token) => token.mark !== "I")
-      .map(({ mark }) => mark),
-  );
+  const noGrades = areLettersNoGrades(rows, lines);
   const amountsOf = (figures: Token[]) => only(figures, "amount");
   const counts = (lettered.length > unlettered.length / 2 ? lettered : rows).map(
     (row) => amountsOf(row).length,
   );
   const amountCount = commonest(counts.sort((a, b) => a - b)) ?? 1;
+  const gradeColumns =
+    unlettered.length > lettered.length / 2 ? gradeColumnsOf(unlettered.map(amountsOf), lines) : [];
   return {
     areFiguresApart: most(
       ([first, second]) =>
@@ -146,20 +143,20 @@ export function habitsOf(spans: readonly Span[], lines: string): Habits {
           (first?.text === "I" || (/^\d$/.test(first?.text ?? "") && second?.kind === "amount"))),
     ),
     areFiguresOnOneLine: most((figures) => !figures.some(startsLine)),
-    hasGrades: hasGrades(rows, lines),
-    hasSecondLetter: shareOf(lettered, (figures) => only(figures, "mark").length > 1) > 0.5,
-    areLettersMinimums:
-      MINIMUM_GRADE.test(lines) &&
-      marks.size <= 3 &&
-      [...marks].every((mark) => /^[BCDP]-?$/.test(mark)),
+    hasGrades: !noGrades && hasGrades(rows, lines),
+    hasSecondLetter:
+      shareOf(
+        lettered.filter((figures) => /^[A-F][+-]?$/.test(only(figures, "mark").at(-1)?.mark ?? "")),
+        (figures) => only(figures, "mark").length > 1,
+      ) > 0.5,
+    hasYesOrNo: rows.length > 1 && most((figures) => figures.some(isYesOrNo)),
+    areLettersNoGrades: noGrades,
     isGradeFirst: isGradeFirst(lettered),
     haveHoursDecimals: most((figures) => amountsOf(figures).find(couldBeHours)?.decimals),
     amountCount,
     hoursColumn: hoursColumnOf(lettered, amountCount),
-    gradeColumn:
-      unlettered.length > lettered.length / 2
-        ? gradeColumnOf(unlettered.map(amountsOf), lines)
-        : null,
+    gradeColumn: gradeColumns.at(-1) ?? null,
+    isGradeColumnUnsure: gradeColumns.length > 1,
     titlePrefix: titlePrefixOf(coded),
     hasContactHours: CONTACT_HOURS.test(lines),
   };

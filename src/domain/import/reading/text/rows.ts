@@ -1,4 +1,5 @@
 import type { Row } from "../entries";
+import { isYear } from "../words/terms";
 import { couldBeHours, only, termIn, type Token } from "../words/tokens";
 import { startsCell, startsLine } from "../words/words";
 import { readFigures } from "./figures";
@@ -36,10 +37,22 @@ function strayCells({ lead, title, figures, trail, isTitleApart }: Span): Token[
   );
 }
 
+/** Without a number on the next line, such as a page's, or a total with no label. */
+function ownFigures(figures: readonly Token[], habits: Habits): readonly Token[] {
+  const end = figures.findIndex(
+    (token, at) =>
+      startsLine(token) &&
+      token.kind === "amount" &&
+      !isYear(token.value) &&
+      figures.slice(0, at).some(couldBeHours),
+  );
+  return habits.areFiguresOnOneLine && end > 0 ? figures.slice(0, end) : figures;
+}
+
 export function rowOf(span: Span, habits: Habits): Row {
   const parted = span.isTitleApart ? span : partTitle(span, habits);
   const strays = strayCells({ ...span, ...parted });
-  const figures = readFigures([...strays, ...parted.figures], habits);
+  const figures = readFigures([...strays, ...ownFigures(parted.figures, habits)], habits);
   const title = parted.title.filter(
     (token, at) => !strays.includes(token) && (at > 0 || token.text !== habits.titlePrefix),
   );

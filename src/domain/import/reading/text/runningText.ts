@@ -3,9 +3,10 @@ import { LINKS, SECTIONS, TERM_REMARK } from "../vocabulary";
 import { couldBeHours, only, type Token } from "../words/tokens";
 import { keysOf, splitBefore, startsLine } from "../words/words";
 import { habitsOf } from "./habits";
+import { withHoursLast } from "./leadingHours";
 import { withoutPageHeaders } from "./pageHeaders";
 import { rowOf } from "./rows";
-import { hasMixedColumns, stackTerms } from "./sides";
+import { hasMixedColumns, stackTerms, termsByColumn } from "./sides";
 import { cutIntoSpans } from "./spans";
 import { gatherTitles, unwrap, withoutSlots } from "./strayTitles";
 
@@ -26,9 +27,8 @@ function restoreLines(tokens: readonly Token[]): Line[] {
 
 /** Reads text as a stream, in which a row may take several lines, or a line hold many rows. */
 export function readRunningText(tokens: readonly Token[]): Entry[] {
-  const pieces = withoutSlots(
-    cutIntoSpans(stackTerms(withoutPageHeaders(splitBefore(tokens, startsLine)))),
-  );
+  const lines = splitBefore(tokens, startsLine);
+  const pieces = withoutSlots(cutIntoSpans(stackTerms(withHoursLast(withoutPageHeaders(lines)))));
   const spans = pieces.filter((piece) => piece.kind === "span");
   const between = pieces.map((piece) =>
     keysOf(piece.kind === "line" ? piece.tokens : [...piece.lead, ...piece.trail]),
@@ -36,7 +36,8 @@ export function readRunningText(tokens: readonly Token[]): Entry[] {
   const isUnbroken =
     !tokens.slice(1).some(startsLine) ||
     spans.some((span) => span.side > 2 && span.figures.some(couldBeHours));
-  const areTermsMixed = hasMixedColumns(spans) && only(tokens, "term").length > 1;
+  const areTermsMixed = !isUnbroken && hasMixedColumns(spans) && only(tokens, "term").length > 1;
+  const mixedTerms = termsByColumn(areTermsMixed ? lines : []);
   gatherTitles(pieces);
   const habits = habitsOf(spans, between.join(" "));
 
@@ -52,6 +53,7 @@ export function readRunningText(tokens: readonly Token[]): Entry[] {
     const heading = only(piece.lead, "word").length > 2 ? [] : only(piece.lead, "term", "period");
     const row = unwrap(rowOf(piece, habits), piece, pieces[at + 1]);
     if (areTermsMixed) row.doubts.push("unsureTerm");
+    row.when = (piece.code && mixedTerms.get(piece.code)) ?? row.when;
     const isHeaded =
       only(heading, "term").length > 0 ||
       (heading.length > 0 && only(piece.lead, "word").length === 0);

@@ -1,5 +1,6 @@
+import { shareOf } from "../counting";
 import { lineOf, type Line } from "../entries";
-import { LINKS, MENTION, SUMMARY } from "../vocabulary";
+import { LINKS, MENTION, PROSE, SUMMARY } from "../vocabulary";
 import { couldBeHours, only, type Token, type TokenOf } from "../words/tokens";
 import { keysOf, startsCell, startsLine } from "../words/words";
 import { continuesRow, findFigures, lineEnd, type Stream } from "./figureRuns";
@@ -43,6 +44,17 @@ function doTermsFollow(tokens: readonly Token[]): boolean {
   return !isFirstHeaded || !!withHours.at(-1)?.hasTerm;
 }
 
+function doWordsLead(tokens: readonly Token[]): boolean {
+  const codes = tokens.flatMap((token, at) =>
+    token.kind === "code" && !LINKS.has(tokens[at - 1]?.key ?? "") ? at : [],
+  );
+  const isAfterWords = (at: number) => {
+    const near = tokens.slice(Math.max(0, at - 2), at + 1);
+    return only(near.slice(Math.max(0, near.findLastIndex(startsLine))), "word").length > 0;
+  };
+  return codes.length > 2 && shareOf(codes, isAfterWords) > 0.7;
+}
+
 type Body = Pick<Span, "code" | "title" | "figures">;
 
 function codedRow(stream: Stream, at: number, code: TokenOf<"code">, lead: Token[]): Body | null {
@@ -58,6 +70,9 @@ function codedRow(stream: Stream, at: number, code: TokenOf<"code">, lead: Token
   if (isGraded) return { code, title, figures };
   if (MENTION.test(keysOf(near))) return null;
   if (only(near, "word").length === 0) return { code, title, figures };
+  const isInSentence =
+    /[.,:;]$/.test(code.text) || /^[a-z]/.test(title[0]?.text ?? "") || PROSE.test(keysOf(near));
+  if (stream.doWordsLead && !isInSentence) return { code, title, figures };
   // After other words, only hours make it a row, and not from the far side of a bracket.
   const isBracketed = /^[^(]*\)/.test(code.text);
   return figures.some(couldBeHours) && !isBracketed ? { code, title, figures } : null;
@@ -107,9 +122,20 @@ function uncodedRow(stream: Stream, from: number, to: number): Body | null {
   return isRow ? { code: null, title, figures } : null;
 }
 
+/** Whether a code is only more of the graded row before it, having no figures on their line. */
+const trails = (span: Span, stream: Stream, at: number) =>
+  span.side === 0 &&
+  span.figures.some(couldBeHours) &&
+  only(span.figures, "mark").length > 0 &&
+  !findFigures(stream, at + 1, false);
+
+/** "PHYSICS 1 EXAM P 4.00 PHYS121" has its code last. */
+const isBetterCode = ({ code }: TokenOf<"code">, span: Span) =>
+  span.title.length > 0 && /\d{3}/.test(code) && !/\d\d/.test(span.code?.code ?? "");
+
 /** Cuts a stream of tokens into rows and the lines between them. */
 export function cutIntoSpans(tokens: readonly Token[]): (Span | Line)[] {
-  const stream = { tokens, termsFollow: doTermsFollow(tokens) };
+  const stream = { tokens, termsFollow: doTermsFollow(tokens), doWordsLead: doWordsLead(tokens) };
   const pieces: (Span | Line)[] = [];
   let loose: Token[] = [];
   let lastOnLine: Span | null = null;
@@ -138,13 +164,19 @@ export function cutIntoSpans(tokens: readonly Token[]): (Span | Line)[] {
       else if (loose.length > 0) pieces.push(lineOf(loose));
       [loose, lastOnLine] = [[], null];
     }
-    // "Calculus A 4.00 MATH140" has its code last.
-    if (token?.kind === "code" && lastOnLine && !lastOnLine.code) {
-      lastOnLine.code = token;
+    const code = token?.kind === "code" ? token : null;
+    const isInTrail = !!code && !!lastOnLine && trails(lastOnLine, stream, at);
+    if (
+      code &&
+      lastOnLine &&
+      (!lastOnLine.code || (isInTrail && loose.length === 0 && isBetterCode(code, lastOnLine)))
+    ) {
+      lastOnLine.title.unshift(...(lastOnLine.code ? [lastOnLine.code] : []));
+      lastOnLine.code = code;
       at++;
       continue;
     }
-    const body = token?.kind === "code" ? codedRow(stream, at, token, loose) : null;
+    const body: Body | null = code && !isInTrail ? codedRow(stream, at, code, loose) : null;
     if (body) lastOnLine = add(body, loose);
     else if (token) loose.push(token);
     at += 1 + (body ? body.title.length + body.figures.length : 0);

@@ -1,10 +1,11 @@
 import { shareOf } from "../counting";
 import { lineOf, type Line, type Row } from "../entries";
+import { termsHeadedBy } from "../outline/termHeadings";
 import { isHeader } from "../tables/columns";
 import { LINKS, SUMMARY } from "../vocabulary";
 import { isYear } from "../words/terms";
 import { only } from "../words/tokens";
-import { keysOf } from "../words/words";
+import { Gap, keysOf } from "../words/words";
 import { isAbbreviation } from "./figureRuns";
 import type { Span } from "./spans";
 import { titleOf } from "./titles";
@@ -18,7 +19,11 @@ export function withoutSlots(pieces: readonly Piece[]): Piece[] {
   const isUntitledTranscript =
     coded.some(isGraded) && shareOf(coded, (span) => span.title.length === 0) > 0.5;
   return pieces.map((piece) =>
-    isUntitledTranscript && piece.kind === "span" && !piece.code && !isGraded(piece)
+    isUntitledTranscript &&
+    piece.kind === "span" &&
+    !piece.code &&
+    !isGraded(piece) &&
+    piece.figures[0]?.gap !== Gap.tab
       ? lineOf([...piece.title, ...piece.figures, ...piece.trail])
       : piece,
   );
@@ -28,6 +33,7 @@ const couldBeTitle = (piece: Piece | undefined): piece is Line =>
   piece?.kind === "line" &&
   only(piece.tokens, "word").length > 0 &&
   only(piece.tokens, "term").length === 0 &&
+  termsHeadedBy(piece, undefined).length === 0 &&
   !SUMMARY.test(keysOf(piece.tokens)) &&
   !isHeader(piece.tokens);
 
@@ -54,10 +60,13 @@ export function gatherTitles(pieces: readonly Piece[]): void {
     else if (only(span.trail, "word").length > 0) {
       // "A History of Art" and "3D Design" begin like figures.
       const graded = span.figures.findIndex((token) => token.kind === "mark");
+      const dated = span.figures.findLastIndex(({ kind, text }) =>
+        kind === "filler" ? /\d/.test(text) : text === "IP",
+      );
       const from = span.figures.findIndex(
         (token, index) =>
           token.kind === "period" ||
-          (graded >= 0 && index > graded && ["word", "mark"].includes(token.kind)),
+          (graded >= 0 && index > Math.max(graded, dated) && ["word", "mark"].includes(token.kind)),
       );
       const end = span.trail.findIndex((token) => token.kind === "term" || SUMMARY.test(token.key));
       span.title = [

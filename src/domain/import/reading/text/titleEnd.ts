@@ -1,7 +1,6 @@
 import { LINKS } from "../vocabulary";
-import { isYear } from "../words/terms";
 import { couldBeHours, only, type Token, type TokenOf } from "../words/tokens";
-import { startsCell, startsLine } from "../words/words";
+import { startsCell } from "../words/words";
 import { isAbbreviation } from "./figureRuns";
 import { couldEndTitle, type Habits } from "./habits";
 import type { Span } from "./spans";
@@ -84,21 +83,12 @@ export function partTitle(span: Span, habits: Habits): Pick<Span, "title" | "fig
   let from = isLinked && only(run, "amount").length === 1 && title.at(-1)?.text !== "&" ? 1 : 0;
   while ((title.length > 0 || !habits.hasGrades) && endsTitle(run.slice(from), habits)) from++;
   const figures = run.slice(from);
-  // Such as a page's number, or a total without a label.
-  const strayAt = figures.findIndex(
-    (token, at) =>
-      startsLine(token) &&
-      token.kind === "amount" &&
-      !isYear(token.value) &&
-      figures.slice(0, at).some(couldBeHours),
-  );
-  const hasStray = habits.areFiguresOnOneLine && strayAt > 0;
   return {
     title: [
       ...title,
       ...run.slice(0, from),
       ...(from > 0 && figures.length === 0 ? span.trail : []),
     ],
-    figures: hasStray ? figures.slice(0, strayAt) : figures,
+    figures,
   };
 }

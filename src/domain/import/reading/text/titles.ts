@@ -2,7 +2,7 @@ import { LEVELS } from "../vocabulary";
 import type { Token } from "../words/tokens";
 import { Gap, splitBefore, startsCell, startsLine, textOf } from "../words/words";
 
-const SECTION = /^(?:0\d{1,3}|\d{3}|[A-Z]{1,3}\d{1,3}|\d{3}[A-Z])$/;
+const SECTION = /^(?:0\d{1,3}|\d{3}|[A-Z]{1,3}\d{1,3}|\d(?!\d?(?:ST|ND|RD|TH)|\d{3})[\dA-Z]{3})$/;
 
 /** How many tokens before the title give a second code, the section, the campus and the level. */
 function preambleLength(tokens: readonly Token[]): number {
@@ -16,7 +16,10 @@ function preambleLength(tokens: readonly Token[]): number {
     );
   if (level >= 0) return level + 1;
   if (tokens[1]?.kind === "code" && /^(?:[/&]|or|and)$/.test(tokens[0]?.text ?? "")) return 2;
-  return SECTION.test(tokens[0]?.text ?? "") ? 1 : 0;
+  return SECTION.test(tokens[0]?.text ?? "") ||
+    (tokens[0]?.kind === "filler" && startsLine(tokens[0]))
+    ? 1
+    : 0;
 }
 
 /** The title among the tokens between a code and its figures. */

@@ -1,4 +1,4 @@
-import { HOUR_UNITS } from "../vocabulary";
+import { HOUR_UNITS, OTHER_HOURS } from "../vocabulary";
 import { startsCell, startsLine, type Found, type Word } from "./words";
 
 export interface Amount {
@@ -10,7 +10,7 @@ export interface Amount {
 }
 
 const NUMBER =
-  /^[([]?(\d{1,6}|(?=\.\d))(?:[.,](\d{1,5}))?(-\d\d?(?:\.\d+)?)?([a-z]*)\.?[)\]]?[*,;.]?$/i;
+  /^[([]?(\d{1,6}|(?=\.\d))(?:[.,](\d{1,5}))?(-\d\d?(?:\.\d+)?)?([a-z]*)\.?[)\]]?[*,;.]{0,3}$/i;
 /** Hours in class and in the lab, beside the credit hours: 3-2-4, 4(3-2) */
 const WITH_CONTACT = /^\(?\d-\d\d?-(\d)\)?$|^(\d)\(\d[-,+:]\d\d?(?:[-,]\d)?\)$/;
 
@@ -44,6 +44,7 @@ const isLabel = (word: Word | undefined) => !!word?.text.endsWith(":");
 export function amountAt(words: readonly Word[], at: number): Found<Amount> {
   const label = unitLength(words, at);
   if (label > 0) {
+    if (OTHER_HOURS.has(words[at - 1]?.key ?? "") && /^h/.test(words[at]?.key ?? "")) return null;
     const labelled = isLabel(words[at + label - 1]) && amountOf(words[at + label]);
     return labelled ? { ...labelled, isHours: true, length: label + 1 } : null;
   }

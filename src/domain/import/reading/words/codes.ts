@@ -1,16 +1,16 @@
 import { isMark } from "../marks";
-import { FLAGS, HOUR_UNITS, LINKS, NOT_SUBJECTS, UNNUMBERED } from "../vocabulary";
+import { FLAGS, GROUP, HOUR_UNITS, LINKS, NOT_SUBJECTS, SUMMARY, UNNUMBERED } from "../vocabulary";
 import { isYear } from "./terms";
-import { Gap, startsCell, startsLine, textOf, type Found, type Word } from "./words";
+import { Gap, keysOf, startsCell, startsLine, textOf, type Found, type Word } from "./words";
 
 /** BIO, MS&E, MATH_V, CSCI-UA, B3GE, CS/MATH */
-const SUBJECT = /^[A-Z](?:[A-Z&_/.-]{0,11}|[A-Z]?\d[A-Z]{2,4})$/;
+const SUBJECT = /^[A-Z](?:[A-Z&_/.-]{0,11}|[A-Z]?\d[A-Z]{2,4}|[A-Z]{2,5}\d-[A-Z]{2})$/;
 /** As a student types it: Math, bio, CompSci */
-const TYPED_SUBJECT = /^[A-Za-z][a-z]{1,4}(?:[A-Z][a-z]{0,3})?$/;
+const TYPED_SUBJECT = /^[A-Z]?[A-Za-z][a-z]{1,4}(?:[A-Z][a-z]{0,3})?$/;
 /** 101, 1010L, 220-1, 1151.01, 101/101L */
 const LONG = "\\d{3,6}[A-Z&]{0,5}\\d?(?:(?:[-*/]|\\.(?!0+$))[A-Z\\d]{1,5}){0,2}";
 /** 8A, 12, 1A03, 1XX, 4--- */
-const SHORT = "\\d\\d?(?:[A-Z]{1,3}\\d{0,2}|[-*@#x]{1,4})?";
+const SHORT = "\\d\\d?(?:[A-Z]{1,3}\\d{0,3}|[-*@#x]{1,4})?";
 const NUMBER = new RegExp(`^(?:[A-Z]{0,2}(?:${LONG}|${SHORT})|${UNNUMBERED})$`);
 /** BIO101, CSC148H1, CIS*4300, CSCI-141, CS:1210, EN.601.226 */
 const JOINED = new RegExp(
@@ -31,8 +31,9 @@ const OPENING_IN_LINE = /^\W?[A-Z](?![a-z])|^0\d$/;
 export type Place = "first" | "title" | "other";
 
 const bare = (word: Word | undefined) =>
-  word?.text.replace(/^[*([]{1,2}|[.,:;)\]†‡^]{1,2}$/g, "").replace(/(\d\d[A-Z]?)\*{1,3}$/, "$1") ??
-  "";
+  word?.text
+    .replace(/^[*([]{1,2}|[.,:;)\]†‡^¹²³⁴]{1,2}$/g, "")
+    .replace(/(?<=\d\d[A-Z]?)\*{1,3}$|(?<=\d{3}[A-Z]?)-$/, "") ?? "";
 
 const isLong = (number: string) => number.length > 2 && !/^\d\d?(?:TH|ND|RD)$/.test(number);
 const isCapitals = (word: Word) => SUBJECT.test(word.text.replace(/^[*([]{1,2}/, ""));
@@ -96,7 +97,15 @@ function isTwoWordCode(words: readonly Word[], at: number, place: Place): boolea
     const isLink = LINKS.has(subject.key) && isCapitals(subject) && !isYear(Number(number));
     return isTitleWord(next) && !startsLine(next) && (isLink || /^\d{3,4}$/.test(subject.text));
   }
+  // "MATHEMATICS CORE 020" names a requirement.
+  if (place === "other" && GROUP.test(subject.key) && !isTitleWord(next)) return false;
   if (isMark(subject.text) || subject.text.length === 1) {
+    // After the points, "B 146" may be a class's average and size.
+    const isRowOver =
+      startsLine(next) ||
+      SUMMARY.test(keysOf(words.slice(at + 2, at + 4))) ||
+      (!isMark(next?.text ?? "") && isTwoWordCode(words.slice(at + 2, at + 5), 0, "title"));
+    if (!startsLine(subject) && /\.\d/.test(words[at - 1]?.text ?? "") && isRowOver) return false;
     return (
       isLong(number) &&
       (startsLine(subject) ||
@@ -167,6 +176,11 @@ function lengthAt(words: readonly Word[], at: number, place: Place): number {
   if (place !== "first") return 0;
   const isDashed = next?.text === "-" && /^\d{3,4}[A-Z]?$/.test(bare(words[at + 2]));
   if (isDashed && isSubject(word) && !isMark(word.text)) return 3;
+  if (
+    /^[A-Z]{1,4} & [A-Z]{1,4} [A-Z]?\d{2,4}[A-Z]?$/.test(textOf(words.slice(at, at + 4))) &&
+    startsLine(word)
+  )
+    return 4;
   return lengthWithSubjects(words, at);
 }
 

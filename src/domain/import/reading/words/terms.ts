@@ -7,6 +7,7 @@ import {
   SEASONS,
   SHORT_SEASONS,
   STARTING_MONTHS,
+  TERM_LENGTH,
   TERM_NOUN,
   YEARS_OF_STUDY,
 } from "../vocabulary";
@@ -49,7 +50,7 @@ const forms = (...sources: string[]) => sources.map((form) => new RegExp(`^(?:${
 
 const YEAR_LAST = forms(
   // Fall 2024, Summer II 2024, Spring Semester 2023-24
-  `(?:${NTH} )?${SEASON}(?: ${SESSION})?${NOUN}${AND}${YEAR}(?:(?: -)? (?<late>session \\w{1,3})|${NOUN})`,
+  `(?:${NTH} )?${SEASON}(?: ${SESSION}| ${TERM_LENGTH})?${NOUN}${AND}${YEAR}(?:(?: -)? (?<late>session \\w{1,3})|${NOUN})`,
   // Fall '24
   `${SEASON}${NOUN}[ '’/-]{0,2}${SHORT_YEAR}(?! (?:cr|h|unit))`,
   // FA 2024
@@ -68,14 +69,13 @@ const YEAR_FIRST = forms(
   // 2024 Summer Session 2
   `${YEAR}${AND}${SEASON} ${SESSION}${LAST}(?<=(?:summer|session|(?:summer|winter) term) \\w+)`,
   // 2024 Fall, 2024-25 Spring Term
-  `${YEAR}${AND}(?:${NTH} )?${SEASON}${NOUN}`,
+  `${YEAR}(?: academic year)?${AND}(?:${NTH} )?${SEASON}${NOUN}`,
   // 2024FA
   `${YEAR}(?:[/-]?| (?=\\w\\w))${SHORT}(?<session>[1-3])?`,
   // 24/FA
   `${SHORT_YEAR}[/-]?${SHORT}(?<session>[1-3])?`,
   // 2024/2025 Semester I
   `${YEAR}${AND}${NUMBERED}`,
-  `${NUMBERED}${AND}${YEAR}`,
 );
 
 const YEARLESS = forms(
@@ -86,7 +86,7 @@ const YEARLESS = forms(
 
 function formsFor(text: string): RegExp[] {
   if (!/(?:19|20)\d\d|(?<![\d.,])\d\d(?![\d.,])|^s\w?\d{3}/.test(text)) return YEARLESS;
-  return [...(/^\d/.test(text) ? YEAR_FIRST : YEAR_LAST), ...YEARLESS];
+  return [...(/^\d\d/.test(text) ? YEAR_FIRST : YEAR_LAST), ...YEARLESS];
 }
 
 /** Spares most words the forms. */

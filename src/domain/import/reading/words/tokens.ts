@@ -1,10 +1,20 @@
 import { letterKey } from "../../../grades";
 import { isMark } from "../marks";
-import { FLAGS, SEASONS, SHORT_SEASONS, VALUE_LABELS } from "../vocabulary";
+import { FLAGS, GRADING_BASIS, SEASONS, SHORT_SEASONS, VALUE_LABELS } from "../vocabulary";
 import { amountAt, type Amount } from "./amounts";
+import { withPlainAsides } from "./asides";
 import { codeAt, type Place } from "./codes";
 import { isYear, numberedTerm, termAt, type PrintedTerm } from "./terms";
-import { keysOf, splitWords, startsCell, startsLine, textOf, type Found, type Word } from "./words";
+import {
+  keysOf,
+  splitBefore,
+  splitWords,
+  startsCell,
+  startsLine,
+  textOf,
+  type Found,
+  type Word,
+} from "./words";
 
 export type Flag = NonNullable<ReturnType<typeof FLAGS.get>>;
 
@@ -87,6 +97,13 @@ function flagAt(words: readonly Word[], at: number): Found<{ flag: Flag }> {
   return flag ? { flag, length: ofTwo ? 2 : 1 } : null;
 }
 
+/** How many words a cell such as "Letter Grade" or "Pass/Fail" has, after a number. */
+function gradingBasisLength(words: readonly Word[], at: number): number {
+  if (!startsCell(words[at]) || !/^\d\d?(?:\.\d+)?$/.test(words[at - 1]?.text ?? "")) return 0;
+  const [cell = []] = splitBefore(words.slice(at, at + 5), startsCell);
+  return GRADING_BASIS.test(keysOf(cell)) ? cell.length : 0;
+}
+
 function meaningAt(
   words: readonly Word[],
   at: number,
@@ -104,6 +121,8 @@ function meaningAt(
     return { kind: "filler", length: 1 };
   const amount = amountAt(words, at);
   if (amount) return { kind: "amount", ...amount };
+  const basis = gradingBasisLength(words, at);
+  if (basis > 0) return { kind: "filler", length: basis };
   // "(WF)" after a title is one of the course's attributes.
   const isAttribute =
     place === "title" && !startsCell(words[at]) && words[at]?.text.startsWith("(");
@@ -142,7 +161,7 @@ export function tokenizer(ownLetters: readonly string[]): Tokenizer {
       isInTitle = token.kind === "code" || (isInTitle && !couldBeHours(token) && !startsLine(word));
       at += meaning.length;
     }
-    return tokens;
+    return withPlainAsides(tokens);
   };
 }
 

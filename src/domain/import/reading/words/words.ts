@@ -15,10 +15,15 @@ export type Found<T> = (T & { length: number }) | null;
 export const tidyText = (text: string) =>
   text
     .replace(/\r\n?|[\v\f\x85\u2028\u2029]/g, "\n")
+    // A page printed to PDF may have a soft hyphen for the minus of "A-".
+    .replace(/(?<=[A-Z\d])\xad/g, "-")
     .replace(/[\0-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u2060\ufeff\ue000-\uf8ff]/g, "")
     .replace(/[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g, (pair) =>
       pair.length === 2 ? pair : "",
     )
+    // Markdown's links, bold and code
+    .replace(/\[([^[\]\n]{1,200})\]\([^()\s]{1,500}\)/g, "$1")
+    .replace(/(\*\*|`)(\w[^*`\n]{0,200})\1/g, "$2")
     // What some PDF viewers give for a hyphen at a line's end
     .replace(/\ufffe/g, "-\n")
     .replace(/[^\S\n\t]/g, " ")
@@ -40,10 +45,11 @@ function gapOf(space: string): number {
   return /[\t|]/.test(space) ? Gap.tab : Gap.wide;
 }
 
-/** Parts "BIO 101/CHM 101", "HIS 110Western" and "RhetoricA 3.000". */
+/** Parts "BIO 101/CHM 101", "3.00/3.00", "HIS 110Western" and "RhetoricA 3.000". */
 const unglue = (text: string) =>
   text
     .replace(/(\d{3}[A-Z]?)\/(?=[A-Z]{2,8} ?\d{3})/g, "$1 / ")
+    .replace(/(\d\.\d\d)\/(?=\d\d?\.\d\d)/g, "$1 ")
     .replace(/\d{3}(?=[A-Z][a-z]{2})|[a-z]{3}(?=[A-F][+-]? \d\.\d)/g, "$& ");
 
 export function splitWords(text: string): Word[] {
