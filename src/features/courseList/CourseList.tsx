@@ -12,7 +12,7 @@ import { gradeOf, gradeTable } from "../../domain/grades";
 import { headingKey, sectionIdOf, type ListItem, type SectionOwner } from "../../domain/listItems";
 import { optionTest } from "../../domain/membership";
 import type { Plan } from "../../domain/records";
-import { usePlan, usePlanStore } from "../../provider/usePlan";
+import { usePlanStore } from "../../provider/usePlan";
 import { runEdit } from "../editing/runEdit";
 import { courseDetails } from "../wording/wording";
 import { AddCourseRow } from "./AddCourseRow";
@@ -32,6 +32,7 @@ export interface CourseListHandle {
 }
 
 interface Props<Owner> {
+  plan: Plan;
   listing: Listing<Owner>;
   renderHeading: RenderHeading<Owner>;
   /** Scrolls with the list. */
@@ -41,6 +42,7 @@ interface Props<Owner> {
 
 /** The list of Plan and of Semesters. Its rows take plain values, so only changed ones redraw. */
 export function CourseList<Owner extends SectionOwner>({
+  plan: saved,
   listing,
   renderHeading,
   header,
@@ -48,7 +50,6 @@ export function CourseList<Owner extends SectionOwner>({
 }: Props<Owner>) {
   type Item = ListItem<Owner>;
   const store = usePlanStore();
-  const saved = usePlan((state) => state.plan);
   // A dropped row would jump back until its move is saved.
   const [unsaved, setUnsaved] = useState<Plan>();
   const plan = unsaved ?? saved;

@@ -4,7 +4,9 @@ import type { Drop } from "../../domain/edits/drops";
 import type { Edit } from "../../domain/edits/edit";
 import type { ListItem, SectionOwner } from "../../domain/listItems";
 import type { Plan } from "../../domain/records";
-import type { PlanStore } from "../../provider/planStore";
+import type { PlanState, PlanStore } from "../../provider/planStore";
+
+export type ListedPlan = Pick<PlanState, "plan" | "statistics">;
 
 /** All that differs between listing courses by group and by semester. */
 export interface Listing<Owner = SectionOwner> {

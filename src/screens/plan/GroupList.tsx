@@ -1,17 +1,15 @@
-import { useMemo, useRef } from "react";
+import { memo, useMemo, useRef } from "react";
 import { View } from "react-native";
 import { looksLikeMenu } from "../../domain/menuOffer";
 import { CourseList, type CourseListHandle } from "../../features/courseList/CourseList";
+import type { ListedPlan } from "../../features/courseList/listing";
 import { useReveal } from "../../features/courseList/useReveal";
 import { groupSummary } from "../../features/wording/summaries";
-import { usePlan } from "../../provider/usePlan";
 import { BY_GROUP } from "./byGroup";
 import { GroupRow } from "./GroupRow";
 import { MenuOffer } from "./MenuOffer";
 
-export function GroupList() {
-  const plan = usePlan((state) => state.plan);
-  const statistics = usePlan((state) => state.statistics);
+export const GroupList = memo(function GroupList({ plan, statistics }: ListedPlan) {
   const couldBeMenu = useMemo(() => looksLikeMenu(plan, statistics), [plan, statistics]);
   const list = useRef<CourseListHandle>(null);
   useReveal(list);
@@ -19,6 +17,7 @@ export function GroupList() {
   return (
     <CourseList
       ref={list}
+      plan={plan}
       listing={BY_GROUP}
       renderHeading={(group, lifting) => {
         const figures = statistics.groups.get(group?.id ?? null);
@@ -33,4 +32,4 @@ export function GroupList() {
       }}
     />
   );
-}
+});

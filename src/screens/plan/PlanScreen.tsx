@@ -8,6 +8,7 @@ import { Screen } from "../../components/layout/Screen";
 import { setHideTaken } from "../../domain/edits/preferences";
 import { isUnstarted } from "../../domain/newPlan";
 import { EmptyList } from "../../features/courseList/EmptyList";
+import { useListedPlan } from "../../features/courseList/useListedPlan";
 import { usePlan, usePlanStore } from "../../provider/usePlan";
 import { t } from "../../translations";
 import { runEdit } from "../../features/editing/runEdit";
@@ -32,7 +33,8 @@ function HideTakenSwitch() {
 
 export function PlanScreen() {
   const navigation = useNavigation();
-  const unstarted = usePlan((state) => isUnstarted(state.plan));
+  const { plan, statistics } = useListedPlan();
+  const unstarted = isUnstarted(plan);
   const addGroup = () => navigation.navigate("GroupEdit", {});
 
   return (
@@ -56,7 +58,7 @@ export function PlanScreen() {
       ) : (
         <>
           <HideTakenSwitch />
-          <GroupList />
+          <GroupList plan={plan} statistics={statistics} />
         </>
       )}
     </Screen>

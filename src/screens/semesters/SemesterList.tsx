@@ -1,14 +1,15 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useRef } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { LoadChart } from "../../components/charts/LoadChart";
 import { COLUMN } from "../../components/layout/column";
 import { currentSemester } from "../../domain/currentSemester";
 import { findById } from "../../domain/records";
 import { CourseList, type CourseListHandle } from "../../features/courseList/CourseList";
+import type { ListedPlan } from "../../features/courseList/listing";
 import { useReveal } from "../../features/courseList/useReveal";
 import { semesterSummary } from "../../features/wording/summaries";
-import { usePlan, usePlanStore } from "../../provider/usePlan";
+import { usePlanStore } from "../../provider/usePlan";
 import { useTextScale } from "../../theme/useTextScale";
 import { BY_SEMESTER } from "./bySemester";
 import { SemesterRow } from "./SemesterRow";
@@ -39,9 +40,7 @@ function useListAtNow() {
   return list;
 }
 
-export function SemesterList() {
-  const plan = usePlan((state) => state.plan);
-  const statistics = usePlan((state) => state.statistics);
+export const SemesterList = memo(function SemesterList({ plan, statistics }: ListedPlan) {
   const now = useMemo(() => currentSemester(plan), [plan]);
   const chartStays = useWindowDimensions().height >= ROOM_FOR_CHART * useTextScale();
   const list = useListAtNow();
@@ -60,6 +59,7 @@ export function SemesterList() {
       {chartStays && <View style={COLUMN}>{chart}</View>}
       <CourseList
         ref={list}
+        plan={plan}
         listing={BY_SEMESTER}
         header={!chartStays && chart}
         renderHeading={(semester) => {
@@ -70,4 +70,4 @@ export function SemesterList() {
       />
     </>
   );
-}
+});
