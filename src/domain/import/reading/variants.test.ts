@@ -76,6 +76,7 @@ describe("codes", () => {
     ["ART 1X004", "ART 1X004"],
     ["DATA1-CE 1200", "DATA1-CE 1200"],
     ["A & S 22", "A & S 22"],
+    ["ART* 115", "ART* 115"],
     ["MSyE 330", "MSyE 330"],
     ["ART 270-", "ART 270"],
     ["ART 100²", "ART 100"],
@@ -90,6 +91,7 @@ describe("codes", () => {
     ["BIO 201 Cells (after BIO 101 Biology, in year 2) (4)", ["BIO 201|4"]],
     ["ART 101 Art 3.00 A 12.00 B- 136 LAW 201 Law 4.00 B 12.00 B 204", ["ART 101|3", "LAW 201|4"]],
     ["MAT 213 A 5.0 CALC 3 WITH GEOMETRY", ["MAT 213|5"]],
+    ["FA24 ART101 3.00 A CLAY SP25 LAW201 4.00 B TORTS", ["ART101|3", "LAW201|4"]],
     ["PHYSICS 1 EXAM P 4.00 PHY121", ["PHY121|4"]],
     ["IP GOAL 2: Reasoning / (1 course or more) / F23 AST107 3.0 B Stars", ["AST107|3"]],
     ["Take 4 credits from ART-101, ART-102 0 of 4 Credits / ART-101 Art A 4", ["ART-101|4"]],
@@ -141,6 +143,18 @@ describe("hours and grades", () => {
     }),
   )("in a catalog, %s", (_, text) => {
     expect(rows(text, "code", "hours", "grade")).toEqual(["ART 101|3|-", "LAW 101|3|-"]);
+  });
+
+  test.each([
+    "ART 101 Art B+ Fall 2024 50245 In-Residence none 3",
+    "ART 101 / Art / B+ / 2024FA / 3 / LAW 101 / Law / TR / 4",
+  ])("a term may stand between them: %s", (text) => {
+    expect(rows(text, "title", "hours", "grade", "year")[0]).toBe("Art|3|B+|2024");
+  });
+
+  test("a repeat's flag is not the grade, where the grade is unknown", () => {
+    const text = "ART 101 Art A 3.0 12.0 / BIO 101 Life B 3.0 9.0 / LAW 101 Civil Law RF 3.0 0.0 E";
+    expect(rows(text, "grade", "isExcluded")[2]).toBe("RF|true");
   });
 
   test("numbers that count the rows are no hours", () => {

@@ -70,7 +70,14 @@ function runEnd({ tokens, termsFollow }: Stream, from: number): number {
     if (token.kind === "flag" && at > from && startsLine(token) && !startsLine(tokens[at - 1]))
       break;
     const opensTerm = isTerm(token.kind === "filler" && !startsLine(next) ? next : token);
-    if (opensTerm && startsLine(token) && (hasTerm || !termsFollow)) break;
+    const isBeforeHours =
+      !hasHours && tokens.slice(at + 1, at + 3).some((one) => couldBeHours(one) && startsLine(one));
+    if (
+      opensTerm &&
+      startsLine(token) &&
+      (hasTerm || !(termsFollow || (isBeforeHours && isFigure(next))))
+    )
+      break;
     hasHours ||= couldBeHours(token);
     hasTerm ||= token.kind === "term";
   }

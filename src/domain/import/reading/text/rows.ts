@@ -51,7 +51,12 @@ function ownFigures(figures: readonly Token[], habits: Habits): readonly Token[]
 
 export function rowOf(span: Span, habits: Habits): Row {
   const parted = span.isTitleApart ? span : partTitle(span, habits);
-  const strays = strayCells({ ...span, ...parted });
+  // Words may part "B+ Fall 2024" from the hours.
+  const gradedAt = parted.title.findIndex(
+    ({ kind }, at) => kind === "mark" && parted.title[at + 1]?.kind === "term",
+  );
+  const early = gradedAt > 0 ? parted.title.splice(gradedAt).slice(0, 2) : [];
+  const strays = [...early, ...strayCells({ ...span, ...parted })];
   const figures = readFigures([...strays, ...ownFigures(parted.figures, habits)], habits);
   const title = parted.title.filter(
     (token, at) => !strays.includes(token) && (at > 0 || token.text !== habits.titlePrefix),

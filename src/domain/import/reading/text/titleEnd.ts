@@ -64,7 +64,8 @@ function endsTitle([first, ...rest]: readonly Token[], habits: Habits): boolean 
 /** Whether a title's last word stands where the grade should, and could be an unknown mark. */
 function endsOnMark({ title, figures }: Span, habits: Habits): boolean {
   const last = title.at(-1);
-  if (!habits.isGradeFirst || title.length < 2 || only(figures, "mark").length > 0) return false;
+  if (!habits.isGradeFirst || title.length < 2 || only(figures.slice(0, -1), "mark").length > 0)
+    return false;
   if (!isAbbreviation(last) || /^[IVX]+$/.test(last?.text ?? "") || isAbbreviation(figures[0]))
     return false;
   return habits.amountCount > 1 && only(figures, "amount").length >= habits.amountCount;

@@ -4,7 +4,7 @@ import { isYear } from "./terms";
 import { Gap, keysOf, startsCell, startsLine, textOf, type Found, type Word } from "./words";
 
 /** BIO, MS&E, MATH_V, CSCI-UA, B3GE, CS/MATH */
-const SUBJECT = /^[A-Z](?:[A-Z&_/.-]{0,11}|[A-Z]?\d[A-Z]{2,4}|[A-Z]{2,5}\d-[A-Z]{2})$/;
+const SUBJECT = /^[A-Z](?:[A-Z&_/.-]{0,11}|[A-Z]{2,3}\*|[A-Z]?\d[A-Z]{2,4}|[A-Z]{2,5}\d-[A-Z]{2})$/;
 /** As a student types it: Math, bio, CompSci */
 const TYPED_SUBJECT = /^[A-Z]?[A-Za-z][a-z]{1,4}(?:[A-Z][a-z]{0,3})?$/;
 /** 101, 1010L, 220-1, 1151.01, 101/101L */

@@ -72,7 +72,10 @@ function leadingTermAt(words: readonly Word[], at: number): Found<{ when: Printe
 }
 
 /** "LAB 2025" is no code before "Fall", nor alone below a row that ends on "Fall Term". */
-function isYearOfTerm(words: readonly Word[], at: number): boolean {
+function beginsTerm(words: readonly Word[], at: number): boolean {
+  // Nor is "SEMINAR FA24".
+  if (/^[A-Z]{2}(?:\d\d)?$/.test(words[at]?.text ?? "") && !startsLine(words[at - 1]))
+    return !!termAt(words, at)?.when.year;
   if (!isYear(Number(words[at]?.text))) return false;
   if (!startsLine(words[at + 1])) return !startsCell(words[at - 1]) && !!termAt(words, at);
   const near = words.slice(Math.max(0, at - 9), at);
@@ -116,7 +119,7 @@ function meaningAt(
     return { kind: year && (season || number) ? "term" : "period", ...term };
   }
   const code = codeAt(words, at, place);
-  if (code && !(code.length === 2 && isYearOfTerm(words, at + 1))) return { kind: "code", ...code };
+  if (code && !(code.length > 1 && beginsTerm(words, at + 1))) return { kind: "code", ...code };
   if (startsLine(words[at]) && LIST_NUMBER.test(words[at]?.text ?? ""))
     return { kind: "filler", length: 1 };
   const amount = amountAt(words, at);
