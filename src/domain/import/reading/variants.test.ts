@@ -135,6 +135,7 @@ describe("hours and grades", () => {
   test.each(
     Object.entries({
       "seasons are no grades": "ART 101 Art (3) F, SU / LAW 101 Law (3) SP",
+      "hours may have a hyphen": "ART 101 Art (one 3-credit course) / LAW 101 Law (3 credits)",
       "hours may come first": "3 - ART 101 Art / 3 - LAW 101 Law",
       "hours in class are no credit":
         "ART 101 Art Lecture Hours: 2 Lab Hours: 2 Credit Hours: 3 / LAW 101 Law Credits: 3",
@@ -182,6 +183,10 @@ describe("a spreadsheet", () => {
   test("without a column of terms, another cell may name one", () => {
     const text = ",Course Listing,Hours / Active - ART 101 - 2023 Spring,ART 101 - Art,3";
     expect(rows(text, "code", "term", "year")).toEqual(["ART 101|spring|2023"]);
+  });
+
+  test("a code's number may be one digit", () => {
+    expect(rows("Class,Hours / BILD 1,4", "code", "hours")).toEqual(["BILD 1|4"]);
   });
 
   test("a numbered slot is no code", () => {

@@ -4,9 +4,10 @@ import { couldBeHours, only, type Token } from "../words/tokens";
 import { keysOf, splitBefore, startsLine } from "../words/words";
 import { habitsOf } from "./habits";
 import { withHoursLast } from "./leadingHours";
+import { hasMixedColumns, termsByColumn } from "./mixedColumns";
 import { withoutPageHeaders } from "./pageHeaders";
 import { rowOf } from "./rows";
-import { hasMixedColumns, stackTerms, termsByColumn } from "./sides";
+import { stackTerms } from "./sides";
 import { cutIntoSpans } from "./spans";
 import { gatherTitles, unwrap, withoutSlots } from "./strayTitles";
 

@@ -1,11 +1,8 @@
-import { shareOf } from "../counting";
 import { lineOf } from "../entries";
 import { termsHeadedBy } from "../outline/termHeadings";
-import { PAGE_MARK, SUMMARY, TERM_REMARK } from "../vocabulary";
 import type { PrintedTerm } from "../words/terms";
-import { couldBeHours, isTerm, only, type Token } from "../words/tokens";
-import { Gap, keysOf, splitBefore } from "../words/words";
-import type { Span } from "./spans";
+import { couldBeHours, isTerm, type Token } from "../words/tokens";
+import { Gap, splitBefore } from "../words/words";
 
 const onNewLine = (tokens: readonly Token[]) =>
   tokens.map((token, at) => (at === 0 ? { ...token, gap: Gap.line } : token));
@@ -55,49 +52,4 @@ export function stackTerms(lines: readonly Token[][]): Token[] {
   return splitBefore(lines, isHeading).flatMap((band) =>
     hasRow(band[0]) ? band.flat() : stack(band),
   );
-}
-
-/** Whether a page's two columns were copied line by line across both, which mixes their terms. */
-export function hasMixedColumns(spans: readonly Span[]): boolean {
-  const paired = shareOf(spans, (span) => span.side > 0 && span.figures.some(couldBeHours));
-  const dated = shareOf(
-    spans,
-    (span) => only([...span.lead, ...span.figures, ...span.trail], "term").length,
-  );
-  return dated <= 0.5 && paired > (dated > 0 ? 0 : 0.1);
-}
-
-const codesAndTerms = (line: readonly Token[]) =>
-  line.filter((token, at) =>
-    token.kind === "term"
-      ? !TERM_REMARK.test(keysOf(line.slice(Math.max(0, at - 2), at)))
-      : token.kind === "code",
-  );
-
-/** The likeliest term of each code in mixed columns. Each column keeps the last term that it named. */
-export function termsByColumn(lines: readonly Token[][]): Map<Token, PrintedTerm | undefined> {
-  const termOf = new Map<Token, PrintedTerm | undefined>();
-  let carried: PrintedTerm | undefined;
-  for (const page of splitBefore(lines, (line) => PAGE_MARK.test(keysOf(line)))) {
-    const terms = [carried, undefined];
-    const runningOver: Token[] = [];
-    let column = 0;
-    const rightEnd = page.findLastIndex((line) =>
-      codesAndTerms(line).some((part) => part !== line[0]),
-    );
-    for (const [at, line] of page.entries()) {
-      const parts = codesAndTerms(line);
-      // What is alone on its line stays in the column of what is above it.
-      const isAlone = at < rightEnd && parts.length === 1 && !SUMMARY.test(keysOf(line));
-      for (const token of parts) {
-        column = token !== line[0] ? 1 : isAlone ? column : 0;
-        if (token.kind === "term") terms[column] = token.when;
-        else if (column === 1 && !terms[1]) runningOver.push(token);
-        else termOf.set(token, terms[column]);
-      }
-    }
-    for (const code of runningOver) termOf.set(code, terms[0]);
-    carried = terms[1] ?? terms[0];
-  }
-  return termOf;
 }

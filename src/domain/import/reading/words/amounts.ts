@@ -10,7 +10,7 @@ export interface Amount {
 }
 
 const NUMBER =
-  /^[([]?(\d{1,6}|(?=\.\d))(?:[.,](\d{1,5}))?(-\d\d?(?:\.\d+)?)?([a-z]*)\.?[)\]]?[*,;.]{0,3}$/i;
+  /^[([]?(\d{1,6}|(?=\.\d))(?:[.,](\d{1,5}))?(-\d\d?(?:\.\d+)?)?(?:-?([a-z]+))?\.?[)\]]?[*,;.]{0,3}$/i;
 /** Hours in class and in the lab, beside the credit hours: 3-2-4, 4(3-2) */
 const WITH_CONTACT = /^\(?\d-\d\d?-(\d)\)?$|^(\d)\(\d[-,+:]\d\d?(?:[-,]\d)?\)$/;
 

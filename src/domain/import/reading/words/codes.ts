@@ -120,7 +120,7 @@ function isTwoWordCode(words: readonly Word[], at: number, place: Place): boolea
   return (
     isLong(number) ||
     (isFollowed && number !== "0" && (startsLine(subject) || !startsLine(next))) ||
-    (place === "first" && number.length > 1)
+    (place === "first" && (number.length > 1 || (words.length === 2 && subject.text.length < 6)))
   );
 }
 
