@@ -54,6 +54,7 @@ test.each([
   ["2023-2024 Academic Year : Spring Term", "spring|2024|-"],
   ["Start of Record / Fall 2024", "fall|2024|-"],
   ["Fall 2024 / Major: Art / Sophomore", "fall|2024|-"],
+  ["January 2024", "winter|2024|unsureTerm"],
   ["Term: 202409", "fall|2024|unsureTerm"],
   ["Term: Trinity 2024", "-|-|unsureTerm"],
 ])("%s ends the term before it", (heading, term) => {
@@ -69,6 +70,18 @@ test("a term outlasts several sections of transfer credit", () => {
     "T|2024|true",
     "A|2024|false",
   ]);
+});
+
+test("the term that a student is enrolled in heads nothing", () => {
+  const text =
+    "JUNIOR CURRENTLY ENROLLED (FALL 2026) / DETAIL OF TRANSFER CREDIT: / ART 101 Art 3 A";
+  expect(rows(text, "year", "isTransfer")).toEqual(["-|true"]);
+});
+
+test("an audit's rows keep their terms and titles when they share a line", () => {
+  const text =
+    "SP24 ART101 QI 3.0 A Clay Work SP24 ART102 3.0 B Ink FA24 ART201 4.0 A Oils / Legend";
+  expect(rows(text, "title", "term")).toEqual(["Clay Work|spring", "Ink|spring", "Oils|fall"]);
 });
 
 describe("codes", () => {
@@ -92,6 +105,7 @@ describe("codes", () => {
     ["ART 101 Art 3.00 A 12.00 B- 136 LAW 201 Law 4.00 B 12.00 B 204", ["ART 101|3", "LAW 201|4"]],
     ["MAT 213 A 5.0 CALC 3 WITH GEOMETRY", ["MAT 213|5"]],
     ["FA24 ART101 3.00 A CLAY SP25 LAW201 4.00 B TORTS", ["ART101|3", "LAW201|4"]],
+    ["THE 122 TOTAL HOURS REQUIRED: 3.00 HOURS / ART 101 Art 3 A", ["ART 101|3"]],
     ["PHYSICS 1 EXAM P 4.00 PHY121", ["PHY121|4"]],
     ["IP GOAL 2: Reasoning / (1 course or more) / F23 AST107 3.0 B Stars", ["AST107|3"]],
     ["Take 4 credits from ART-101, ART-102 0 of 4 Credits / ART-101 Art A 4", ["ART-101|4"]],

@@ -64,6 +64,7 @@ export const STARTING_MONTHS = meanings({
   spring: "jan, feb",
   summer: "may, jun, jul",
 });
+export const WINTER_MONTH = "january";
 export const TERM_NOUN = either("semester, trimester, quarter, session, term, sem, qtr, sess, ses");
 export const TERM_LENGTH = either("full, long, short, mini, regular, extended");
 export const TERM_LABEL = new RegExp(`^${TERM_NOUN}:$`, "i");
@@ -82,7 +83,7 @@ export const TERM_LEADS = set(`term, semester, quarter, session, period, academi
 /** Make a remark of a term beside them. */
 export const TERM_REMARK = anywhere(`admit\\w*, admission, matric\\w*, catalog\\w*, bulletin,
   effective, graduation, expected, anticipated, awarded, conferred, enter\\w*, entry, start\\w*,
-  last, printed, declared, offered, repeated, retaken`);
+  currently, last, printed, declared, offered, repeated, retaken`);
 
 // Codes and titles
 
@@ -119,7 +120,8 @@ export const VALUE_LABELS = set("grade, mark, term, semester, status, points, ea
 // Lines between the rows
 
 export const SECTIONS = {
-  transfer: beginning(`transfer(?:red)?(?:\\W\\w+)?(?: \\w+)? (?:credits?|units|course\\w*|work),
+  transfer:
+    beginning(`(?:\\w+ of )?transfer(?:red)?(?:\\W\\w+)?(?: \\w+)? (?:credits?|units|course\\w*|work),
     transfers?$, (?:test|exam\\w*|ap|ib|clep|other|external) credits?, credit by exam\\w*,
     advanced (?:placement|standing)`),
   inProgress: beginning(`(?:course\\S*|work|classes) in.progress, in.progress,
@@ -135,6 +137,7 @@ export const PAGE_MARK = anywhere("page \\d+, https?, continued on");
 export const SUMMARY = anywhere(`(?:sub)?totals?, [a-z]?gpa, qpa, g.p.a, cum, cumulative, overall,
   average, attempt(?:ed)?, earned, ehrs, standing, page, dean's, applied:`);
 export const TRANSFER_SUMMARY = anywhere("transfer (?:\\w+ )?totals?");
+export const TOTAL_HOURS = beginning("total (?:hours|credits?|units)");
 export const TERM_SUMMARY = beginning("(?:term|semester) (?:gpa|totals?)");
 /** Found in sentences, and not in headings. */
 export const PROSE = anywhere(

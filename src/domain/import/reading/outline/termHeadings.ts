@@ -11,8 +11,9 @@ import {
   TERM_LABEL,
   TERM_LEADS,
   TERM_REMARK,
+  WINTER_MONTH,
 } from "../vocabulary";
-import { numberedTerm, type PrintedTerm } from "../words/terms";
+import { isYear, numberedTerm, type PrintedTerm } from "../words/terms";
 import { isTerm, only, termIn, type Token } from "../words/tokens";
 import { keysOf, splitBefore } from "../words/words";
 
@@ -26,8 +27,11 @@ function isRemarkLabel(entry: Entry | undefined): boolean {
   return TERM_REMARK.test(keys) && !/\d/.test(keys) && !SECTIONS.own.test(keys);
 }
 
-/** "Term: 202409" and "Term: Block C 2024" at least end the term before them. */
+/** "January 2024", "Term: 202409" and "Term: Trinity 2024" at least end the term before them. */
 function unknownTermIn([label, ...rest]: readonly Token[]): PrintedTerm[] {
+  const year = Number(rest[0]?.text);
+  if (label?.key === WINTER_MONTH && rest.length === 1 && isYear(year))
+    return [{ term: "winter", year, isUnsure: true }];
   const dated =
     TERM_LABEL.test(label?.text ?? "") && rest.find(({ key }) => /^(?:19|20)\d\d/.test(key));
   return dated ? [{ ...numberedTerm(dated.key), isUnsure: true }] : [];
@@ -40,7 +44,14 @@ export function termsHeadedBy({ tokens }: Line, above: Entry | undefined): Print
   if (tokens[0]?.kind === "code" || PROSE.test(keysOf(only(tokens, "word")))) return [];
   if (!only(tokens.slice(0, at), "word", "code").every(isBesideTerm)) return [];
   const after = tokens.slice(at + 1);
-  if (isRemarkLabel(above) || TERM_REMARK.test(after[0]?.key ?? "")) return [];
+  const beside = after.slice(
+    0,
+    Math.max(
+      1,
+      after.findIndex(({ kind }) => kind === "term"),
+    ),
+  );
+  if (isRemarkLabel(above) || TERM_REMARK.test(keysOf(beside))) return [];
   const isDated = only(tokens, "term").length > 0;
   const isTitled = tokens[at]?.text.endsWith(":") || after[0]?.text === "-";
   if (!isDated && !isTitled && !only(after, "word", "code").every(isBesideTerm)) return [];

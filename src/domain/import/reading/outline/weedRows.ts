@@ -3,7 +3,16 @@ import { shareOf } from "../counting";
 import { lineOf, rowsOf, type Entry, type Row } from "../entries";
 import { isMark } from "../marks";
 import { isHeader } from "../tables/columns";
-import { GROUP, INCOMING, LINKS, MENTION, OPEN_SLOT, PROSE, SUMMARY } from "../vocabulary";
+import {
+  GROUP,
+  INCOMING,
+  LINKS,
+  MENTION,
+  OPEN_SLOT,
+  PROSE,
+  SUMMARY,
+  TOTAL_HOURS,
+} from "../vocabulary";
 import { only } from "../words/tokens";
 import { keysOf } from "../words/words";
 import { requiredHoursIn } from "./groupHeadings";
@@ -35,6 +44,7 @@ function isCodedCourse(row: Row, { hasHours, isInMention }: Setting): boolean {
   if (row.isTabular || (row.grade && row.hours !== null)) return true;
   if (
     isSentence(row) ||
+    TOTAL_HOURS.test(keysOf(row.tokens.slice(1, 3))) ||
     row.tokens.some(({ key, text }) => text.endsWith(":") && SUMMARY.test(key))
   )
     return false;

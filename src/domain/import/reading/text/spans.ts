@@ -141,9 +141,11 @@ export function cutIntoSpans(tokens: readonly Token[]): (Span | Line)[] {
   let lastOnLine: Span | null = null;
 
   const add = (body: Body, lead: Token[]): Span => {
-    if (lastOnLine) lastOnLine.trail = lead;
+    // Where a term stood before the last code on this line, one before this code is its own.
+    const isTermLed = [lead, lastOnLine?.lead].every((some) => some?.at(-1)?.kind === "term");
+    if (lastOnLine) lastOnLine.trail = lead.splice(0, lead.length - (isTermLed ? 1 : 0));
     const side = lastOnLine ? lastOnLine.side + 1 : 0;
-    const span: Span = { kind: "span", ...body, lead: lastOnLine ? [] : lead, trail: [], side };
+    const span: Span = { kind: "span", ...body, lead, trail: [], side };
     pieces.push(span);
     loose = [];
     return span;

@@ -39,11 +39,14 @@ const couldBeTitle = (piece: Piece | undefined): piece is Line =>
 
 /** Moves a title that stands after the figures, before the code or on a line of its own into place. */
 export function gatherTitles(pieces: readonly Piece[]): void {
+  const spans = pieces.filter((piece) => piece.kind === "span");
+  const areMostApart = shareOf(spans, (span) => span.title.length === 0) > 0.5;
+  // A few capitals after the code are then an attribute of the course.
+  const isUntitled = ({ lead, title, trail }: Span) =>
+    !titleOf(title) ||
+    ((lead.length > 1 || (areMostApart && trail.length > 0)) && title.every(isAbbreviation));
   const untitled = pieces.flatMap((span, at) =>
-    span.kind === "span" &&
-    (!titleOf(span.title) || (span.lead.length > 1 && span.title.every(isAbbreviation)))
-      ? { span, at }
-      : [],
+    span.kind === "span" && isUntitled(span) ? { span, at } : [],
   );
   const shareAt = (step: number) => shareOf(untitled, ({ at }) => couldBeTitle(pieces[at + step]));
   const step = shareAt(1) > shareAt(-1) ? 1 : -1;
