@@ -71,7 +71,7 @@ test.each<[string, Write]>([
     "moving a group": moveGroup("major", 2),
     "renaming a letter": saveLetter({ letter: "A+", points: 4.3 }, "e1"),
   }).map(([name, edit]): [string, Write] => [name, async (store) => () => store.edit(edit)]),
-  ["resetting the scale", (store) => store.edit(raiseA).then(() => () => store.edit(resetScale))],
+  ["resetting the scale", (store) => store.edit(raiseA).then(() => () => store.edit(resetScale()))],
   ["an undo", (store) => store.edit(deleteGroup("major", "delete"))],
   [
     "stamping a backup",

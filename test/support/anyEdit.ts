@@ -53,7 +53,7 @@ export const anyEdit = fc
           deleteSemester(oneOf("semesters")),
           saveLetter(letter, oneOrNone("scale")),
           deleteLetter(oneOf("scale")),
-          resetScale,
+          resetScale(),
           setHideTaken(flag),
           addToGroup(oneOrNone("groups") ?? "missing", new Set([oneOf("courses")])),
           takeOutOfGroup(oneOf("courses"), oneOrNone("groups") ?? "missing"),

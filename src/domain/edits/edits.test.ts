@@ -171,11 +171,11 @@ describe("the scale", () => {
   });
 
   test("resets only once no course has a letter that the default lacks", () => {
-    expect(attempt(plan, resetScale)).toMatchObject({
+    expect(attempt(plan, resetScale())).toMatchObject({
       letters: ["AB", "E"],
       courses: { length: 3 },
     });
-    const reset = edited({ ...plan, courses: [plan.courses[2]] }, resetScale);
+    const reset = edited({ ...plan, courses: [plan.courses[2]] }, resetScale());
     expect(letters(reset)).toBe("A A- B+ B B- C+ C C- D+ D D- F");
     expect(reset.courses[0].grade).toBe("B");
   });

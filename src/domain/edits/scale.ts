@@ -72,7 +72,7 @@ export const deleteLetter =
 /** For each letter that a new scale lacks, the grade that takes its courses. */
 export type Regrades = ReadonlyMap<string, string>;
 
-export const replaceScale =
+const replaceScale =
   (letters: readonly ScaleEntryDraft[], regrades?: Regrades): Edit =>
   (plan, { now, newId }) => {
     if (hasSameLetters(plan.scale, letters)) return plan;
@@ -81,7 +81,7 @@ export const replaceScale =
     return withScale(plan, scale, now, (letter) => spell(regrades?.get(letter) ?? letter));
   };
 
-export const resetScale = replaceScale(DEFAULT_LETTERS);
+export const resetScale = (regrades?: Regrades) => replaceScale(DEFAULT_LETTERS, regrades);
 
 export const matchSchool =
   ({ preset, aPlus, gpaDecimals, gpaRounding }: SchoolChoice, regrades?: Regrades): Edit =>

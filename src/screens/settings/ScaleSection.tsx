@@ -5,7 +5,7 @@ import { LinkButton } from "../../components/buttons/LinkButton";
 import { Card } from "../../components/cards/Card";
 import { ChipCell, ChipGrid } from "../../components/chips/ChipGrid";
 import { SectionTitle } from "../../components/layout/SectionTitle";
-import { replaceScale } from "../../domain/edits/scale";
+import { resetScale } from "../../domain/edits/scale";
 import { gradeTable, toThousandths, type Standing } from "../../domain/grades";
 import { DEFAULT_LETTERS } from "../../domain/presets";
 import type { ScaleEntry } from "../../domain/records";
@@ -43,7 +43,7 @@ export function ScaleSection() {
 
   const reset = () =>
     askToChangeScale(store, {
-      edit: (regrades) => replaceScale(DEFAULT_LETTERS, regrades),
+      edit: resetScale,
       newLetters: DEFAULT_LETTERS,
       question: {
         title: t("scale.resetTitle"),
