@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { anyPlan, nth } from "../../../test/support/arbitraries";
-import { edited, planOf } from "../../../test/support/plans";
+import { courseDraft, edited, planOf } from "../../../test/support/plans";
 import { changesBetween } from "../changes";
 import type { Plan } from "../records";
 import { saveCourse } from "./courses";
