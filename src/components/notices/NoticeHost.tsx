@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -60,8 +60,7 @@ const NoticeBar = memo(function NoticeBar({ text, onUndo }: Notice) {
 });
 
 export function NoticeHost() {
-  // The edit itself is drawn first.
-  const notice = useDeferredValue(useShownNotice());
+  const notice = useShownNotice();
   const bar = useBottomBarHeight();
   const insets = useSafeAreaInsets();
   return (
